@@ -1,0 +1,35 @@
+import { parseArgs } from 'node:util';
+import express from 'express';
+import { createApp } from '../src/createApp.ts';
+import { createDependencies } from '../src/createDependencies.ts';
+import { startServer, stopOnSignal } from '../src/startServer.ts';
+import { createControlRouter } from './controlRouter.ts';
+import { createDevConfig } from './devConfig.ts';
+import {
+  createDatabaseIfMissing,
+  createTemporaryDatabase,
+  DEV_DATABASE_URL,
+} from './localDatabase.ts';
+import { startLocalInbox } from './localInbox.ts';
+
+const { values: options } = parseArgs({ options: { 'temporary-database': { type: 'boolean' } } });
+const temporaryDatabase = options['temporary-database'] ? await createTemporaryDatabase() : null;
+const databaseUrl = temporaryDatabase?.url ?? DEV_DATABASE_URL;
+await createDatabaseIfMissing(databaseUrl);
+
+const inbox = await startLocalInbox(message => {
+  if (!temporaryDatabase) console.log(`Sign-in code for ${message.to}: ${message.code}`);
+});
+const dependencies = await createDependencies(
+  createDevConfig({ SMTP_URL: inbox.smtpUrl, ...process.env, DATABASE_URL: databaseUrl }),
+);
+const app = express()
+  .use('/dev', createControlRouter(dependencies, inbox))
+  .use(createApp(dependencies));
+const server = await startServer(app, dependencies);
+
+stopOnSignal(async () => {
+  await server.stop();
+  await inbox.stop();
+  await temporaryDatabase?.drop();
+});

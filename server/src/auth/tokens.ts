@@ -1,0 +1,52 @@
+import { errors, jwtVerify, SignJWT } from 'jose';
+import type { Dependencies } from '../dependencies.ts';
+import type { Caller } from '../http/endpoint.ts';
+
+type TokenKind = 'access' | 'refresh';
+
+function createToken(kind: TokenKind, { userId, sessionId }: Caller): SignJWT {
+  return new SignJWT({ userId, sessionId }).setProtectedHeader({ alg: 'HS256' }).setAudience(kind);
+}
+
+export function signAccessToken(
+  caller: Caller,
+  { config, getCurrentTime }: Dependencies,
+): Promise<string> {
+  const expiresAt = new Date(
+    getCurrentTime().getTime() + config.ACCESS_TOKEN_LIFETIME_SECONDS * 1000,
+  );
+  return createToken('access', caller)
+    .setExpirationTime(expiresAt)
+    .sign(Buffer.from(config.TOKEN_SECRET));
+}
+
+/**
+ * Deterministic for a given `tokenId`. The expiry is stored in the session row, so that the signature
+ * still identifies the user after the account and its rows are deleted.
+ */
+export function signRefreshToken(
+  caller: Caller,
+  tokenId: string,
+  { config }: Dependencies,
+): Promise<string> {
+  return createToken('refresh', caller).setJti(tokenId).sign(Buffer.from(config.TOKEN_SECRET));
+}
+
+/** Returns null for a forged, malformed or expired token. */
+export async function verifyToken(
+  kind: TokenKind,
+  token: string,
+  { config, getCurrentTime }: Dependencies,
+): Promise<Caller | null> {
+  try {
+    const { payload } = await jwtVerify<Caller>(token, Buffer.from(config.TOKEN_SECRET), {
+      algorithms: ['HS256'],
+      audience: kind,
+      currentDate: getCurrentTime(),
+    });
+    return { userId: payload.userId, sessionId: payload.sessionId };
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,21 @@
+import { createSmtpMailer } from './auth/mailer.ts';
+import type { Config } from './config.ts';
+import { runMigrations } from './database/migrations.ts';
+import { openDatabase } from './database/openDatabase.ts';
+import { loadDataset } from './dataset/loadDataset.ts';
+import type { Dependencies } from './dependencies.ts';
+import { createLogger } from './logger.ts';
+
+/** Builds the release dependencies on a migrated database. */
+export async function createDependencies(config: Config): Promise<Dependencies> {
+  const database = await openDatabase(config.DATABASE_URL);
+  await runMigrations(database.sequelize);
+  return {
+    config,
+    logger: createLogger(config.LOG_LEVEL),
+    database,
+    dataset: await loadDataset(config.DATASET_DIRECTORY),
+    mailer: createSmtpMailer(config),
+    getCurrentTime: () => new Date(),
+  };
+}

@@ -1,0 +1,46 @@
+import { Sequelize } from 'sequelize';
+import { defineUserModel } from '../account/model.ts';
+import { defineSessionModel, defineSignInCodeModel } from '../auth/models.ts';
+import { defineEntitlementModel } from '../entitlement/model.ts';
+import { defineRecordModel } from '../sync/model.ts';
+
+export interface Database {
+  sequelize: Sequelize;
+  users: ReturnType<typeof defineUserModel>;
+  signInCodes: ReturnType<typeof defineSignInCodeModel>;
+  sessions: ReturnType<typeof defineSessionModel>;
+  records: ReturnType<typeof defineRecordModel>;
+  entitlements: ReturnType<typeof defineEntitlementModel>;
+}
+
+export async function connectToDatabase(databaseUrl: string): Promise<Sequelize> {
+  const sequelize = new Sequelize(databaseUrl, {
+    logging: false,
+    pool: { max: 10, acquire: 10_000 },
+    define: { underscored: true, timestamps: false },
+  });
+  try {
+    await sequelize.authenticate();
+  } catch (error) {
+    await sequelize.close();
+    throw new Error(
+      `Cannot connect to PostgreSQL. Start it, or set DATABASE_URL to its address. ${String(error)}`,
+      {
+        cause: error,
+      },
+    );
+  }
+  return sequelize;
+}
+
+export async function openDatabase(databaseUrl: string): Promise<Database> {
+  const sequelize = await connectToDatabase(databaseUrl);
+  return {
+    sequelize,
+    users: defineUserModel(sequelize),
+    signInCodes: defineSignInCodeModel(sequelize),
+    sessions: defineSessionModel(sequelize),
+    records: defineRecordModel(sequelize),
+    entitlements: defineEntitlementModel(sequelize),
+  };
+}

@@ -1,0 +1,72 @@
+import type { NextFunction, Request, Response } from 'express';
+import { ConnectionError } from 'sequelize';
+import * as v from 'valibot';
+
+const STATUS_BY_CODE = {
+  invalid_request: 400,
+  code_incorrect: 400,
+  code_expired: 400,
+  code_attempts_exceeded: 400,
+  token_invalid: 401,
+  session_expired: 401,
+  account_deleted: 401,
+  not_found: 404,
+  record_limit_exceeded: 409,
+  body_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  mail_unavailable: 503,
+  database_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_CODE;
+
+export const ErrorResponse = v.object({
+  error: v.object({
+    code: v.picklist(Object.keys(STATUS_BY_CODE) as ErrorCode[]),
+    message: v.string(),
+    field: v.optional(v.string()),
+    retryAfterSeconds: v.optional(v.number()),
+  }),
+});
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: { field?: string; retryAfterSeconds?: number } = {},
+  ) {
+    super(message);
+  }
+}
+
+function convertToApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof ConnectionError) {
+    return new ApiError('database_unavailable', 'The database connection failed');
+  }
+  // Express and its body parser report client errors through `status`.
+  const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
+  if (status === 413)
+    return new ApiError('body_too_large', 'The request body exceeds the size limit');
+  if (status < 500)
+    return new ApiError('invalid_request', 'The request URL or body cannot be decoded');
+  return new ApiError('internal_error', 'The request failed on the server');
+}
+
+export function handleError(
+  error: unknown,
+  request: Request,
+  response: Response,
+  next: NextFunction,
+): void {
+  if (response.headersSent) {
+    next(error);
+    return;
+  }
+  const { code, message, details } = convertToApiError(error);
+  const status = STATUS_BY_CODE[code];
+  if (status >= 500) request.log.error({ err: error, code }, 'request failed');
+  if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
+  response.status(status).json({ error: { code, message, ...details } });
+}
