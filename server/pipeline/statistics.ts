@@ -1,0 +1,27 @@
+export interface WeightedValue {
+  value: number;
+  weight: number;
+}
+
+export function computeWeightedQuantile(values: WeightedValue[], probability: number): number {
+  const sorted = values.toSorted((left, right) => left.value - right.value);
+  let remainingWeight = probability * sorted.reduce((sum, entry) => sum + entry.weight, 0);
+  for (const { value, weight } of sorted) {
+    remainingWeight -= weight;
+    if (remainingWeight <= 0) return value;
+  }
+  throw new Error('computeWeightedQuantile: values is empty');
+}
+
+export function groupBy<TItem>(
+  items: Iterable<TItem>,
+  getKey: (item: TItem) => string,
+): Map<string, TItem[]> {
+  const groups = new Map<string, TItem[]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item));
+    if (group) group.push(item);
+    else groups.set(getKey(item), [item]);
+  }
+  return groups;
+}
