@@ -1,0 +1,50 @@
+import { buildCurrency } from '../../../test/fixtureLocations';
+import { parseAmount } from './parseAmount';
+
+const english = { decimalSeparator: '.', groupingSeparator: ',' };
+const german = { decimalSeparator: ',', groupingSeparator: '.' };
+const parseText = (text, options = {}) =>
+  parseAmount(text, { currency: buildCurrency(), separators: english, ...options });
+
+it.each([
+  ['85000', '85000'],
+  [' $85,000 ', '85000'],
+  ['USD 85,000.50', '85000.5'],
+  ['US$85k', '85000'],
+  ['1.25M', '1250000'],
+  ['85\u00a0000', '85000'],
+  ["85'000", '85000'],
+  ['12,50,000', '1250000'],
+  ['1.250.000', '1250000'],
+  ['８５０００', '85000'],
+])('reads %s as %s in an English locale', (text, expected) => {
+  expect(parseText(text)).toEqual({ amount: expected });
+});
+
+it.each([
+  ['72.500,50', '72500.5'],
+  ['72500.5', '72500.5'],
+  ['72.500 €', '72500'],
+  ['7,5', '7.5'],
+])('reads %s as %s in a German locale', (text, expected) => {
+  expect(parseText(text, { separators: german })).toEqual({ amount: expected });
+});
+
+it.each([
+  ['72.500', 'ambiguous'],
+  ['-5', 'invalid'],
+  ['12 lakh', 'invalid'],
+  ['1,2,3', 'invalid'],
+  ['1e5', 'invalid'],
+  ['0', 'notPositive'],
+  ['100000001', 'tooLarge'],
+])('refuses %s as %s', (text, expected) => {
+  expect(parseText(text)).toEqual({ error: expected });
+});
+
+it.each([
+  ['45', 'hour', '93600'],
+  ['5000', 'month', '60000'],
+])('annualizes %s per %s to %s', (text, period, expected) => {
+  expect(parseText(text, { period })).toEqual({ amount: expected });
+});

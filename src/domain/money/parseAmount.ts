@@ -1,0 +1,36 @@
+import type { Currency } from '../../api/generated';
+import { serializeAmount } from './currency';
+import { parseNumber, type NumberSeparators } from './parseNumber';
+
+export const PAY_PERIODS = ['year', 'month', 'hour'] as const;
+export type PayPeriod = (typeof PAY_PERIODS)[number];
+
+const PERIOD_COUNT_PER_YEAR: Record<PayPeriod, number> = { year: 1, month: 12, hour: 2080 };
+
+export type AmountError = 'invalid' | 'ambiguous' | 'notPositive' | 'tooLarge';
+
+/** `amount` is null for blank text. */
+export type ParsedAmount =
+  { amount: string | null; error?: never } | { amount?: never; error: AmountError };
+
+export interface AmountOptions {
+  currency: Currency;
+  separators: NumberSeparators;
+  period?: PayPeriod;
+  isZeroAllowed?: boolean;
+}
+
+/** Parses a typed amount to its annual full-time value and checks it against the currency's limit. */
+export function parseAmount(
+  text: string,
+  { currency, separators, period = 'year', isZeroAllowed = false }: AmountOptions,
+): ParsedAmount {
+  if (text.trim() === '') return { amount: null };
+  const { value, error } = parseNumber(text, separators, [currency.code, currency.symbol]);
+  if (error) return { error };
+  const annualAmount = value.times(PERIOD_COUNT_PER_YEAR[period]);
+  const amount = serializeAmount(annualAmount);
+  if (amount === '0' && !isZeroAllowed) return { error: 'notPositive' };
+  if (annualAmount.gt(currency.maxAmount)) return { error: 'tooLarge' };
+  return { amount };
+}

@@ -1,0 +1,52 @@
+import Big from 'big.js';
+
+export interface NumberSeparators {
+  decimalSeparator: string;
+  groupingSeparator: string;
+}
+
+export type ParsedNumber =
+  { value: Big; error?: never } | { value?: never; error: 'invalid' | 'ambiguous' };
+
+const CURRENCY_SYMBOL = /^[a-z]{0,2}\$|[$¢£¥₠-₿]/g;
+const SPACE_OR_APOSTROPHE = /[\s'’]/g;
+const MULTIPLIER_BY_SUFFIX: Record<string, number> = { k: 1_000, m: 1_000_000 };
+
+/** Groups of three digits, or the Indian groups of two before the last. */
+const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:([.,])\d{3}(?:\1\d{3})*|([.,])(?:\d{2}\2)+\d{3})$/;
+
+/**
+ * Parses a non-negative number as people type or paste it. `units` are labels to ignore, such as
+ * the field's currency code. The locale decides only the case of one separator before three digits.
+ */
+export function parseNumber(
+  text: string,
+  { decimalSeparator }: NumberSeparators,
+  units: string[] = [],
+): ParsedNumber {
+  const compactText = text.normalize('NFKC').toLowerCase().replace(SPACE_OR_APOSTROPHE, '');
+  const bareText = units.reduce(
+    (rest, unit) => rest.replace(unit.toLowerCase(), ''),
+    compactText.replace(CURRENCY_SYMBOL, ''),
+  );
+  const [, digits = '', suffix = ''] = /^([\d.,]{1,30})([km]?)$/.exec(bareText) ?? [];
+  const createResult = (integer: string, fraction = ''): ParsedNumber => ({
+    value: new Big(`0${integer.replace(/[.,]/g, '')}.${fraction}0`).times(
+      MULTIPLIER_BY_SUFFIX[suffix] ?? 1,
+    ),
+  });
+
+  if (!/\d/.test(digits)) return { error: 'invalid' };
+  if (/^\d+$/.test(digits)) return createResult(digits);
+
+  const hasOneDecimalSeparator = digits.split(decimalSeparator).length === 2;
+  if (GROUPED_INTEGER.test(digits)) {
+    if (!hasOneDecimalSeparator) return createResult(digits);
+    if (!suffix) return { error: 'ambiguous' };
+  }
+
+  const [, integer = '', separator = '', fraction] = /^(.*)([.,])(\d*)$/.exec(digits) ?? [];
+  const isValidInteger =
+    /^\d*$/.test(integer) || (GROUPED_INTEGER.test(integer) && !integer.includes(separator));
+  return isValidInteger ? createResult(integer, fraction) : { error: 'invalid' };
+}

@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import type { Estimate, EstimateUsage, Profile } from '../../api/generated';
+import { vEstimate, vEstimateUsage, vProfile, vSyncRecord } from '../../api/generated/valibot.gen';
+
+export interface DataByRecordType {
+  profile: Profile;
+  estimate: Estimate;
+  estimateUsage: EstimateUsage;
+}
+
+export type RecordType = keyof DataByRecordType;
+
+export const schemaByRecordType: Record<RecordType, v.GenericSchema> = {
+  profile: vProfile,
+  estimate: vEstimate,
+  estimateUsage: vEstimateUsage,
+};
+
+/**
+ * A record of any type, known to this version or not. `data` is null in a tombstone, and `revision` is 0
+ * before the first push. `syncStatus` is stored with the content, so a write and its queue entry are atomic.
+ */
+export const StoredRecordSchema = v.object({
+  ...vSyncRecord.entries,
+  syncStatus: v.picklist(['synced', 'pending', 'refused']),
+});
+export type StoredRecord = v.InferOutput<typeof StoredRecordSchema>;
+
+/** A record that exists and whose data is valid for its type. */
+export type AppRecord<TType extends RecordType> = Omit<StoredRecord, 'data'> & {
+  data: DataByRecordType[TType];
+};
+
+export function getRecordKey({ type, id }: Pick<StoredRecord, 'type' | 'id'>): string {
+  return `${type}/${id}`;
+}

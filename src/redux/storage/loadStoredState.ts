@@ -1,0 +1,77 @@
+import * as v from 'valibot';
+import type { KeyValueStorage } from '../../services/storage';
+import { StoredRecordSchema, type StoredRecord } from '../records/recordTypes';
+import { AccountSchema, type Account } from '../slice/accountSlice';
+import { EntitlementStateSchema } from '../slice/entitlementSlice';
+import { PreferencesSchema } from '../slice/preferencesSlice';
+import { ACCOUNT_KEY, QUARANTINE_KEY_PREFIX, RECORD_KEY_PREFIX, SETTINGS_KEY } from './storageKeys';
+
+function fromJson<TOutput>(
+  schema: v.GenericSchema<unknown, TOutput>,
+): v.GenericSchema<string, TOutput> {
+  return v.pipe(v.string(), v.parseJson(), schema);
+}
+
+/** redux-persist serializes each slice separately, then the object that holds them. */
+const SettingsSchema = v.object({
+  preferences: fromJson(PreferencesSchema),
+  entitlement: fromJson(EntitlementStateSchema),
+  _persist: fromJson(v.object({ version: v.number(), rehydrated: v.boolean() })),
+});
+
+const StoredSettings = fromJson(SettingsSchema);
+const StoredAccount = fromJson(AccountSchema);
+const StoredRecordValue = fromJson(StoredRecordSchema);
+
+export interface StoredState {
+  account: Account | null;
+  records: StoredRecord[];
+  settings: v.InferOutput<typeof SettingsSchema> | undefined;
+}
+
+export class InvalidStorageError extends Error {
+  constructor(readonly invalidEntries: Record<string, string>) {
+    super(`Stored values failed validation: ${Object.keys(invalidEntries).join(', ')}`);
+  }
+}
+
+/** Reads and validates everything before the store exists, so a failure can overwrite nothing. */
+export async function loadStoredState(storage: KeyValueStorage): Promise<StoredState> {
+  const recordKeys = (await storage.getAllKeys()).filter(key => key.startsWith(RECORD_KEY_PREFIX));
+  const values = await storage.getMany([ACCOUNT_KEY, SETTINGS_KEY, ...recordKeys]);
+  const invalidEntries: Record<string, string> = {};
+
+  function parseValue<TOutput>(
+    key: string,
+    schema: v.GenericSchema<string, TOutput>,
+  ): TOutput | undefined {
+    const value = values[key];
+    if (value === null || value === undefined) return undefined;
+    const result = v.safeParse(schema, value);
+    if (result.success) return result.output;
+    invalidEntries[key] = value;
+    return undefined;
+  }
+
+  const state = {
+    account: parseValue(ACCOUNT_KEY, StoredAccount) ?? null,
+    records: recordKeys.flatMap(key => parseValue(key, StoredRecordValue) ?? []),
+    settings: parseValue(SETTINGS_KEY, StoredSettings),
+  };
+  if (Object.keys(invalidEntries).length > 0) throw new InvalidStorageError(invalidEntries);
+  return state;
+}
+
+/** Moves invalid values to quarantine keys, and rewinds the cursor so that the server's copies are pulled. */
+export async function quarantineInvalidValues(
+  storage: KeyValueStorage,
+  { invalidEntries }: InvalidStorageError,
+): Promise<void> {
+  const entries = Object.fromEntries(
+    Object.entries(invalidEntries).map(([key, value]) => [`${QUARANTINE_KEY_PREFIX}${key}`, value]),
+  );
+  const account = v.safeParse(StoredAccount, await storage.getItem(ACCOUNT_KEY));
+  if (account.success) entries[ACCOUNT_KEY] = JSON.stringify({ ...account.output, cursor: 0 });
+  await storage.setMany(entries);
+  await storage.removeMany(Object.keys(invalidEntries));
+}

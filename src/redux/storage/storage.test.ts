@@ -1,0 +1,67 @@
+import { createSignedInDevice } from '../../../test/createTestDevice';
+import { buildProfile } from '../../../test/factories';
+import { createRuntime } from '../createRuntime';
+import { saveProfile, selectProfile } from '../profile';
+import { selectUnsyncedCount } from '../records/selectors';
+import { InvalidStorageError, quarantineInvalidValues } from './loadStoredState';
+
+async function createDeviceWithEdit() {
+  const device = await createSignedInDevice();
+  device.store.dispatch(saveProfile(buildProfile()));
+  await device.flushStorage();
+  return device;
+}
+
+it('restores a record and its queue entry after a restart', async () => {
+  const { services } = await createDeviceWithEdit();
+  const state = (await createRuntime(services)).store.getState();
+  expect([selectProfile(state), selectUnsyncedCount(state)]).toEqual([buildProfile(), 1]);
+});
+
+it('overwrites nothing when a read fails', async () => {
+  const { services, memory, behaviors } = await createDeviceWithEdit();
+  const valuesBefore = new Map(memory.values);
+  behaviors.storage = 'unreadable';
+  await expect(createRuntime(services)).rejects.toThrow('unreadable');
+  expect(memory.values).toEqual(valuesBefore);
+});
+
+it.each(['account', 'persist:settings', 'record:profile/me'])(
+  'overwrites nothing when %s is invalid',
+  async key => {
+    const { services, memory } = await createDeviceWithEdit();
+    memory.values.set(key, '{"truncated');
+    const valuesBefore = new Map(memory.values);
+    await expect(createRuntime(services)).rejects.toBeInstanceOf(InvalidStorageError);
+    expect(memory.values).toEqual(valuesBefore);
+  },
+);
+
+it('opens after an invalid value is quarantined, and keeps that value', async () => {
+  const { services, memory } = await createDeviceWithEdit();
+  memory.values.set('record:estimate/1', '{"truncated');
+  await quarantineInvalidValues(
+    services.storage,
+    await createRuntime(services).catch(error => error),
+  );
+  expect(selectProfile((await createRuntime(services)).store.getState())).toEqual(buildProfile());
+  expect(memory.values.get('quarantine:record:estimate/1')).toBe('{"truncated');
+});
+
+it('reports a failed write', async () => {
+  const { store, behaviors, flushStorage } = await createSignedInDevice();
+  behaviors.storage = 'full';
+  store.dispatch(saveProfile(buildProfile()));
+  await flushStorage();
+  expect(store.getState().status.hasStorageError).toBe(true);
+});
+
+it('writes a failed batch once storage works again', async () => {
+  const { store, services, behaviors, flushStorage } = await createSignedInDevice();
+  behaviors.storage = 'full';
+  store.dispatch(saveProfile(buildProfile()));
+  await flushStorage();
+  behaviors.storage = 'working';
+  await flushStorage();
+  expect(selectProfile((await createRuntime(services)).store.getState())).toEqual(buildProfile());
+});

@@ -1,0 +1,91 @@
+import {
+  combineSlices,
+  configureStore,
+  type Middleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import type { ApiClient } from '../api/ApiClient';
+import type { CoreServices } from '../services/types';
+import { accountSlice } from './slice/accountSlice';
+import { entitlementSlice } from './slice/entitlementSlice';
+import { preferencesSlice } from './slice/preferencesSlice';
+import { createRecordsState, isRecordsAction, recordsSlice } from './slice/recordsSlice';
+import { statusSlice } from './slice/statusSlice';
+import type { AccountStorage } from './storage/AccountStorage';
+import type { StoredState } from './storage/loadStoredState';
+import { ACCOUNT_KEY, getRecordStorageKey, PERSIST_CONFIG_KEY } from './storage/storageKeys';
+
+const rootReducer = combineSlices(
+  accountSlice,
+  entitlementSlice,
+  preferencesSlice,
+  recordsSlice,
+  statusSlice,
+);
+
+export interface ThunkContext {
+  services: CoreServices;
+  api: ApiClient;
+  accountStorage: AccountStorage;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
+export type AppThunk<TResult = void> = ThunkAction<TResult, RootState, ThunkContext, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+function createStorageMiddleware(accountStorage: AccountStorage): Middleware<object, RootState> {
+  return store => next => action => {
+    const previousAccount = store.getState().account;
+    const result = next(action);
+    const { account } = store.getState();
+    const records = isRecordsAction(action) ? action.payload.records : [];
+    if (account && (account !== previousAccount || records.length > 0)) {
+      accountStorage.write([
+        [ACCOUNT_KEY, account],
+        ...records.map((record): [string, unknown] => [getRecordStorageKey(record), record]),
+      ]);
+    }
+    return result;
+  };
+}
+
+export function createAppStore(
+  stored: StoredState,
+  context: ThunkContext,
+  onSettingsWriteError: () => void,
+): AppStore {
+  const reducer = persistReducer<RootState>(
+    {
+      key: PERSIST_CONFIG_KEY,
+      version: 1,
+      storage: context.services.storage,
+      whitelist: ['entitlement', 'preferences'],
+      getStoredState: () => Promise.resolve(stored.settings),
+      // The default timeout rehydrates empty state after 5 s.
+      timeout: 0,
+      writeFailHandler: onSettingsWriteError,
+    },
+    rootReducer,
+  );
+
+  return configureStore({
+    reducer,
+    // redux-persist's types require every slice, although the reducer fills in the missing ones.
+    preloadedState: {
+      account: stored.account,
+      records: createRecordsState(stored.account ? stored.records : []),
+    } as ReturnType<typeof reducer>,
+    // The two development checks traverse every record on each action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(createStorageMiddleware(context.accountStorage)),
+  });
+}

@@ -1,0 +1,104 @@
+import { createDeferred, createSignedInDevice } from '../../../test/createTestDevice';
+import { buildEstimate, buildProfile } from '../../../test/factories';
+import { buildErrorResponse, buildPage } from '../../../test/httpStub';
+import { signIn, signOut } from '../account';
+import { saveProfile, selectProfile } from '../profile';
+import { selectStoredRecord, selectUnsyncedCount } from '../records/selectors';
+import { saveRecord } from '../records/writeRecords';
+
+const buildRemoteProfile = (data, updatedAt = '2027-01-10T11:00:00.000Z') => ({
+  type: 'profile',
+  id: 'me',
+  data,
+  updatedAt,
+  revision: 5,
+});
+
+async function createDeviceWithProfile(data = buildProfile(), updatedAt = undefined) {
+  const device = await createSignedInDevice();
+  device.handlers['GET /sync'] = () => buildPage([buildRemoteProfile(data, updatedAt)], 5);
+  await device.sync.syncNow();
+  return device;
+}
+
+function holdResponse(handlers, route, createResponse = handlers[route]) {
+  const [received, released] = [createDeferred(), createDeferred()];
+  const originalHandler = handlers[route];
+  handlers[route] = async request => {
+    handlers[route] = originalHandler;
+    received.resolve();
+    await released.promise;
+    return createResponse(request);
+  };
+  return { received: received.promise, release: released.resolve };
+}
+
+it('queues nothing when saved data is unchanged', async () => {
+  const { store } = await createDeviceWithProfile();
+  store.dispatch(saveProfile(buildProfile()));
+  expect(selectUnsyncedCount(store.getState())).toBe(0);
+});
+
+it('stamps an edit later than the version that it edits', async () => {
+  const { store } = await createDeviceWithProfile(buildProfile(), '2027-01-10T12:00:30.000Z');
+  store.dispatch(saveProfile(buildProfile({ title: 'Edited' })));
+  expect(selectStoredRecord(store.getState(), 'profile', 'me').updatedAt).toBe(
+    '2027-01-10T12:00:30.001Z',
+  );
+});
+
+it('stamps an edit with server time when the device clock is days ahead', async () => {
+  const { store, sync, clock } = await createSignedInDevice();
+  clock.now = new Date('2027-01-15T12:00:00.000Z');
+  await sync.syncNow();
+  store.dispatch(saveProfile(buildProfile()));
+  expect(selectStoredRecord(store.getState(), 'profile', 'me').updatedAt).toBe(
+    '2027-01-10T12:00:00.000Z',
+  );
+});
+
+it('keeps an edit that is made while its previous version is being pushed', async () => {
+  const { store, sync, handlers } = await createSignedInDevice();
+  const push = holdResponse(handlers, 'PUT /sync');
+  store.dispatch(saveProfile(buildProfile({ title: 'First' })));
+  const syncRun = sync.syncNow();
+  await push.received;
+  store.dispatch(saveProfile(buildProfile({ title: 'Second' })));
+  push.release();
+  await syncRun;
+  expect(selectStoredRecord(store.getState(), 'profile', 'me')).toMatchObject({
+    data: { title: 'Second' },
+    syncStatus: 'pending',
+  });
+});
+
+it('keeps a refused record and pushes the next one', async () => {
+  const { store, sync, handlers } = await createSignedInDevice();
+  handlers['PUT /sync/estimate/refused'] = () => buildErrorResponse(400, 'invalid_request');
+  store.dispatch(saveRecord('estimate', 'refused', buildEstimate()));
+  store.dispatch(saveRecord('estimate', 'accepted', buildEstimate()));
+  await sync.syncNow();
+  expect(store.getState().records.byType.estimate).toMatchObject({
+    refused: { syncStatus: 'refused' },
+    accepted: { syncStatus: 'synced' },
+  });
+});
+
+it('gives a second account nothing from a delayed pull of the first', async () => {
+  const { store, sync, handlers, requests, memory, flushStorage } = await createSignedInDevice();
+  const pull = holdResponse(handlers, 'GET /sync', () =>
+    buildPage([buildRemoteProfile(buildProfile())], 5),
+  );
+  const delayedSync = sync.syncNow();
+  await pull.received;
+  store.dispatch(saveRecord('estimate', 'unsynced', buildEstimate()));
+  await store.dispatch(signOut());
+  await store.dispatch(signIn('b@example.com', '123456'));
+  pull.release();
+  await Promise.all([delayedSync, sync.syncNow()]);
+  await flushStorage();
+
+  expect(selectProfile(store.getState())).toBeUndefined();
+  expect([...memory.values.keys()].filter(key => key.startsWith('record:'))).toEqual([]);
+  expect(requests.filter(request => request.route.startsWith('PUT'))).toEqual([]);
+});

@@ -1,0 +1,78 @@
+import { hasErrorCode } from '../../api/ApiError';
+import type { SyncRecord } from '../../api/generated';
+import { pullRecords, pushRecord } from '../../api/syncApi';
+import type { CoreServices } from '../../services/types';
+import { pageReceived, pushAcknowledged, pushRefused } from '../actions';
+import type { StoredRecord } from '../records/recordTypes';
+import { selectStoredRecord, selectUnsyncedRecords } from '../records/selectors';
+import type { AppThunk } from '../store';
+
+export function computeClockOffset(serverTime: string, services: CoreServices): number {
+  return Date.parse(serverTime) - services.getCurrentTime().getTime();
+}
+
+function markSynced(record: SyncRecord): StoredRecord {
+  return { ...record, syncStatus: 'synced' };
+}
+
+function isNewerThanLocal(remote: SyncRecord, local: StoredRecord | undefined): boolean {
+  if (!local) return true;
+  return local.syncStatus === 'synced'
+    ? remote.revision > local.revision
+    : remote.updatedAt > local.updatedAt;
+}
+
+function pushOneRecord(record: StoredRecord): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, services }) => {
+    // An edit made during the request stays pending and is pushed next.
+    const isUnchanged = (): boolean =>
+      selectStoredRecord(getState(), record.type, record.id) === record;
+    if (!isUnchanged()) return;
+    try {
+      const response = await pushRecord(api, record);
+      const records = isUnchanged() ? [markSynced(response.record)] : [];
+      dispatch(
+        pushAcknowledged({
+          records,
+          clockOffsetMs: computeClockOffset(response.serverTime, services),
+        }),
+      );
+    } catch (error) {
+      if (!hasErrorCode(error, 'invalid_request', 'body_too_large', 'record_limit_exceeded'))
+        throw error;
+      if (isUnchanged()) dispatch(pushRefused({ records: [{ ...record, syncStatus: 'refused' }] }));
+    }
+  };
+}
+
+/** A record that the server refuses is marked and does not block the others. */
+export function pushRecords(syncStatus: 'pending' | 'refused'): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const record of selectUnsyncedRecords(getState(), syncStatus))
+      await dispatch(pushOneRecord(record));
+  };
+}
+
+export function pullChanges(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, services }) => {
+    let cursor = getState().account?.cursor ?? 0;
+    let hasMore = true;
+    while (hasMore) {
+      const page = await pullRecords(api, cursor);
+      ({ cursor, hasMore } = page);
+      const records = page.records
+        .filter(remote =>
+          isNewerThanLocal(remote, selectStoredRecord(getState(), remote.type, remote.id)),
+        )
+        .map(markSynced);
+      dispatch(
+        pageReceived({
+          records,
+          cursor,
+          hasMore,
+          clockOffsetMs: computeClockOffset(page.serverTime, services),
+        }),
+      );
+    }
+  };
+}

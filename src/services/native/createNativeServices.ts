@@ -1,0 +1,24 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import { getNumberFormatSettings, getTimeZone } from 'react-native-localize';
+import { randomBytes } from 'react-native-quick-crypto';
+import { v4 as createUuid } from 'uuid';
+import { releaseBilling } from '../billing';
+import { bundledDataset } from '../bundledDataset';
+import type { Services } from '../types';
+import { keychainTokenStore } from './keychainTokenStore';
+import { createNetInfoMonitor } from './netInfoMonitor';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    httpClient: axios.create({ baseURL: apiUrl }),
+    storage: createAsyncStorage('worthdial'),
+    tokenStore: keychainTokenStore,
+    network: createNetInfoMonitor(),
+    billing: releaseBilling,
+    bundledDataset,
+    locale: { getNumberSeparators: getNumberFormatSettings, getTimeZone },
+    createId: () => createUuid({ random: randomBytes(16) }),
+    getCurrentTime: () => new Date(),
+  };
+}

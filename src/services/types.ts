@@ -1,0 +1,23 @@
+import type { AxiosInstance } from 'axios';
+import type { Dataset } from '../api/generated';
+import type { Billing } from './billing';
+import type { DeviceLocale } from './deviceLocale';
+import type { NetworkMonitor } from './networkMonitor';
+import type { KeyValueStorage } from './storage';
+import type { TokenStore } from './tokenStore';
+
+/** The services that the store and sync need; they run without React Native. */
+export interface CoreServices {
+  httpClient: AxiosInstance;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  network: NetworkMonitor;
+  billing: Billing;
+  bundledDataset: Dataset;
+  locale: DeviceLocale;
+  createId: () => string;
+  getCurrentTime: () => Date;
+}
+
+/** Everything that an entry point passes to `App`. */
+export type Services = CoreServices;
