@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { useColors } from '../context/ThemeContext';
+import { typography, type ColorName, type TextVariant } from '../theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Text
+      {...textProps}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { createThemedStyles } from '../context/ThemeContext';
+import { radius, shadows, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { useTabBarClearance } from './layout/tabBarMetrics';
+import type { LabelledAction } from './Notice';
+import { Touchable } from './Touchable';
+
+/** Toasts render beneath an open modal, so show one after the modal closes. */
+export function showToast(message: string, action?: LabelledAction): void {
+  Toast.show({
+    type: 'message',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? 7000 : 2500,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function MessageToast({
+  text1,
+  props: { action },
+  hide,
+  isVisible,
+}: ToastConfigParams<{ action?: LabelledAction }>): ReactNode {
+  const styles = useStyles();
+  if (!isVisible) return null;
+  return (
+    <View style={styles.toast}>
+      <AppText color="card" style={styles.message}>
+        {text1}
+      </AppText>
+      {action && (
+        <Touchable
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <AppText variant="label" color="inverseLink">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  message: (params: ToastConfigParams<{ action?: LabelledAction }>) => <MessageToast {...params} />,
+};
+
+export function ToastHost(): ReactNode {
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={useTabBarClearance() + spacing.sm}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.gap },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+}));

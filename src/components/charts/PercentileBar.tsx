@@ -1,0 +1,123 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Currency } from '../../api/generated';
+import { useServices } from '../../context/ServicesContext';
+import { createThemedStyles, useColors } from '../../context/ThemeContext';
+import type { Percentiles } from '../../domain/estimate/score';
+import { formatAmount, formatCompactAmount } from '../../domain/money/formatAmount';
+import { radius, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { MARKER_LABEL_HEIGHT, PayMarker } from './PayMarker';
+import { getBarFraction, spreadLabels } from './percentileBarLayout';
+
+const PERCENTILE_KEYS = ['p25', 'p50', 'p75', 'p90'] as const;
+const SEGMENTS = [
+  { from: 'p25', to: 'p50', color: 'chartLow' },
+  { from: 'p50', to: 'p75', color: 'chartMiddle' },
+  { from: 'p75', to: 'p90', color: 'chartHigh' },
+] as const;
+const LABEL_CHARACTER_WIDTH = 8.5;
+const MIN_LABEL_WIDTH = 52;
+
+interface PercentileBarProps {
+  percentiles: Percentiles;
+  pay: string | null;
+  currency: Pick<Currency, 'symbol' | 'minorUnitCount'>;
+}
+
+export function PercentileBar({ percentiles, pay, currency }: PercentileBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const separators = useServices().locale.getNumberSeparators();
+  const [width, setWidth] = useState(0);
+
+  const getX = (amount: string): number =>
+    width * getBarFraction(Number(amount), Number(percentiles.p25), Number(percentiles.p90));
+  const formatFull = (amount: string): string =>
+    formatAmount(amount, { ...currency, minorUnitCount: 0 }, separators);
+  const labels = PERCENTILE_KEYS.map(key =>
+    formatCompactAmount(percentiles[key], currency, separators),
+  );
+  const textWidth =
+    Math.max(...labels.map(label => label.length)) * LABEL_CHARACTER_WIDTH + spacing.sm;
+  const labelWidth = Math.min(Math.max(textWidth, MIN_LABEL_WIDTH), width / labels.length);
+  const labelCenters = spreadLabels(
+    PERCENTILE_KEYS.map(key => getX(percentiles[key])),
+    labelWidth,
+    width,
+  );
+  const description = [
+    t('estimate.bar.description', {
+      p25: formatFull(percentiles.p25),
+      p50: formatFull(percentiles.p50),
+      p75: formatFull(percentiles.p75),
+      p90: formatFull(percentiles.p90),
+    }),
+    ...(pay ? [t('estimate.bar.payDescription', { amount: formatFull(pay) })] : []),
+  ].join(' ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      <View style={[styles.track, { marginTop: pay ? MARKER_LABEL_HEIGHT : spacing.sm }]}>
+        {SEGMENTS.map(({ from, to, color }) => {
+          const left = getX(percentiles[from]);
+          const segmentWidth = Math.max(getX(percentiles[to]) - left - 2, 2);
+          return (
+            <View
+              key={from}
+              style={[
+                styles.segment,
+                { left: left + 1, width: segmentWidth, backgroundColor: colors[color] },
+              ]}
+            />
+          );
+        })}
+      </View>
+      <View style={styles.labels}>
+        {width > 0 &&
+          PERCENTILE_KEYS.map((key, index) => (
+            <View
+              key={key}
+              style={[
+                styles.label,
+                { width: labelWidth, left: (labelCenters[index] ?? 0) - labelWidth / 2 },
+              ]}
+            >
+              <AppText
+                variant={textWidth > labelWidth ? 'captionStrong' : 'label'}
+                allowFontScaling={false}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {labels[index]}
+              </AppText>
+              <AppText variant="caption" color="secondaryText" allowFontScaling={false}>
+                {t(`estimate.bar.${key}`)}
+              </AppText>
+            </View>
+          ))}
+      </View>
+      {pay && width > 0 ? (
+        <PayMarker
+          label={t('estimate.bar.you', { amount: formatCompactAmount(pay, currency, separators) })}
+          x={getX(pay)}
+          barWidth={width}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: { height: 14, borderRadius: radius.pill, backgroundColor: colors.inset },
+  segment: { position: 'absolute', top: 0, bottom: 0, borderRadius: 4 },
+  labels: { height: 40, marginTop: spacing.sm },
+  label: { position: 'absolute', alignItems: 'center' },
+}));

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { radius, shadows, sizes, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+interface SegmentedControlProps<TValue extends string> {
+  accessibilityLabel: string;
+  values: readonly TValue[];
+  selectedValue: TValue;
+  getLabel: (value: TValue) => string;
+  onSelect: (value: TValue) => void;
+}
+
+export function SegmentedControl<TValue extends string>({
+  accessibilityLabel,
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+}: SegmentedControlProps<TValue>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+      {values.map(value => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant={isSelected ? 'label' : 'body'}
+              color={isSelected ? 'link' : 'secondaryText'}
+            >
+              {getLabel(value)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radius.input,
+    backgroundColor: colors.inset,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.button,
+  },
+  selected: { backgroundColor: colors.card, boxShadow: shadows.card },
+}));

@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { findOccupation, matchTitle, searchOccupations } from '../../domain/title/matchTitle';
+import { useDataset } from '../../hooks/useDataset';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { SearchSheet } from '../modal/SearchSheet';
+import type { JobForm } from './useJobForm';
+
+const MAX_OPTION_COUNT = 30;
+
+/** Shows the occupation that `title` matched, and lets the user choose another. */
+export function OccupationMatch({ form, title }: { form: JobForm; title: string }): ReactNode {
+  const { t } = useTranslation();
+  const dataset = useDataset();
+  const { field } = useController({ control: form.control, name: 'occupationCode' });
+  const [isOpen, setIsOpen] = useState(false);
+  const occupation = findOccupation(dataset, field.value ?? '');
+
+  function describeMatch(): { message: string; actionLabel: string } {
+    if (occupation) {
+      return {
+        message: t('fields.title.matched', { occupation: occupation.title }),
+        actionLabel: t('fields.title.change'),
+      };
+    }
+    return matchTitle(dataset, title).status === 'vague'
+      ? { message: t('fields.title.vague'), actionLabel: t('fields.title.choose') }
+      : { message: t('fields.title.unknown'), actionLabel: t('fields.title.seeNearMatches') };
+  }
+  const { message, actionLabel } = describeMatch();
+
+  return (
+    <View style={styles.row}>
+      <Icon
+        name={occupation ? 'check-circle' : 'help-circle-outline'}
+        size={16}
+        color={occupation ? 'success' : 'warning'}
+      />
+      <AppText
+        variant="caption"
+        color={occupation ? 'secondaryText' : 'warning'}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      <Button variant="link" label={actionLabel} onPress={() => setIsOpen(true)} />
+      <SearchSheet
+        title={t('fields.title.sheetTitle')}
+        searchLabel={t('fields.title.search')}
+        noResultsText={t('fields.title.noResults')}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        selectedValue={field.value}
+        findOptions={query =>
+          searchOccupations(dataset, query.trim() || title)
+            .slice(0, MAX_OPTION_COUNT)
+            .map(option => ({ value: option.code, title: option.title }))
+        }
+        onSelect={field.onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { spacing } from '../../theme';
+
+interface ScreenProps extends PropsWithChildren {
+  /** Fixed above the content; it owns the top safe area. */
+  header?: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content scrolls itself, as a list does. */
+  isScrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** Owns the bottom safe area, keyboard avoidance and scrolling of a stack screen. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  contentStyle,
+  scrollRef,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.gap);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: spacing.md + (footer ? 0 : bottomInset) },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.screen, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

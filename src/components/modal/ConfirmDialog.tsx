@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { radius, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
+import { AppModal, type ModalProps } from './AppModal';
+
+interface ConfirmDialogProps extends ModalProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+}
+
+export function ConfirmDialog({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isDestructive = false,
+  isBusy = false,
+  children,
+  ...modalProps
+}: ConfirmDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <AppModal {...modalProps} position="center" accessibilityLabel={title}>
+      <ScrollView
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={styles.summary}>
+          <IconTile icon={icon} tone={isDestructive ? 'error' : 'brand'} size={64} isRound />
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          <AppText color="secondaryText" align="center">
+            {message}
+          </AppText>
+        </View>
+        {children}
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isLoading={isBusy}
+          onPress={onConfirm}
+        />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="link"
+          onPress={modalProps.onClose}
+        />
+      </ScrollView>
+    </AppModal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  dialog: {
+    flexGrow: 0,
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.xxl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.gap },
+  summary: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+}));

@@ -1,0 +1,25 @@
+import auth from './auth.json';
+import common from './common.json';
+import estimate from './estimate.json';
+import fields from './fields.json';
+import home from './home.json';
+import offer from './offer.json';
+import paywall from './paywall.json';
+import profile from './profile.json';
+import resume from './resume.json';
+import settings from './settings.json';
+import status from './status.json';
+
+export const en = {
+  auth,
+  common,
+  estimate,
+  fields,
+  home,
+  offer,
+  paywall,
+  profile,
+  resume,
+  settings,
+  status,
+};

@@ -1,0 +1,73 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon, type IconName } from '../components/Icon';
+import { useTabBarOffset } from '../components/layout/tabBarMetrics';
+import { Touchable } from '../components/Touchable';
+import { createThemedStyles } from '../context/ThemeContext';
+import { radius, shadows, sizes, spacing } from '../theme';
+import type { TabParams } from './types';
+
+const ICONS_BY_TAB: Record<keyof TabParams, { active: IconName; inactive: IconName }> = {
+  Home: { active: 'home', inactive: 'home-outline' },
+  Estimates: { active: 'chart-box', inactive: 'chart-box-outline' },
+  Resumes: { active: 'file-document', inactive: 'file-document-outline' },
+  Offers: { active: 'briefcase', inactive: 'briefcase-outline' },
+  Settings: { active: 'cog', inactive: 'cog-outline' },
+};
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { bottom: useTabBarOffset() }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParams;
+        const isActive = index === state.index;
+        const color = isActive ? 'link' : 'secondaryText';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon
+              name={ICONS_BY_TAB[name][isActive ? 'active' : 'inactive']}
+              size={24}
+              color={color}
+            />
+            <AppText
+              variant={isActive ? 'captionStrong' : 'caption'}
+              color={color}
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={styles.label}
+            >
+              {t(`common.tabs.${name}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  label: { fontSize: 11 },
+}));

@@ -1,0 +1,7 @@
+export interface AuthParams {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignInCode: { email: string };
+  FirstSync: undefined;
+  ProfileSetup: undefined;
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { useServices } from '../../context/ServicesContext';
+import { describeErrorCode } from '../../i18n/describeError';
+import { useAppSelector } from '../../redux/hooks';
+import { spacing } from '../../theme';
+import { SignOutLink } from './components/SignOutLink';
+
+/** Shown after sign-in until the account's records have been pulled once. */
+export function FirstSyncScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useServices();
+  const { isOnline, isSyncing, syncErrorCode } = useAppSelector(state => state.status);
+  const errorCode = isOnline ? syncErrorCode : 'offline';
+  return (
+    <Screen
+      header={<TabHeader title={t('common.appName')} />}
+      contentStyle={{ paddingTop: spacing.md }}
+    >
+      {errorCode && !isSyncing ? (
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="warning"
+          title={t('status.firstSync.failedTitle')}
+          text={describeErrorCode(errorCode, t)}
+          action={{ label: t('common.retry'), onPress: () => void sync.syncNow() }}
+        >
+          <SignOutLink />
+        </EmptyState>
+      ) : (
+        <>
+          <Skeleton height={220} />
+          <Skeleton height={88} />
+          <Skeleton height={128} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Estimate } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { BandBadge } from '../../../components/BandBadge';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { SwipeTouchable } from '../../../components/Touchable';
+import { formatDate } from '../../../domain/dates';
+import { useMoney } from '../../../hooks/useMoney';
+import { spacing } from '../../../theme';
+
+export function EstimateRow({
+  estimate,
+  onPress,
+}: {
+  estimate: Estimate;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const money = useMoney();
+  return (
+    <SwipeTouchable onPress={onPress}>
+      <Card style={styles.card}>
+        <View style={styles.text}>
+          <AppText variant="label">{estimate.title}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {[
+              t(`common.levels.${estimate.level}`),
+              estimate.cityName,
+              formatDate(estimate.createdAt),
+            ].join(' · ')}
+          </AppText>
+          <View style={styles.figures}>
+            <AppText variant="title">
+              {money.formatWholeAmount(estimate.p50, estimate.currency)}
+            </AppText>
+            {estimate.band && <BandBadge band={estimate.band} />}
+            {estimate.isApproximate && (
+              <Badge tone="neutral" label={t('estimate.result.approximate')} />
+            )}
+          </View>
+        </View>
+        <Icon name="chevron-right" />
+      </Card>
+    </SwipeTouchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+});
