@@ -3,6 +3,8 @@ export const BEHAVIOR_OPTIONS = {
   network: ['online', 'offline'],
   storage: ['working', 'unreadable', 'full'],
   billing: ['succeed', 'cancel', 'fail', 'offline', 'no-plans'],
+  tracking: ['allow', 'refuse'],
+  pdfExport: ['succeed', 'slow', 'fail'],
 } as const;
 
 export type StandInName = keyof typeof BEHAVIOR_OPTIONS;

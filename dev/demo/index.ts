@@ -1,10 +1,12 @@
 import type { SeedRecord } from '../devServerClient';
 import { buildFreeEstimateRecords, buildProEstimateRecords } from './estimates';
+import { buildFreeOfferRecords, buildProOfferRecords } from './offers';
+import { buildFreeResumeRecords, buildProResumeRecords } from './resumes';
 
 export function buildFreeDemoRecords(): SeedRecord[] {
-  return [...buildFreeEstimateRecords()];
+  return [...buildFreeEstimateRecords(), ...buildFreeOfferRecords(), ...buildFreeResumeRecords()];
 }
 
 export function buildProDemoRecords(): SeedRecord[] {
-  return [...buildProEstimateRecords()];
+  return [...buildProEstimateRecords(), ...buildProOfferRecords(), ...buildProResumeRecords()];
 }

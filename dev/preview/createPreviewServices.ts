@@ -10,6 +10,8 @@ import type { Services } from '../../src/services/types';
 import { addStorageFaults } from '../standIns/addStorageFaults';
 import { createStandIns } from '../standIns/createStandIns';
 import { getBrowserBehavior } from './browserBehaviors';
+import { browserFileSharer } from './browserFileSharer';
+import { previewResumeServices } from './previewResumeServices';
 
 declare global {
   interface Window {
@@ -62,6 +64,9 @@ export function createPreviewServices(): Services {
     locale: browserLocale,
     createId: () => createUuid(),
     getCurrentTime: () => new Date(),
+    fileSharer: browserFileSharer,
+    clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
+    ...previewResumeServices,
     ...createStandIns(getBrowserBehavior),
   };
 }

@@ -3,6 +3,7 @@ import express from 'express';
 import { createApp } from '../src/createApp.ts';
 import { createDependencies } from '../src/createDependencies.ts';
 import { startServer, stopOnSignal } from '../src/startServer.ts';
+import { createAiStandIn } from './ai/standIn.ts';
 import { createControlRouter } from './controlRouter.ts';
 import { createDevConfig } from './devConfig.ts';
 import {
@@ -20,10 +21,19 @@ await createDatabaseIfMissing(databaseUrl);
 const inbox = await startLocalInbox(message => {
   if (!temporaryDatabase) console.log(`Sign-in code for ${message.to}: ${message.code}`);
 });
-const dependencies = await createDependencies(
-  createDevConfig({ SMTP_URL: inbox.smtpUrl, ...process.env, DATABASE_URL: databaseUrl }),
-);
+const config = createDevConfig({
+  SMTP_URL: inbox.smtpUrl,
+  ...process.env,
+  DATABASE_URL: databaseUrl,
+});
+const aiStandIn = createAiStandIn(config);
+const dependencies = {
+  ...(await createDependencies(config)),
+  ...aiStandIn.dependencies,
+  receiptVerifier: fakeReceiptVerifier,
+};
 const app = express()
+  .use('/dev/ai', aiStandIn.controlRouter)
   .use('/dev', createControlRouter(dependencies, inbox))
   .use(createApp(dependencies));
 const server = await startServer(app, dependencies);

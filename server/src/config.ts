@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { aiConfigEntries } from './ai/config.ts';
 
 const PositiveInteger = v.pipe(v.string(), v.digits(), v.toNumber(), v.minValue(1));
 const NonNegativeInteger = v.pipe(v.string(), v.digits(), v.toNumber());
@@ -18,6 +19,7 @@ const ConfigSchema = v.object({
   SIGN_IN_REQUESTS_PER_IP_PER_HOUR: v.optional(PositiveInteger, '120'),
   PUBLIC_REQUESTS_PER_IP_PER_MINUTE: v.optional(PositiveInteger, '600'),
   REQUESTS_PER_USER_PER_MINUTE: v.optional(PositiveInteger, '6000'),
+  ...aiConfigEntries,
 });
 
 export type Config = v.InferOutput<typeof ConfigSchema>;

@@ -1,9 +1,11 @@
+import { createAiDependencies } from './ai/dependencies.ts';
 import { createSmtpMailer } from './auth/mailer.ts';
 import type { Config } from './config.ts';
 import { runMigrations } from './database/migrations.ts';
 import { openDatabase } from './database/openDatabase.ts';
 import { loadDataset } from './dataset/loadDataset.ts';
 import type { Dependencies } from './dependencies.ts';
+import { releaseReceiptVerifier } from './entitlement/receiptVerifier.ts';
 import { createLogger } from './logger.ts';
 
 /** Builds the release dependencies on a migrated database. */
@@ -16,6 +18,8 @@ export async function createDependencies(config: Config): Promise<Dependencies> 
     database,
     dataset: await loadDataset(config.DATASET_DIRECTORY),
     mailer: createSmtpMailer(config),
+    receiptVerifier: releaseReceiptVerifier,
     getCurrentTime: () => new Date(),
+    ...createAiDependencies(config),
   };
 }

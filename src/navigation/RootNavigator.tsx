@@ -9,6 +9,8 @@ import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import { RootStack } from './RootStack';
 import { estimateRoutes } from './routes/estimateRoutes';
+import { offerRoutes } from './routes/offerRoutes';
+import { resumeRoutes } from './routes/resumeRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { TabNavigator } from './TabNavigator';
 
@@ -35,6 +37,8 @@ export function RootNavigator(): ReactNode {
         <>
           <RootStack.Screen name="Tabs" component={TabNavigator} />
           {estimateRoutes}
+          {offerRoutes}
+          {resumeRoutes}
           {settingsRoutes}
         </>
       )}

@@ -1,8 +1,11 @@
 import type { AxiosInstance } from 'axios';
 import type { Dataset } from '../api/generated';
 import type { Billing } from './billing';
+import type { Clipboard } from './clipboard';
 import type { DeviceLocale } from './deviceLocale';
+import type { FileSharer } from './fileSharer';
 import type { NetworkMonitor } from './networkMonitor';
+import type { ResumeServices } from './resumeServices';
 import type { KeyValueStorage } from './storage';
 import type { TokenStore } from './tokenStore';
 
@@ -20,4 +23,7 @@ export interface CoreServices {
 }
 
 /** Everything that an entry point passes to `App`. */
-export type Services = CoreServices;
+export interface Services extends CoreServices, ResumeServices {
+  fileSharer: FileSharer;
+  clipboard: Clipboard;
+}

@@ -1,16 +1,16 @@
 import { Sequelize } from 'sequelize';
 import { defineUserModel } from '../account/model.ts';
+import { defineAiModels, type AiModels } from '../ai/model.ts';
 import { defineSessionModel, defineSignInCodeModel } from '../auth/models.ts';
-import { defineEntitlementModel } from '../entitlement/model.ts';
+import { defineEntitlementModels, type EntitlementModels } from '../entitlement/model.ts';
 import { defineRecordModel } from '../sync/model.ts';
 
-export interface Database {
+export interface Database extends AiModels, EntitlementModels {
   sequelize: Sequelize;
   users: ReturnType<typeof defineUserModel>;
   signInCodes: ReturnType<typeof defineSignInCodeModel>;
   sessions: ReturnType<typeof defineSessionModel>;
   records: ReturnType<typeof defineRecordModel>;
-  entitlements: ReturnType<typeof defineEntitlementModel>;
 }
 
 export async function connectToDatabase(databaseUrl: string): Promise<Sequelize> {
@@ -41,6 +41,7 @@ export async function openDatabase(databaseUrl: string): Promise<Database> {
     signInCodes: defineSignInCodeModel(sequelize),
     sessions: defineSessionModel(sequelize),
     records: defineRecordModel(sequelize),
-    entitlements: defineEntitlementModel(sequelize),
+    ...defineEntitlementModels(sequelize),
+    ...defineAiModels(sequelize),
   };
 }

@@ -14,10 +14,15 @@ export interface EntitlementRow extends Model<InferAttributes<EntitlementRow>> {
   expiresAt: Date;
 }
 
-export function defineEntitlementModel(sequelize: Sequelize): ModelStatic<EntitlementRow> {
-  return sequelize.define<EntitlementRow>('entitlement', {
+export interface EntitlementModels {
+  entitlements: ModelStatic<EntitlementRow>;
+}
+
+export function defineEntitlementModels(sequelize: Sequelize): EntitlementModels {
+  const entitlements = sequelize.define<EntitlementRow>('entitlement', {
     userId: { type: DataTypes.UUID, primaryKey: true },
     plan: DataTypes.TEXT,
     expiresAt: DataTypes.DATE,
   });
+  return { entitlements };
 }

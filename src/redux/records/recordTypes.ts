@@ -1,11 +1,20 @@
 import * as v from 'valibot';
-import type { Estimate, EstimateUsage, Profile } from '../../api/generated';
-import { vEstimate, vEstimateUsage, vProfile, vSyncRecord } from '../../api/generated/valibot.gen';
+import type { Estimate, EstimateUsage, Offer, Profile, Resume } from '../../api/generated';
+import {
+  vEstimate,
+  vEstimateUsage,
+  vOffer,
+  vProfile,
+  vResume,
+  vSyncRecord,
+} from '../../api/generated/valibot.gen';
 
 export interface DataByRecordType {
   profile: Profile;
   estimate: Estimate;
   estimateUsage: EstimateUsage;
+  offer: Offer;
+  resume: Resume;
 }
 
 export type RecordType = keyof DataByRecordType;
@@ -14,6 +23,8 @@ export const schemaByRecordType: Record<RecordType, v.GenericSchema> = {
   profile: vProfile,
   estimate: vEstimate,
   estimateUsage: vEstimateUsage,
+  offer: vOffer,
+  resume: vResume,
 };
 
 /**

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
 import axios from 'axios';
 import { getNumberFormatSettings, getTimeZone } from 'react-native-localize';
 import { randomBytes } from 'react-native-quick-crypto';
@@ -7,6 +8,8 @@ import { releaseBilling } from '../billing';
 import { bundledDataset } from '../bundledDataset';
 import type { Services } from '../types';
 import { keychainTokenStore } from './keychainTokenStore';
+import { nativeFileSharer } from './nativeFileSharer';
+import { nativeResumeServices } from './nativeResumeServices';
 import { createNetInfoMonitor } from './netInfoMonitor';
 
 export function createNativeServices(apiUrl: string): Services {
@@ -20,5 +23,8 @@ export function createNativeServices(apiUrl: string): Services {
     locale: { getNumberSeparators: getNumberFormatSettings, getTimeZone },
     createId: () => createUuid({ random: randomBytes(16) }),
     getCurrentTime: () => new Date(),
+    fileSharer: nativeFileSharer,
+    clipboard: { copyText: text => Clipboard.setString(text) },
+    ...nativeResumeServices,
   };
 }

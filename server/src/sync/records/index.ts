@@ -1,10 +1,14 @@
 import { Estimate, EstimateUsage } from './estimate.ts';
+import { namedOfferSchemas, Offer } from './offer.ts';
 import { Profile } from './profile.ts';
+import { namedResumeSchemas, Resume } from './resume.ts';
 
 export const schemaByRecordType = {
   profile: Profile,
   estimate: Estimate,
   estimateUsage: EstimateUsage,
+  offer: Offer,
+  resume: Resume,
 };
 
 export type RecordType = keyof typeof schemaByRecordType;
@@ -13,4 +17,6 @@ export const namedRecordSchemas = {
   Profile,
   Estimate,
   EstimateUsage,
+  ...namedOfferSchemas,
+  ...namedResumeSchemas,
 };

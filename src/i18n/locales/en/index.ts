@@ -1,5 +1,6 @@
 import auth from './auth.json';
 import common from './common.json';
+import dataset from './dataset.json';
 import estimate from './estimate.json';
 import fields from './fields.json';
 import home from './home.json';
@@ -13,6 +14,7 @@ import status from './status.json';
 export const en = {
   auth,
   common,
+  dataset,
   estimate,
   fields,
   home,

@@ -1,0 +1,9 @@
+import type { SeedRecord } from '../devServerClient';
+
+export function buildFreeOfferRecords(): SeedRecord[] {
+  return [];
+}
+
+export function buildProOfferRecords(): SeedRecord[] {
+  return [];
+}

@@ -1,0 +1,9 @@
+import type { SeedRecord } from '../devServerClient';
+
+export function buildFreeResumeRecords(): SeedRecord[] {
+  return [];
+}
+
+export function buildProResumeRecords(): SeedRecord[] {
+  return [];
+}

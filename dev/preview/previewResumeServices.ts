@@ -1,0 +1,3 @@
+import type { ResumeServices } from '../../src/services/resumeServices';
+
+export const previewResumeServices: ResumeServices = {};

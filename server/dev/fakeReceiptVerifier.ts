@@ -1,0 +1,1 @@
+export { releaseReceiptVerifier as fakeReceiptVerifier } from '../src/entitlement/receiptVerifier.ts';

@@ -1,0 +1,3 @@
+export type AiModels = object;
+
+export const defineAiModels: (sequelize: import('sequelize').Sequelize) => AiModels = () => ({});

@@ -1,0 +1,3 @@
+import type { Resource } from '../http/endpoint.ts';
+
+export const aiResource: Resource = { endpoints: [], schemas: {} };

@@ -1,0 +1,3 @@
+export interface OfferParams {
+  CostOfLiving: undefined;
+}

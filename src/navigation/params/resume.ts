@@ -1,0 +1,3 @@
+export interface ResumeParams {
+  TemplatePicker: undefined;
+}

@@ -1,0 +1,3 @@
+import type { ResumeServices } from '../resumeServices';
+
+export const nativeResumeServices: ResumeServices = {};
