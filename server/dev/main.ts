@@ -6,6 +6,7 @@ import { startServer, stopOnSignal } from '../src/startServer.ts';
 import { createAiStandIn } from './ai/standIn.ts';
 import { createControlRouter } from './controlRouter.ts';
 import { createDevConfig } from './devConfig.ts';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier.ts';
 import {
   createDatabaseIfMissing,
   createTemporaryDatabase,
