@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Logo } from '../../components/Logo';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { ActivityIndicator, View } from 'react-native';
+import { createThemedStyles, useColors } from '../../context/ThemeContext';
 
-/** Continues the native launch screen while storage is read. */
+/** Continues the native launch screen's background while storage is read. */
 export function LaunchScreen(): ReactNode {
+  const colors = useColors();
   return (
     <View style={useStyles().screen}>
-      <Logo size={96} />
+      <ActivityIndicator aria-hidden size="large" color={colors.onBrand} />
     </View>
   );
 }
