@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
+  type ScrollView,
   View,
   type StyleProp,
   type ViewStyle,
@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
+import { KeyboardScrollView } from './KeyboardScrollView';
 
 interface ScreenProps extends PropsWithChildren {
   /** Fixed above the content; it owns the top safe area. */
@@ -36,9 +37,8 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header}
       {isScrollable ? (
-        <ScrollView
+        <KeyboardScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
             { paddingBottom: spacing.md + (footer ? 0 : bottomInset) },
@@ -46,7 +46,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </KeyboardScrollView>
       ) : (
         <View style={[styles.screen, contentStyle]}>{children}</View>
       )}
