@@ -17,7 +17,7 @@ import { createRecordsState, isRecordsAction, recordsSlice } from './slice/recor
 import { statusSlice } from './slice/statusSlice';
 import type { AccountStorage } from './storage/AccountStorage';
 import type { StoredState } from './storage/loadStoredState';
-import { ACCOUNT_KEY, getRecordStorageKey, PERSIST_CONFIG_KEY } from './storage/storageKeys';
+import { PERSIST_CONFIG_KEY } from './storage/storageKeys';
 
 const rootReducer = combineSlices(
   accountSlice,
@@ -45,10 +45,7 @@ function createStorageMiddleware(accountStorage: AccountStorage): Middleware<obj
     const { account } = store.getState();
     const records = isRecordsAction(action) ? action.payload.records : [];
     if (account && (account !== previousAccount || records.length > 0)) {
-      accountStorage.write([
-        [ACCOUNT_KEY, account],
-        ...records.map((record): [string, unknown] => [getRecordStorageKey(record), record]),
-      ]);
+      accountStorage.write(account, records);
     }
     return result;
   };

@@ -1,12 +1,15 @@
 import type { KeyValueStorage } from '../../services/storage';
-import { isAccountDataKey } from './storageKeys';
+import type { StoredRecord } from '../records/recordTypes';
+import type { Account } from '../slice/accountSlice';
+import { splitIntoBatches } from './splitIntoBatches';
+import { ACCOUNT_KEY, getRecordStorageKey, isAccountDataKey } from './storageKeys';
 
 /**
- * Writes the account and its records, one key each, in order. A failed batch stays buffered and is
- * part of the next one, so the stored cursor is never ahead of the stored records.
+ * Writes the account and its records, one key each. Values stay buffered until their write succeeds,
+ * and the account is written last, so the stored cursor is never ahead of the stored records.
  */
 export class AccountStorage {
-  private readonly buffer = new Map<string, unknown>();
+  private readonly buffer = new Map<string, Account | StoredRecord>();
   private lastOperation: Promise<void> = Promise.resolve();
 
   constructor(
@@ -14,8 +17,10 @@ export class AccountStorage {
     private readonly onWriteSettled: (result: { hasError: boolean }) => void,
   ) {}
 
-  write(entries: [key: string, value: unknown][]): void {
-    for (const [key, value] of entries) this.buffer.set(key, value);
+  write(account: Account, records: StoredRecord[]): void {
+    this.buffer.delete(ACCOUNT_KEY);
+    for (const record of records) this.buffer.set(getRecordStorageKey(record), record);
+    this.buffer.set(ACCOUNT_KEY, account);
     void this.flush();
   }
 
@@ -25,26 +30,29 @@ export class AccountStorage {
     return this.lastOperation;
   }
 
+  /** The account is removed first: records without an account are never loaded. */
   async erase(): Promise<void> {
     this.buffer.clear();
     await this.lastOperation;
-    await this.storage.removeMany((await this.storage.getAllKeys()).filter(isAccountDataKey));
+    await this.storage.removeItem(ACCOUNT_KEY);
+    const keys = (await this.storage.getAllKeys()).filter(isAccountDataKey);
+    for (const batch of splitIntoBatches(keys)) await this.storage.removeMany(batch);
   }
 
   private async writeBuffer(): Promise<void> {
-    const batch = [...this.buffer];
-    if (batch.length === 0) return;
+    if (this.buffer.size === 0) return;
     try {
-      await this.storage.setMany(
-        Object.fromEntries(batch.map(([key, value]) => [key, JSON.stringify(value)])),
-      );
+      for (const batch of splitIntoBatches([...this.buffer])) {
+        await this.storage.setMany(
+          Object.fromEntries(batch.map(([key, value]) => [key, JSON.stringify(value)])),
+        );
+        for (const [key, value] of batch) {
+          if (this.buffer.get(key) === value) this.buffer.delete(key);
+        }
+      }
+      this.onWriteSettled({ hasError: false });
     } catch {
       this.onWriteSettled({ hasError: true });
-      return;
     }
-    for (const [key, value] of batch) {
-      if (this.buffer.get(key) === value) this.buffer.delete(key);
-    }
-    this.onWriteSettled({ hasError: false });
   }
 }

@@ -4,6 +4,7 @@ import { StoredRecordSchema, type StoredRecord } from '../records/recordTypes';
 import { AccountSchema, type Account } from '../slice/accountSlice';
 import { EntitlementStateSchema } from '../slice/entitlementSlice';
 import { PreferencesSchema } from '../slice/preferencesSlice';
+import { splitIntoBatches } from './splitIntoBatches';
 import { ACCOUNT_KEY, QUARANTINE_KEY_PREFIX, RECORD_KEY_PREFIX, SETTINGS_KEY } from './storageKeys';
 
 function fromJson<TOutput>(
@@ -38,7 +39,10 @@ export class InvalidStorageError extends Error {
 /** Reads and validates everything before the store exists, so a failure can overwrite nothing. */
 export async function loadStoredState(storage: KeyValueStorage): Promise<StoredState> {
   const recordKeys = (await storage.getAllKeys()).filter(key => key.startsWith(RECORD_KEY_PREFIX));
-  const values = await storage.getMany([ACCOUNT_KEY, SETTINGS_KEY, ...recordKeys]);
+  const values: Record<string, string | null> = {};
+  for (const keys of splitIntoBatches([ACCOUNT_KEY, SETTINGS_KEY, ...recordKeys])) {
+    Object.assign(values, await storage.getMany(keys));
+  }
   const invalidEntries: Record<string, string> = {};
 
   function parseValue<TOutput>(

@@ -3,6 +3,7 @@ import { buildProfile } from '../../../test/factories';
 import { createRuntime } from '../createRuntime';
 import { saveProfile, selectProfile } from '../profile';
 import { selectUnsyncedCount } from '../records/selectors';
+import { saveRecord } from '../records/writeRecords';
 import { InvalidStorageError, quarantineInvalidValues } from './loadStoredState';
 
 async function createDeviceWithEdit() {
@@ -64,4 +65,12 @@ it('writes a failed batch once storage works again', async () => {
   behaviors.storage = 'working';
   await flushStorage();
   expect(selectProfile((await createRuntime(services)).store.getState())).toEqual(buildProfile());
+});
+
+it('stores and opens more records than one SQL statement can bind', async () => {
+  const { store, services, flushStorage } = await createSignedInDevice();
+  for (let index = 0; index < 1200; index += 1)
+    store.dispatch(saveRecord('estimateUsage', String(index), { month: '2027-01' }));
+  await flushStorage();
+  expect(selectUnsyncedCount((await createRuntime(services)).store.getState())).toBe(1200);
 });
