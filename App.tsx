@@ -10,6 +10,7 @@ import {
 import { ColorSchemeContext } from './src/context/ThemeContext';
 import { i18n } from './src/i18n';
 import { AppShell } from './src/navigation/AppShell';
+import { RenderErrorBoundary } from './src/screens/startup/RenderErrorBoundary';
 import { RuntimeLoader } from './src/screens/startup/RuntimeLoader';
 import type { Services } from './src/services/types';
 
@@ -26,7 +27,9 @@ export function App({ services, windowMetrics = initialWindowMetrics }: AppProps
         <I18nextProvider i18n={i18n}>
           <ColorSchemeContext value={systemScheme}>
             <RuntimeLoader services={services}>
-              <AppShell />
+              <RenderErrorBoundary>
+                <AppShell />
+              </RenderErrorBoundary>
             </RuntimeLoader>
           </ColorSchemeContext>
         </I18nextProvider>
