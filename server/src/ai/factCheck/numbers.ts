@@ -1,0 +1,150 @@
+export interface NumberFact {
+  /** As written, for messages. */
+  text: string;
+  value: number;
+  /** `percent`, `multiple`, `ordinal`, `approximate`, `figure`, a singular time unit, or null for a count or an amount. */
+  unit: string | null;
+  currency: string | null;
+}
+
+const SMALL_NUMBER_WORDS = (
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen ' +
+  'fifteen sixteen seventeen eighteen nineteen'
+).split(' ');
+const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+
+const FACTOR_BY_MAGNITUDE: Record<string, number> = {
+  dozen: 12,
+  hundred: 100,
+  k: 1e3,
+  thousand: 1e3,
+  lakh: 1e5,
+  m: 1e6,
+  mm: 1e6,
+  million: 1e6,
+  crore: 1e7,
+  b: 1e9,
+  bn: 1e9,
+  billion: 1e9,
+};
+
+const SYMBOL_BY_CURRENCY_NAME: Record<string, string> = {
+  usd: '$',
+  dollars: '$',
+  eur: '€',
+  euros: '€',
+  gbp: '£',
+  pounds: '£',
+};
+
+/** Words that state a quantity without a numeral. */
+const QUANTITY_WORDS: [pattern: RegExp, value: number, unit: string][] = [
+  [/\b(?:doubl(?:ed|ing|es)|double(?![- ](?:digit|entry|check|blind))|twice)\b/gi, 2, 'multiple'],
+  [/\btripl(?:ed|ing|es?)\b/gi, 3, 'multiple'],
+  [/\bquadrupl(?:ed|ing|es?)\b/gi, 4, 'multiple'],
+  [/\b(?:halv(?:ed|ing)|half)\b/gi, 50, 'percent'],
+  [/\b(?:a third|thirds)\b(?![- ]party)/gi, 33, 'percent'],
+  [/\bby a quarter\b/gi, 25, 'percent'],
+  [/\bdecade\b/gi, 10, 'year'],
+  [/\bdecades\b/gi, 20, 'year'],
+  [/\b(?:double|triple)[- ]digits?\b/gi, 10, 'approximate'],
+  [/\bdozens\b/gi, 12, 'approximate'],
+  [/\bhundreds\b/gi, 100, 'approximate'],
+  [/\bthousands\b/gi, 1e3, 'approximate'],
+  [/\b(?:millions|multi-?million)\b/gi, 1e6, 'approximate'],
+  [/\b(?:billions|multi-?billion)\b/gi, 1e9, 'approximate'],
+];
+
+const NON_NUMERIC_IDIOMS = /\b(?:one[- ](?:on|to)[- ]ones?|one of|one another|no one|1:1s?)\b/gi;
+
+const CURRENCY_NAME = Object.keys(SYMBOL_BY_CURRENCY_NAME).join('|');
+const MAGNITUDE = Object.keys(FACTOR_BY_MAGNITUDE).join('|');
+const GROUPED_DIGITS = String.raw`[1-9]\d{0,2}(?:(?:,\d\d)*[,.'’ ]\d{3}(?!\d))+`;
+const DIGITS = String.raw`(?<integer>${GROUPED_DIGITS}|\d+)(?:[.,](?<fraction>\d+))?`;
+const WORDS = String.raw`(?:(?<tens>${TENS_WORDS.join('|')})(?:[- ](?=\p{L}))??)?(?<small>${SMALL_NUMBER_WORDS.join('|')})?`;
+const NUMBER = new RegExp(
+  String.raw`(?:(?<prefix>\p{Sc}|\b(?:${CURRENCY_NAME})) ?|(?<![\p{L}\d]))` +
+    String.raw`(?:${DIGITS}|(?<words>an?(?= (?:${MAGNITUDE})\b)|${WORDS}(?<=\p{L})(?=fold|\b)))` +
+    String.raw`(?<magnitudes>(?:[- ]?(?:${MAGNITUDE})(?![\p{L}\d]))*)\+?` +
+    String.raw`(?: ?(?<suffix>\p{Sc}(?!\d)|(?:${CURRENCY_NAME})\b))?`,
+  'giu',
+);
+
+/** Each pattern matches at the start of the text that follows a number. */
+const UNIT_PATTERNS: [unit: string, pattern: RegExp][] = [
+  ['percent', /^[- ]?(?:%|per ?cent\b|pct\b)/i],
+  ['multiple', /^(?: ?[x×](?!\p{L}|-ray)|-?fold\b| times\b)/iu],
+  ['ordinal', /^(?:st|nd|rd|th)\b/i],
+  ['figure', /^[- ]figures?\b/i],
+  ...['year|yr', 'month', 'week', 'day', 'hour|hr', 'minute|min'].map((names): [string, RegExp] => [
+    names.replace(/\|.*/, ''),
+    new RegExp(`^[- ]?(?:consecutive |straight |business |working )?(?:${names})s?\\b`, 'i'),
+  ]),
+];
+
+const RANGE_SEPARATOR = /^(?:%|[- ]\p{L}+)?(?: (?:down )?to | ?\p{Pd} ?)$/u;
+
+function parseValue(groups: Record<string, string | undefined>): number {
+  const { integer, fraction = '0', tens, small, magnitudes = '' } = groups;
+  const tensValue = tens ? 20 + 10 * TENS_WORDS.indexOf(tens.toLowerCase()) : 0;
+  const smallValue = small ? SMALL_NUMBER_WORDS.indexOf(small.toLowerCase()) : 0;
+  const wordValue = tens || small ? tensValue + smallValue : 1;
+  let value = integer ? Number(`${integer.replace(/\D/g, '')}.${fraction}`) : wordValue;
+  for (const magnitude of magnitudes.toLowerCase().match(/\w+/g) ?? []) {
+    value *= FACTOR_BY_MAGNITUDE[magnitude] ?? 1;
+  }
+  // Rounding removes the binary error of a product such as 1.1 × 100.
+  return Number(value.toPrecision(15));
+}
+
+function extractNumerals(text: string): NumberFact[] {
+  const numbers: NumberFact[] = [];
+  let previousEndIndex = 0;
+  for (const { 0: matchedText, index, groups = {} } of text.matchAll(NUMBER)) {
+    const endIndex = index + matchedText.length;
+    const currency = (groups.prefix ?? groups.suffix)?.toLowerCase();
+    const number: NumberFact = {
+      text: matchedText,
+      value: parseValue(groups),
+      unit: UNIT_PATTERNS.find(([, pattern]) => pattern.test(text.slice(endIndex)))?.[0] ?? null,
+      currency: currency ? (SYMBOL_BY_CURRENCY_NAME[currency] ?? currency) : null,
+    };
+    // Both ends of "from 10 to 6 days" and of "from 10 days to 6" have the unit.
+    const previous = numbers.at(-1);
+    if (previous && RANGE_SEPARATOR.test(text.slice(previousEndIndex, index))) {
+      previous.unit ??= number.unit;
+      number.unit ??= previous.unit;
+    }
+    numbers.push(number);
+    previousEndIndex = endIndex;
+  }
+  return numbers;
+}
+
+/** Finds quantities in digits or English words. Digits inside a name, as in `S3`, belong to the name. */
+export function extractNumbers(text: string): NumberFact[] {
+  const normalizedText = text.normalize('NFKC').replace(NON_NUMERIC_IDIOMS, '');
+  const wordQuantities = QUANTITY_WORDS.flatMap(([pattern, value, unit]) =>
+    (normalizedText.match(pattern) ?? []).map(word => ({
+      text: word,
+      value,
+      unit,
+      currency: null,
+    })),
+  );
+  return [...extractNumerals(normalizedText), ...wordQuantities];
+}
+
+/** `$1.2M` and `1,200,000` are the same fact. `12 people`, `12%`, `12 years` and `$12` all differ. */
+export function isSameNumber(first: NumberFact, second: NumberFact): boolean {
+  if (first.value !== second.value || first.unit !== second.unit) return false;
+  const isCurrencyOmitted = first.currency === null || second.currency === null;
+  return first.currency === second.currency || (isCurrencyOmitted && first.value >= 1000);
+}
+
+export function findUnsupportedNumbers(draft: string, sources: string[]): NumberFact[] {
+  const sourceNumbers = sources.flatMap(extractNumbers);
+  return extractNumbers(draft).filter(
+    number => !sourceNumbers.some(sourceNumber => isSameNumber(number, sourceNumber)),
+  );
+}

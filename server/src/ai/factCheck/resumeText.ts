@@ -1,0 +1,30 @@
+import type { BulletFacts, SummaryFacts, TextDraft } from '../schemas.ts';
+import { findUnsupportedNames } from './names.ts';
+import { findUnsupportedNumbers } from './numbers.ts';
+
+export function describeUnsupportedFact(text: string): string {
+  return `"${text}" is not in the facts`;
+}
+
+/** Returns one problem for each number, employer, credential or technology of `draft` that `sources` lack. */
+export function checkResumeText(draft: string, sources: string[]): string[] {
+  return [
+    ...findUnsupportedNumbers(draft, sources).map(number => number.text),
+    ...findUnsupportedNames(draft, sources),
+  ].map(describeUnsupportedFact);
+}
+
+export function checkSummary({ text }: TextDraft, facts: SummaryFacts): string[] {
+  return checkResumeText(text, [
+    facts.currentSummary,
+    facts.yearsOfExperience === null ? '' : `${facts.yearsOfExperience} years`,
+    ...facts.experience.flatMap(({ role, org, bullets }) => [role, org, ...bullets]),
+    ...facts.education.flatMap(({ degree, org }) => [degree, org, 'degree, graduate']),
+    ...facts.certifications.map(certification => `${certification}, certified`),
+    ...facts.skills,
+  ]);
+}
+
+export function checkBullet({ text }: TextDraft, facts: BulletFacts): string[] {
+  return checkResumeText(text, [facts.bullet, facts.role, facts.org, facts.suppliedNumber ?? '']);
+}
