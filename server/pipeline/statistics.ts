@@ -25,3 +25,22 @@ export function groupBy<TItem>(
   }
   return groups;
 }
+
+export function computeMedian(values: number[]): number {
+  return computeWeightedQuantile(
+    values.map(value => ({ value, weight: 1 })),
+    0.5,
+  );
+}
+
+export function computeWeightedMean(values: WeightedValue[]): number {
+  if (values.length === 0) throw new Error('computeWeightedMean: values is empty');
+  const totalWeight = values.reduce((sum, { weight }) => sum + weight, 0);
+  return values.reduce((sum, { value, weight }) => sum + value * weight, 0) / totalWeight;
+}
+
+export function computeGeometricMean(values: WeightedValue[]): number {
+  return Math.exp(
+    computeWeightedMean(values.map(({ value, weight }) => ({ value: Math.log(value), weight }))),
+  );
+}

@@ -21,7 +21,12 @@ const OewsRow = v.object({
   OCC_TITLE: v.string(),
   O_GROUP: v.string(),
   TOT_EMP: PublishedNumber,
+  A_MEAN: PublishedNumber,
+  A_PCT10: PublishedNumber,
+  A_PCT25: PublishedNumber,
   A_MEDIAN: PublishedNumber,
+  A_PCT75: PublishedNumber,
+  A_PCT90: PublishedNumber,
 });
 export type OewsRow = v.InferOutput<typeof OewsRow>;
 export type OewsTables = Record<'national' | 'state' | 'metro', OewsRow[]>;

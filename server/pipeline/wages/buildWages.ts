@@ -1,49 +1,59 @@
-import { join } from 'node:path';
-import * as v from 'valibot';
 import type { Occupation } from '../../src/dataset/files/occupations.ts';
-import type { WageArea, WagesFile } from '../../src/dataset/files/wages.ts';
-import { NumberCell, readCsv } from '../readCsv.ts';
-import { OEWS_VINTAGE, type OewsRow, type OewsTables } from '../sources/oews.ts';
+import type { WagesFile } from '../../src/dataset/files/wages.ts';
+import { buildCities } from '../cities/buildCities.ts';
+import { readAcsWorkers } from '../sources/acs.ts';
+import { readUsWageGrowth } from '../sources/hourlyEarnings.ts';
+import { readVisaFilings } from '../sources/laborConditionApplications.ts';
+import { OEWS_VINTAGE, type OewsTables } from '../sources/oews.ts';
 import { groupBy } from '../statistics.ts';
-import { buildLevelFactors } from './levelFactors.ts';
-
-function readWageGrowth(sourceDirectory: string): { factor: number; agedTo: string } {
-  const path = join(sourceDirectory, 'us/bls_ces_average_hourly_earnings.csv');
-  const months = readCsv(path, v.object({ date: v.string(), value: NumberCell }));
-  const surveyMonth = months.find(month => month.date.startsWith(OEWS_VINTAGE));
-  const latestMonth = months.at(-1);
-  if (!surveyMonth || !latestMonth) throw new Error(`${path}: no row for ${OEWS_VINTAGE}`);
-  return { factor: latestMonth.value / surveyMonth.value, agedTo: latestMonth.date.slice(0, 7) };
-}
+import { fitExperienceRanks } from './levels/experienceRanks.ts';
+import { computeLevelFactors } from './levels/levelFactors.ts';
+import { fitTitleShifts } from './levels/titleShifts.ts';
+import { getUsOccupation, indexUsOccupations } from './payDistribution.ts';
+import { buildUsTable } from './unitedStates.ts';
+import { encodeTable, MEDIAN_STEP, SPREAD_STEP } from './wageTable.ts';
 
 export function buildWages(
   sourceDirectory: string,
   oews: OewsTables,
   occupations: Occupation[],
 ): WagesFile {
-  const growth = readWageGrowth(sourceDirectory);
-  const levelFactors = buildLevelFactors(sourceDirectory);
-  const buildArea = (rows: OewsRow[]): WageArea => {
-    const medianByCode = new Map(rows.map(row => [row.OCC_CODE, row.A_MEDIAN]));
-    return {
-      name: rows[0]?.AREA_TITLE ?? '',
-      currency: 'USD',
-      sourceName: 'US Bureau of Labor Statistics',
-      vintage: OEWS_VINTAGE,
-      agedTo: growth.agedTo,
-      medians: occupations.map(({ code }) =>
-        Math.round((medianByCode.get(code) ?? 0) * growth.factor),
-      ),
-    };
+  const growth = readUsWageGrowth(sourceDirectory, OEWS_VINTAGE);
+  const usOccupations = indexUsOccupations(oews.national);
+  const occupationCodes = occupations
+    .map(({ code }) => code)
+    .filter(code => usOccupations.has(code));
+  const levelModel = {
+    getDistribution: (code: string) => getUsOccupation(usOccupations, code),
+    getExperienceRanks: fitExperienceRanks(readAcsWorkers(sourceDirectory)),
+    titleShifts: fitTitleShifts(readVisaFilings(sourceDirectory)),
   };
-  const rowsByAreaId = [
+  const rowsById = new Map([
     ...groupBy(oews.national, () => 'USA'),
     ...groupBy(oews.state, row => `USA-${row.PRIM_STATE}`),
     ...groupBy(oews.metro, row => `USA-${row.AREA}`),
-  ];
+  ]);
+  const cities = buildCities(sourceDirectory, oews);
   return {
-    occupationCodes: occupations.map(occupation => occupation.code),
-    levelFactors: occupations.map(() => levelFactors),
-    areas: Object.fromEntries(rowsByAreaId.map(([areaId, rows]) => [areaId, buildArea(rows)])),
+    agedTo: growth.agedTo,
+    medianStep: MEDIAN_STEP,
+    spreadStep: SPREAD_STEP,
+    occupationCodes,
+    levelFactors: occupationCodes.map(code => computeLevelFactors(code, levelModel)),
+    tables: Object.fromEntries(
+      [...rowsById].map(([id, rows]) => [
+        id,
+        encodeTable(buildUsTable(id, rows, usOccupations, growth.factor), occupationCodes),
+      ]),
+    ),
+    areaLists: cities.map(city =>
+      city.wageAreaIds.map((tableId, index) => ({
+        name: rowsById.get(tableId)?.[0]?.AREA_TITLE ?? '',
+        tableId,
+        payFactor: 1,
+        isApproximate: index > 0,
+      })),
+    ),
+    areaListIndexByCityId: Object.fromEntries(cities.map((city, index) => [city.id, index])),
   };
 }

@@ -1,0 +1,45 @@
+import { OEWS_VINTAGE, type OewsRow } from '../sources/oews.ts';
+import { computeMedian } from '../statistics.ts';
+import { getPayDistribution, type PayDistribution, type UsOccupations } from './payDistribution.ts';
+import type { ModelledTable } from './wageTable.ts';
+
+/** The employment at which an area's own percentiles and its typical spread weigh the same. */
+const EQUAL_WEIGHT_EMPLOYMENT = 500;
+
+function computeLogWidth({ p10, p25, p75, p90 }: PayDistribution): number {
+  return Math.log(p90 / p10) + Math.log(p75 / p25);
+}
+
+/** Builds the table of one OEWS area. Medians stay as published; spreads of small occupations are shrunk. */
+export function buildUsTable(
+  id: string,
+  areaRows: OewsRow[],
+  usOccupations: UsOccupations,
+  growthFactor: number,
+): ModelledTable {
+  const cells = areaRows.flatMap(row => {
+    const national = usOccupations.get(row.OCC_CODE);
+    if (row.O_GROUP !== 'detailed' || !national || !row.A_MEDIAN) return [];
+    const distribution = getPayDistribution(row);
+    return {
+      code: row.OCC_CODE,
+      median: row.A_MEDIAN * growthFactor,
+      employment: row.TOT_EMP ?? 0,
+      ownSpread: distribution && computeLogWidth(distribution) / computeLogWidth(national),
+    };
+  });
+  const typicalSpread = computeMedian(cells.flatMap(cell => cell.ownSpread ?? []));
+  return {
+    id,
+    currency: 'USD',
+    sourceName: 'US Bureau of Labor Statistics',
+    vintage: OEWS_VINTAGE,
+    wages: new Map(
+      cells.map(({ code, median, employment, ownSpread }) => {
+        const ownWeight = employment / (employment + EQUAL_WEIGHT_EMPLOYMENT);
+        const spread = ownWeight * (ownSpread ?? typicalSpread) + (1 - ownWeight) * typicalSpread;
+        return [code, { median, spread }];
+      }),
+    ),
+  };
+}
