@@ -5,6 +5,7 @@ import {
   type ModelStatic,
   type Sequelize,
 } from 'sequelize';
+import type { SyncRecord } from './schemas.ts';
 
 export interface RecordRow extends Model<InferAttributes<RecordRow>> {
   userId: string;
@@ -14,7 +15,11 @@ export interface RecordRow extends Model<InferAttributes<RecordRow>> {
   data: Record<string, unknown> | null;
   updatedAt: Date;
   revision: number;
+  /** Computed by PostgreSQL. */
+  sizeBytes: number;
 }
+
+export type RecordFields = Omit<InferAttributes<RecordRow>, 'userId' | 'sizeBytes'>;
 
 export function defineRecordModel(sequelize: Sequelize): ModelStatic<RecordRow> {
   return sequelize.define<RecordRow>('record', {
@@ -24,5 +29,10 @@ export function defineRecordModel(sequelize: Sequelize): ModelStatic<RecordRow> 
     data: DataTypes.JSONB,
     updatedAt: DataTypes.DATE,
     revision: DataTypes.INTEGER,
+    sizeBytes: DataTypes.INTEGER,
   });
+}
+
+export function serializeRecord({ type, id, data, updatedAt, revision }: RecordFields): SyncRecord {
+  return { type, id, data, updatedAt: updatedAt.toISOString(), revision };
 }

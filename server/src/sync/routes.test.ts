@@ -96,3 +96,36 @@ it('refuses an oversized body', async () => {
   const { body } = await pushProfile(client, buildProfile({ padding: 'x'.repeat(600_000) }));
   expect(body.error.code).toBe('body_too_large');
 });
+
+it('ends a page after about 1 MB', async () => {
+  const { client } = await server.signIn();
+  const body = { data: buildProfile({ padding: 'x'.repeat(400_000) }), updatedAt: EARLIER };
+  for (const id of [1, 2, 3, 4]) await client.put(`/sync/profile/${id}`).send(body);
+  const page = await pullRecords(client);
+  expect([page.records.length, page.hasMore]).toEqual([3, true]);
+});
+
+async function createFullAccount() {
+  const { client, user } = await server.signIn();
+  await pushProfile(client, buildProfile());
+  await server
+    .getDependencies()
+    .database.sequelize.query('UPDATE users SET record_count = 50000 WHERE id = $1', {
+      bind: [user.id],
+    });
+  return client;
+}
+
+it('refuses a new record past the account limit', async () => {
+  const client = await createFullAccount();
+  const { body } = await client
+    .put('/sync/profile/other')
+    .send({ data: buildProfile(), updatedAt: LATER });
+  expect(body.error.code).toBe('record_limit_exceeded');
+});
+
+it('accepts an edit at the account limit', async () => {
+  expect(
+    (await pushProfile(await createFullAccount(), buildProfile({ title: 'Edited' }), LATER)).status,
+  ).toBe(200);
+});

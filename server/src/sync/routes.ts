@@ -2,11 +2,11 @@ import * as v from 'valibot';
 import { defineEndpoint, type Resource } from '../http/endpoint.ts';
 import { RecordId, Timestamp } from '../http/schemas.ts';
 import { namedRecordSchemas, schemaByRecordType, type RecordType } from './records/index.ts';
-import { listRecordsSince, upsertRecord } from './recordStore.ts';
+import { listRecordsSince } from './listRecords.ts';
+import { upsertRecord } from './upsertRecord.ts';
 import { RecordData, SyncRecord } from './schemas.ts';
 import { validateRecordData } from './validateRecordData.ts';
 
-const PAGE_SIZE = 200;
 const MAX_FUTURE_OFFSET_MS = 60_000;
 
 const pushRecord = defineEndpoint({
@@ -52,13 +52,8 @@ const pullRecords = defineEndpoint({
     serverTime: Timestamp,
   }),
   async handle({ caller, query: { since } }, { database, getCurrentTime }) {
-    const records = await listRecordsSince(database, caller.userId, { since, limit: PAGE_SIZE });
-    return {
-      records,
-      cursor: records.at(-1)?.revision ?? since,
-      hasMore: records.length === PAGE_SIZE,
-      serverTime: getCurrentTime().toISOString(),
-    };
+    const page = await listRecordsSince(database, caller.userId, since);
+    return { ...page, serverTime: getCurrentTime().toISOString() };
   },
 });
 

@@ -1,10 +1,8 @@
-import { Op, QueryTypes, type InferAttributes } from 'sequelize';
+import { DatabaseError, QueryTypes } from 'sequelize';
 import type { Database } from '../database/openDatabase.ts';
 import { ApiError } from '../http/errors.ts';
-import type { RecordRow } from './model.ts';
+import { serializeRecord, type RecordFields } from './model.ts';
 import type { SyncRecord } from './schemas.ts';
-
-type RecordFields = Omit<InferAttributes<RecordRow>, 'userId'>;
 
 /**
  * The revision is incremented under the user's row lock, which is held until commit, so revisions
@@ -21,8 +19,18 @@ const UPSERT_STATEMENT = `
         > (stored.updated_at, stored.data IS NULL, stored.data)
   RETURNING revision`;
 
-function serializeRecord({ type, id, data, updatedAt, revision }: RecordFields): SyncRecord {
-  return { type, id, data, updatedAt: updatedAt.toISOString(), revision };
+function convertLimitError(error: unknown): never {
+  if (
+    error instanceof DatabaseError &&
+    'constraint' in error.parent &&
+    error.parent.constraint === 'account_size_limit'
+  ) {
+    throw new ApiError(
+      'record_limit_exceeded',
+      'The account exceeds its record count or size limit',
+    );
+  }
+  throw error;
 }
 
 /** Returns the winning version: `record`, or the stored one if that is newer. */
@@ -32,33 +40,21 @@ export async function upsertRecord(
   record: Omit<RecordFields, 'revision'>,
 ): Promise<SyncRecord> {
   const { type, id, data, updatedAt } = record;
-  const [written] = await database.sequelize.query<{ revision: number }>(UPSERT_STATEMENT, {
-    type: QueryTypes.SELECT,
-    bind: {
-      userId,
-      type,
-      id,
-      data: data && JSON.stringify(data),
-      updatedAt: updatedAt.toISOString(),
-    },
-  });
+  const [written] = await database.sequelize
+    .query<{ revision: number }>(UPSERT_STATEMENT, {
+      type: QueryTypes.SELECT,
+      bind: {
+        userId,
+        type,
+        id,
+        data: data && JSON.stringify(data),
+        updatedAt: updatedAt.toISOString(),
+      },
+    })
+    .catch(convertLimitError);
   if (written) return serializeRecord({ ...record, revision: written.revision });
 
   const winner = await database.records.findOne({ where: { userId, type, id }, raw: true });
   if (!winner) throw new ApiError('account_deleted', 'The account was deleted during the request');
   return serializeRecord(winner);
-}
-
-export async function listRecordsSince(
-  database: Database,
-  userId: string,
-  { since, limit }: { since: number; limit: number },
-): Promise<SyncRecord[]> {
-  const rows = await database.records.findAll({
-    where: { userId, revision: { [Op.gt]: since } },
-    order: ['revision'],
-    limit,
-    raw: true,
-  });
-  return rows.map(serializeRecord);
 }
