@@ -102,3 +102,28 @@ it('gives a second account nothing from a delayed pull of the first', async () =
   expect([...memory.values.keys()].filter(key => key.startsWith('record:'))).toEqual([]);
   expect(requests.filter(request => request.route.startsWith('PUT'))).toEqual([]);
 });
+
+it('ignores the server time of a response that arrives an hour late', async () => {
+  const { store, sync, handlers, clock } = await createSignedInDevice();
+  handlers['GET /sync'] = () => {
+    clock.now = new Date('2027-01-10T13:00:00.000Z');
+    return buildPage();
+  };
+  await sync.syncNow();
+  expect(store.getState().account.clockOffsetMs).toBe(0);
+});
+
+it('keeps a field from a newer app version when the record is edited', async () => {
+  const { store } = await createDeviceWithProfile(buildProfile({ futureField: 1 }));
+  store.dispatch(saveProfile(buildProfile({ title: 'Edited' })));
+  expect(selectProfile(store.getState())).toMatchObject({ title: 'Edited', futureField: 1 });
+});
+
+it('stores a record type from a newer app version', async () => {
+  const { sync, handlers, memory, flushStorage } = await createSignedInDevice();
+  handlers['GET /sync'] = () =>
+    buildPage([{ ...buildRemoteProfile({ text: 'Hello' }), type: 'coverLetter' }], 5);
+  await sync.syncNow();
+  await flushStorage();
+  expect(JSON.parse(memory.values.get('record:coverLetter/me')).data).toEqual({ text: 'Hello' });
+});

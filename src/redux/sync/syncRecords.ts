@@ -7,8 +7,26 @@ import type { StoredRecord } from '../records/recordTypes';
 import { selectStoredRecord, selectUnsyncedRecords } from '../records/selectors';
 import type { AppThunk } from '../store';
 
+const MAX_CLOCK_SAMPLE_LATENCY_MS = 5000;
+
 export function computeClockOffset(serverTime: string, services: CoreServices): number {
   return Date.parse(serverTime) - services.getCurrentTime().getTime();
+}
+
+/** A slow response, such as one that arrives after the app was suspended, would distort the offset. */
+function sendAndMeasureClock<TResponse extends { serverTime: string }>(
+  sendRequest: () => Promise<TResponse>,
+): AppThunk<Promise<TResponse & { clockOffsetMs: number }>> {
+  return async (_dispatch, getState, { services }) => {
+    const sentAt = services.getCurrentTime().getTime();
+    const response = await sendRequest();
+    const isPrompt =
+      Math.abs(services.getCurrentTime().getTime() - sentAt) <= MAX_CLOCK_SAMPLE_LATENCY_MS;
+    const clockOffsetMs = isPrompt
+      ? computeClockOffset(response.serverTime, services)
+      : (getState().account?.clockOffsetMs ?? 0);
+    return { ...response, clockOffsetMs };
+  };
 }
 
 function markSynced(record: SyncRecord): StoredRecord {
@@ -23,18 +41,18 @@ function isNewerThanLocal(remote: SyncRecord, local: StoredRecord | undefined): 
 }
 
 function pushOneRecord(record: StoredRecord): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, services }) => {
+  return async (dispatch, getState, { api }) => {
     // An edit made during the request stays pending and is pushed next.
     const isUnchanged = (): boolean =>
       selectStoredRecord(getState(), record.type, record.id) === record;
     if (!isUnchanged()) return;
     try {
-      const response = await pushRecord(api, record);
+      const response = await dispatch(sendAndMeasureClock(() => pushRecord(api, record)));
       const records = isUnchanged() ? [markSynced(response.record)] : [];
       dispatch(
         pushAcknowledged({
           records,
-          clockOffsetMs: computeClockOffset(response.serverTime, services),
+          clockOffsetMs: response.clockOffsetMs,
         }),
       );
     } catch (error) {
@@ -54,11 +72,11 @@ export function pushRecords(syncStatus: 'pending' | 'refused'): AppThunk<Promise
 }
 
 export function pullChanges(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, services }) => {
+  return async (dispatch, getState, { api }) => {
     let cursor = getState().account?.cursor ?? 0;
     let hasMore = true;
     while (hasMore) {
-      const page = await pullRecords(api, cursor);
+      const page = await dispatch(sendAndMeasureClock(() => pullRecords(api, cursor)));
       ({ cursor, hasMore } = page);
       const records = page.records
         .filter(remote =>
@@ -70,7 +88,7 @@ export function pullChanges(): AppThunk<Promise<void>> {
           records,
           cursor,
           hasMore,
-          clockOffsetMs: computeClockOffset(page.serverTime, services),
+          clockOffsetMs: page.clockOffsetMs,
         }),
       );
     }
