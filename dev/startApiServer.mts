@@ -8,16 +8,19 @@ export interface ApiServerProcess {
   url: string;
   /** Resolves when the process ends, for any reason. */
   exited: Promise<unknown>;
-  stop: () => Promise<void>;
+  stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
 /** Runs the server's dev entry point, and resolves once it is healthy. */
-export async function startApiServer(port: number, args: string[] = []): Promise<ApiServerProcess> {
+export async function startApiServer(
+  port: number,
+  environment: Record<string, string> = {},
+): Promise<ApiServerProcess> {
   if (!existsSync('server/node_modules'))
     throw new Error('server/node_modules is missing: run `npm ci --prefix server`');
-  const subprocess = execa(process.execPath, ['--import', 'tsx', 'dev/main.ts', ...args], {
+  const subprocess = execa(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     cwd: 'server',
-    env: { PORT: String(port) },
+    env: { ...environment, PORT: String(port) },
     stdio: ['ignore', 'inherit', 'inherit'],
     reject: false,
   });
@@ -33,8 +36,8 @@ export async function startApiServer(port: number, args: string[] = []): Promise
   return {
     url: `http://127.0.0.1:${port}`,
     exited: subprocess,
-    async stop() {
-      subprocess.kill();
+    async stop(signal = 'SIGTERM') {
+      subprocess.kill(signal);
       await subprocess;
     },
   };

@@ -5,12 +5,16 @@ import getPort from 'get-port';
 import { build, preview } from 'vite';
 import { createViteConfig } from '../../dev/preview/viteConfig.mts';
 import { startApiServer } from '../../dev/startApiServer.mts';
+import { createTemporaryDatabase } from '../../server/dev/localDatabase.ts';
 
 /** Starts the server on a temporary database, and serves a build of the preview, both on free ports. */
 export default async function startTestEnvironment() {
   const [apiPort, previewPort] = [await getPort(), await getPort()];
   const outDir = await mkdtemp(join(tmpdir(), 'worthdial-preview-'));
-  const apiServer = await startApiServer(apiPort, ['--temporary-database']);
+  const database = await createTemporaryDatabase();
+  process.env.E2E_DATABASE_URL = database.url;
+  process.env.PRINT_SIGN_IN_CODES = 'false';
+  const apiServer = await startApiServer(apiPort, { DATABASE_URL: database.url });
   const config = {
     ...createViteConfig(apiServer.url, previewPort),
     logLevel: 'error' as const,
@@ -30,6 +34,7 @@ export default async function startTestEnvironment() {
   return async () => {
     await previewServer.close();
     await apiServer.stop();
+    await database.drop();
     await rm(outDir, { recursive: true });
   };
 }
