@@ -6,6 +6,7 @@ import { vSkillName } from '../../api/generated/valibot.gen';
 import {
   isSameSkill,
   MAX_SKILL_COUNT,
+  resolveSkillName,
   searchSkills,
   suggestSkills,
 } from '../../domain/skill/skills';
@@ -26,7 +27,9 @@ export function SkillsField({ form }: { form: JobForm }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const skills = field.value;
   const isFull = skills.length >= MAX_SKILL_COUNT;
-  const isUnselected = (name: string): boolean => !skills.some(skill => isSameSkill(skill, name));
+  const selectedNames = skills.map(skill => resolveSkillName(dataset, skill));
+  const isUnselected = (name: string): boolean =>
+    !selectedNames.some(selected => isSameSkill(selected, name));
   const suggestions = suggestSkills(dataset, occupationCode).filter(isUnselected);
 
   function addSkill(name: string): void {
@@ -37,8 +40,11 @@ export function SkillsField({ form }: { form: JobForm }): ReactNode {
     const typedName = query.trim();
     const names = typedName ? searchSkills(dataset, typedName) : suggestions;
     const options = names.filter(isUnselected).map(name => ({ value: name, title: name }));
+    const resolvedName = resolveSkillName(dataset, typedName);
     const isCustom =
-      v.is(vSkillName, typedName) && !names.some(name => isSameSkill(name, typedName));
+      v.is(vSkillName, typedName) &&
+      isUnselected(resolvedName) &&
+      !names.some(name => isSameSkill(name, resolvedName));
     return isCustom
       ? [...options, { value: typedName, title: t('fields.skills.addCustom', { name: typedName }) }]
       : options;

@@ -1,17 +1,20 @@
 import Big from 'big.js';
-import type { BenchmarkRow, Estimate } from '../../api/generated';
+import type { BenchmarkRow, Dataset, Estimate } from '../../api/generated';
 import { serializeAmount } from '../money/currency';
-import { deduplicateSkills, isSameSkill } from '../skill/skills';
+import { deduplicateSkills, isSameSkill, resolveSkillName } from '../skill/skills';
 import type { Percentiles } from './score';
 
 export const MAX_PREMIUM_PERCENT = 15;
 
+/** With `dataset`, an alias ("Golang") counts as its skill. */
 export function applySkillPremiums(
   row: BenchmarkRow,
   skillNames: string[],
+  dataset?: Dataset,
 ): Percentiles & Pick<Estimate, 'skills' | 'appliedPremiumPercent'> {
   const premiums = Object.entries(row.skillPremiums);
-  const skills = deduplicateSkills(skillNames).map(name => ({
+  const names = dataset ? skillNames.map(name => resolveSkillName(dataset, name)) : skillNames;
+  const skills = deduplicateSkills(names).map(name => ({
     name,
     premiumPercent: premiums.find(([skill]) => isSameSkill(skill, name))?.[1] ?? null,
   }));
