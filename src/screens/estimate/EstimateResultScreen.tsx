@@ -12,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectRecord } from '../../redux/records/selectors';
 import { MethodCard } from './components/MethodCard';
 import { ResultCard } from './components/ResultCard';
+import { SalaryByCityCard } from './components/SalaryByCityCard';
 import { SalaryByLevelCard } from './components/SalaryByLevelCard';
 
 export function EstimateResultScreen({
@@ -72,6 +73,7 @@ export function EstimateResultScreen({
       <ResultCard estimate={estimate} />
       <MethodCard estimate={estimate} />
       <SalaryByLevelCard estimate={estimate} />
+      <SalaryByCityCard estimate={estimate} />
     </Screen>
   );
 }

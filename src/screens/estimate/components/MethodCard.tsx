@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Estimate } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { formatDate, formatMonth } from '../../../domain/dates';
@@ -11,6 +13,7 @@ import { spacing } from '../../../theme';
 
 export function MethodCard({ estimate }: { estimate: Estimate }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const money = useMoney();
   const { currency, convertedFrom, currentBase, appliedPremiumPercent } = estimate;
   const notes = [
@@ -71,6 +74,12 @@ export function MethodCard({ estimate }: { estimate: Estimate }): ReactNode {
           {note}
         </AppText>
       ))}
+      <Button
+        variant="link"
+        icon="database-outline"
+        label={t('estimate.method.about')}
+        onPress={() => navigation.navigate('AboutData')}
+      />
     </Card>
   );
 }
