@@ -1,4 +1,5 @@
 import { defineEndpoint, type Resource } from '../http/endpoint.ts';
+import { eraseAccount } from './eraseAccount.ts';
 
 const deleteAccount = defineEndpoint({
   operationId: 'deleteAccount',
@@ -6,9 +7,7 @@ const deleteAccount = defineEndpoint({
   method: 'delete',
   path: '/account',
   access: 'user',
-  async handle({ caller }, { database }) {
-    await database.users.destroy({ where: { id: caller.userId } });
-  },
+  handle: ({ caller }, dependencies) => eraseAccount(caller.userId, dependencies),
 });
 
 export const accountResource: Resource = { endpoints: [deleteAccount], schemas: {} };

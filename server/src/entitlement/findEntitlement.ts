@@ -3,7 +3,7 @@ import type { Entitlement } from './schemas.ts';
 
 export async function findEntitlement(
   userId: string,
-  { database, getCurrentTime }: Dependencies,
+  { database, getCurrentTime }: Pick<Dependencies, 'database' | 'getCurrentTime'>,
 ): Promise<Entitlement> {
   const row = await database.entitlements.findByPk(userId);
   const now = getCurrentTime();

@@ -10,11 +10,20 @@ import type { Plan } from './schemas.ts';
 /** A user without a row, or with an expired one, is on the free tier. */
 export interface EntitlementRow extends Model<InferAttributes<EntitlementRow>> {
   userId: string;
+  /** Null when the operator granted Pro. */
   plan: Plan | null;
   expiresAt: Date;
 }
 
+/** Binds a store purchase to the account that claimed it. `expiresAt` is the latest period applied. */
+export interface PurchaseRow extends Model<InferAttributes<PurchaseRow>> {
+  id: string;
+  userId: string;
+  expiresAt: Date;
+}
+
 export interface EntitlementModels {
+  purchases: ModelStatic<PurchaseRow>;
   entitlements: ModelStatic<EntitlementRow>;
 }
 
@@ -24,5 +33,10 @@ export function defineEntitlementModels(sequelize: Sequelize): EntitlementModels
     plan: DataTypes.TEXT,
     expiresAt: DataTypes.DATE,
   });
-  return { entitlements };
+  const purchases = sequelize.define<PurchaseRow>('purchase', {
+    id: { type: DataTypes.TEXT, primaryKey: true },
+    userId: DataTypes.UUID,
+    expiresAt: DataTypes.DATE,
+  });
+  return { entitlements, purchases };
 }

@@ -1,13 +1,14 @@
 import type { Plan } from './schemas.ts';
 
 export interface VerifiedPurchase {
+  /** The same for every renewal of one subscription. */
   purchaseId: string;
   plan: Plan;
   expiresAt: Date;
 }
 
 export interface ReceiptVerifier {
-  /** Returns null for a receipt that is not genuine. */
+  /** Returns null for a receipt that is not genuine, and rejects when the store cannot be reached. */
   verifyReceipt(receipt: string): Promise<VerifiedPurchase | null>;
 }
 
