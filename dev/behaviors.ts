@@ -3,6 +3,7 @@ export const BEHAVIOR_OPTIONS = {
   network: ['online', 'offline'],
   storage: ['working', 'unreadable', 'full'],
   billing: ['succeed', 'cancel', 'fail', 'offline', 'no-plans'],
+  ads: ['placeholder', 'no-fill'],
   tracking: ['allow', 'refuse'],
   pdfExport: ['succeed', 'slow', 'fail'],
 } as const;

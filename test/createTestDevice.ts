@@ -35,6 +35,8 @@ export function createTestDevice(overrides = {}) {
     },
     createId: randomUUID,
     getCurrentTime: () => clock.now,
+    requestTrackingPermission: async () => getBehavior('tracking') === 'allow',
+    setNativeColorScheme: () => undefined,
     ...createStandIns(getBehavior),
     ...overrides,
   };

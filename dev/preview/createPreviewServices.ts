@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { v4 as createUuid } from 'uuid';
 import type { Dataset, Tokens } from '../../src/api/generated';
+import { showToast } from '../../src/components/ToastHost';
 import { bundledDataset } from '../../src/services/bundledDataset';
 import type { DeviceLocale } from '../../src/services/deviceLocale';
 import type { NetworkMonitor } from '../../src/services/networkMonitor';
@@ -66,7 +67,10 @@ export function createPreviewServices(): Services {
     getCurrentTime: () => new Date(),
     fileSharer: browserFileSharer,
     clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
+    requestTrackingPermission: () => Promise.resolve(getBrowserBehavior('tracking') === 'allow'),
+    // The preview draws no system views.
+    setNativeColorScheme: () => undefined,
     ...previewResumeServices,
-    ...createStandIns(getBrowserBehavior),
+    ...createStandIns(getBrowserBehavior, showToast),
   };
 }

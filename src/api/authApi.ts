@@ -1,4 +1,5 @@
 import type { ApiClient } from './ApiClient';
+import { hasErrorCode } from './ApiError';
 import type { RequestCodeData, VerifyCodeData, VerifyCodeResponse } from './generated';
 import { vVerifyCodeResponse } from './generated/valibot.gen';
 
@@ -22,6 +23,13 @@ export function revokeSession(api: ApiClient): Promise<void> {
   return api.send({ method: 'post', url: '/auth/sign-out', timeout: 3000 });
 }
 
-export function deleteAccount(api: ApiClient): Promise<void> {
-  return api.send({ method: 'delete', url: '/account' });
+/** Repeats the request once if its response is lost; the repeat rejects with `account_deleted` if the first arrived. */
+export async function requestAccountDeletion(api: ApiClient): Promise<void> {
+  const request = { method: 'delete', url: '/account' };
+  try {
+    await api.send(request);
+  } catch (error) {
+    if (!hasErrorCode(error, 'timeout', 'unreachable', 'unexpected_response')) throw error;
+    await api.send(request);
+  }
 }

@@ -1,10 +1,10 @@
 import { shallowEqual } from 'react-redux';
-import { useServices } from '../context/ServicesContext';
 import type { Permissions } from '../domain/entitlement/permissions';
 import { selectPermissions } from '../redux/entitlement';
 import { useAppSelector } from '../redux/hooks';
+import { useCurrentTime } from './useCurrentTime';
 
 export function usePermissions(): Permissions {
-  const { getCurrentTime } = useServices();
-  return useAppSelector(state => selectPermissions(state, getCurrentTime()), shallowEqual);
+  const now = useCurrentTime();
+  return useAppSelector(state => selectPermissions(state, now), shallowEqual);
 }

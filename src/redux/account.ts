@@ -1,6 +1,8 @@
-import { revokeSession, verifyCode } from '../api/authApi';
+import { requestAccountDeletion, revokeSession, verifyCode } from '../api/authApi';
 import { accountCleared } from './actions';
+import { submitPendingReceipts } from './entitlement';
 import { signedIn } from './slice/accountSlice';
+import { appearanceChanged } from './slice/preferencesSlice';
 import type { AppThunk } from './store';
 import { computeClockOffset } from './sync/syncRecords';
 
@@ -26,8 +28,24 @@ export function signIn(email: string, code: string): AppThunk<Promise<void>> {
 /** The caller syncs first, and confirms the loss of any changes that remain unsynced. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {
+    // A receipt that stays unsent is erased with the account; Restore gets it from the store again.
+    await dispatch(submitPendingReceipts()).catch(() => undefined);
     // Sign-out must work offline; the erased tokens then expire on the server.
     await revokeSession(api).catch(() => undefined);
+    await dispatch(eraseLocalAccount());
+  };
+}
+
+/** Erases the account on the server, then on this device. After a rejection the device is unchanged. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    try {
+      await requestAccountDeletion(api);
+    } catch (error) {
+      // An `account_deleted` response to this or a concurrent request has cleared the account.
+      if (getState().account) throw error;
+    }
+    dispatch(appearanceChanged('system'));
     await dispatch(eraseLocalAccount());
   };
 }

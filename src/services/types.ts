@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { Dataset } from '../api/generated';
+import type { AdServices } from './adSlot';
 import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { DeviceLocale } from './deviceLocale';
@@ -23,7 +24,8 @@ export interface CoreServices {
 }
 
 /** Everything that an entry point passes to `App`. */
-export interface Services extends CoreServices, ResumeServices {
+export interface Services extends CoreServices, AdServices, ResumeServices {
   fileSharer: FileSharer;
   clipboard: Clipboard;
+  setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
 }

@@ -3,5 +3,8 @@ export type PaywallReason =
 
 export interface SettingsParams {
   ProfileEdit: undefined;
+  Subscription: undefined;
+  SubscriptionTerms: undefined;
+  Privacy: undefined;
   Paywall: { reason: PaywallReason };
 }

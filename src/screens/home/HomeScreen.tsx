@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { selectEstimates } from '../../redux/estimates';
 import { useAppSelector } from '../../redux/hooks';
+import { AdBanner } from './components/AdBanner';
 import { HomeHeader } from './components/HomeHeader';
 import { QuickActions } from './components/QuickActions';
 import { ScoreCard } from './components/ScoreCard';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
         />
       )}
       <QuickActions />
+      <AdBanner />
     </TabScreen>
   );
 }

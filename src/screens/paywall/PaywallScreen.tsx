@@ -1,58 +1,118 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { HeroHeader } from '../../components/layout/HeroHeader';
+import type { Plan } from '../../api/generated';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { useServices } from '../../context/ServicesContext';
+import { Skeleton } from '../../components/Skeleton';
 import { formatDayOfMonth, getStartOfNextMonth } from '../../domain/dates';
-import { useMoney } from '../../hooks/useMoney';
+import { FREE_LIMITS } from '../../domain/entitlement/permissions';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { usePermissions } from '../../hooks/usePermissions';
 import type { RootScreenProps } from '../../navigation/types';
-import type { PlanOffer } from '../../services/billing';
+import { selectHasPendingReceipt } from '../../redux/entitlement';
+import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme';
+import { BenefitsTable } from './components/BenefitsTable';
+import { PaywallHeader } from './components/PaywallHeader';
+import { PaywallLinks } from './components/PaywallLinks';
+import { PLAN_OPTION_HEIGHT, PlanPicker } from './components/PlanPicker';
+import { StatusCard } from './components/StatusCard';
+import { usePlans } from './usePlans';
+import { usePurchaseActions } from './usePurchaseActions';
 
+/** Opens above the screen that reached a limit, which stays mounted with its input. */
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
-  const { billing, getCurrentTime } = useServices();
-  const money = useMoney();
-  const [plans, setPlans] = useState<PlanOffer[] | null>(null);
-  useEffect(() => {
-    billing.getPlans().then(setPlans, () => setPlans([]));
-  }, [billing]);
+  const now = useCurrentTime();
+  const isPro = usePermissions().tier === 'pro';
+  const hasPendingReceipt = useAppSelector(selectHasPendingReceipt);
+  const { plans, reloadPlans } = usePlans();
+  const [selectedPlan, setSelectedPlan] = useState<Plan>('annual');
+  const actions = usePurchaseActions(closePaywall);
+  const { runningAction, errorMessage } = actions;
+
+  function closePaywall(): void {
+    // A purchase can complete after the user has left this screen.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function renderOffer(): { content: ReactNode; footer: ReactNode } {
+    if (isPro) {
+      return {
+        content: <StatusCard status="subscribed" />,
+        footer: <Button label={t('common.done')} onPress={closePaywall} />,
+      };
+    }
+    if (hasPendingReceipt && runningAction !== 'purchase') {
+      return {
+        content: <StatusCard status="pending" />,
+        footer: (
+          <Button
+            label={t('common.retry')}
+            isLoading={runningAction !== null}
+            onPress={actions.resubmitReceipts}
+          />
+        ),
+      };
+    }
+    if (plans.status === 'failed') {
+      return {
+        content: <StatusCard status="failed" />,
+        footer: <Button label={t('common.retry')} onPress={reloadPlans} />,
+      };
+    }
+    if (plans.status === 'loading') {
+      return {
+        content: [0, 1].map(index => <Skeleton key={index} height={PLAN_OPTION_HEIGHT} />),
+        footer: null,
+      };
+    }
+    const offer = plans.offers.find(({ plan }) => plan === selectedPlan) ?? plans.offers[0];
+    if (!offer) {
+      return {
+        content: <StatusCard status="noPlans" />,
+        footer: <Button label={t('paywall.continueFree')} onPress={closePaywall} />,
+      };
+    }
+    return {
+      content: (
+        <PlanPicker offers={plans.offers} selectedPlan={offer.plan} onSelect={setSelectedPlan} />
+      ),
+      footer: (
+        <>
+          <Button
+            label={t('paywall.continueWith', { plan: t(`paywall.plans.${offer.plan}`) })}
+            isLoading={runningAction === 'purchase'}
+            isDisabled={runningAction !== null}
+            onPress={() => actions.purchase(offer.plan)}
+          />
+          <PaywallLinks />
+        </>
+      ),
+    };
+  }
+
+  const { content, footer } = renderOffer();
+  const message = t(`paywall.reasons.${isPro ? 'upgrade' : route.params.reason}`, {
+    ...FREE_LIMITS,
+    date: formatDayOfMonth(getStartOfNextMonth(now)),
+  });
   return (
     <Screen
       contentStyle={{ paddingTop: spacing.md }}
-      header={
-        <HeroHeader>
-          <IconButton
-            icon="close"
-            color="onBrand"
-            accessibilityLabel={t('common.close')}
-            onPress={() => navigation.goBack()}
-          />
-          <AppText role="heading" variant="display" color="onBrand">
-            {t('paywall.title')}
-          </AppText>
-          <AppText color="onBrand">
-            {t(`paywall.reasons.${route.params.reason}`, {
-              date: formatDayOfMonth(getStartOfNextMonth(getCurrentTime())),
-            })}
-          </AppText>
-        </HeroHeader>
+      header={<PaywallHeader message={message} actions={actions} />}
+      footer={
+        footer && (
+          <>
+            {errorMessage && !isPro && <Notice tone="error" message={errorMessage} />}
+            {footer}
+          </>
+        )
       }
     >
-      {plans?.map(({ plan, price, currency }) => (
-        <Card key={plan} isList>
-          <ListRow
-            title={t(`paywall.plans.${plan}`)}
-            trailing={<AppText variant="subheading">{money.formatAmount(price, currency)}</AppText>}
-          />
-        </Card>
-      ))}
-      {plans?.length === 0 && <Notice message={t('paywall.noPlans')} />}
+      <BenefitsTable />
+      {content}
     </Screen>
   );
 }

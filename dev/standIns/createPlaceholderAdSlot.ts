@@ -1,0 +1,17 @@
+import type { AdSlot } from '../../src/services/adSlot';
+import type { GetBehavior } from '../behaviors';
+
+/** An ad source that can personalise. Its ad states which kind was requested. */
+export function createPlaceholderAdSlot(getBehavior: GetBehavior): AdSlot {
+  return {
+    canPersonalize: true,
+    loadAd({ isPersonalized }) {
+      if (getBehavior('ads') === 'no-fill') return Promise.resolve(null);
+      return Promise.resolve({
+        headline: 'Test ad',
+        text: isPersonalized ? 'Personalised' : 'Not personalised',
+        url: 'https://example.com',
+      });
+    },
+  };
+}
