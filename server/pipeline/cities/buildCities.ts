@@ -1,67 +1,97 @@
-import { join } from 'node:path';
-import * as v from 'valibot';
 import type { City } from '../../src/dataset/files/cities.ts';
-import { readCsv } from '../readCsv.ts';
+import { buildCurrencies } from '../currencies/buildCurrencies.ts';
 import type { OewsTables } from '../sources/oews.ts';
+import { readCountryPrices } from '../sources/worldBankPrices.ts';
+import { assignTowns } from './assignTowns.ts';
+import { CITY_ALIASES } from './cityAliases.ts';
+import { findCountry } from './countries.ts';
+import { estimateCountryParity } from './countryParity.ts';
+import { selectLocations, type Location } from './listLocations.ts';
+import { listSettlements, type CodedSettlement } from './listSettlements.ts';
+import { estimateLocalFactors } from './localFactors.ts';
+import { joinKeys, listSearchKeys } from './searchKeys.ts';
 
-const PrincipalCityRow = v.object({
-  'CBSA Code': v.string(),
-  'Principal City Name': v.string(),
-  'FIPS State Code': v.string(),
-});
-const ParityRow = v.object({
-  GeoFIPS: v.string(),
-  LineCode: v.optional(v.string()),
-  2024: v.optional(v.string()),
-});
+function estimateParities(
+  sourceDirectory: string,
+  locations: Location[],
+): Map<string, City['priceParity']> {
+  const currencies = buildCurrencies(sourceDirectory);
+  const countryPrices = readCountryPrices(sourceDirectory);
+  const localFactors = estimateLocalFactors(sourceDirectory, locations);
+  return new Map(
+    locations.map(({ id, countryIso2, regionCode, currency }) => {
+      // No source covers Puerto Rico, and the US average leaves it out.
+      const prices = regionCode === 'PR' ? undefined : countryPrices.get(countryIso2);
+      const rate = currencies.find(({ code }) => code === currency)?.rate;
+      const countryParity = prices && rate && estimateCountryParity(countryIso2, prices, rate);
+      if (!countryParity) return [id, null];
+      const { factor, ...localSource } = localFactors.get(id) ?? { factor: 1 };
+      const value = String(Number((countryParity.value * factor).toPrecision(4)));
+      return [id, { ...countryParity, ...localSource, value }];
+    }),
+  );
+}
+
+function buildNameKeys(location: Location, settlement?: CodedSettlement): string | undefined {
+  const { id, kind, name, countryIso2, countryName, regionName } = location;
+  const sourceNames = {
+    city: settlement ? [settlement.name, settlement.formerName] : [],
+    region: [regionName],
+    country: [countryName, ...(findCountry(countryIso2)?.aliases ?? [])],
+  };
+  const names = [name, ...sourceNames[kind], ...(CITY_ALIASES[id] ?? [])];
+  const keys = joinKeys(names.flatMap(otherName => listSearchKeys(otherName, countryIso2)));
+  return keys === joinKeys([name.toLowerCase()]) ? undefined : keys;
+}
+
+function buildTownKeys(towns: CodedSettlement[]): string {
+  return joinKeys(
+    towns.flatMap(({ name, countryIso2, region }) =>
+      listSearchKeys(name, countryIso2).map(key => `${key},${region.code}`),
+    ),
+  );
+}
 
 export function buildCities(sourceDirectory: string, oews: OewsTables): City[] {
-  const parityByArea = new Map(
-    readCsv(join(sourceDirectory, 'us/bea_rpp_metro_2008_2024.csv'), ParityRow, {
-      relax_column_count: true,
-    })
-      .filter(row => row.LineCode === '1')
-      .map(row => [row.GeoFIPS, Number(row[2024]) / 100]),
+  const settlements = listSettlements(sourceDirectory);
+  const locations = selectLocations(settlements);
+  const unknownIds = Object.keys(CITY_ALIASES).filter(
+    id => !locations.some(location => location.id === id),
   );
-  const stateByFips = new Map(oews.state.map(row => [row.AREA, row]));
-  const employmentByArea = new Map(
-    oews.metro.filter(row => row.O_GROUP === 'total').map(row => [row.AREA, row.TOT_EMP ?? 0]),
-  );
-  const getEmployment = (row: v.InferOutput<typeof PrincipalCityRow>): number =>
-    employmentByArea.get(row['CBSA Code']) ?? 0;
+  if (unknownIds.length > 0)
+    throw new Error(`CITY_ALIASES has unknown ids: ${unknownIds.join(', ')}`);
 
-  return readCsv(
-    join(sourceDirectory, 'us/census_cbsa_principal_cities_2023.csv'),
-    PrincipalCityRow,
-  )
-    .filter(row => getEmployment(row) > 0)
-    .sort((left, right) => getEmployment(right) - getEmployment(left))
-    .map(row => {
-      const state = stateByFips.get(row['FIPS State Code']);
-      if (!state) throw new Error(`No OEWS state has the FIPS code ${row['FIPS State Code']}`);
-      const name = row['Principal City Name'].replace(/ (city )?\(balance\)/, '');
-      const parity = parityByArea.get(row['CBSA Code']);
-      return {
-        id: `usa ${state.PRIM_STATE} ${name}`
-          .normalize('NFD')
-          .toLowerCase()
-          .replace(/\p{Mark}/gu, '')
-          .replace(/[^a-z0-9]+/g, '-'),
-        name,
-        regionCode: state.PRIM_STATE,
-        regionName: state.AREA_TITLE,
-        countryIso3: 'USA',
-        countryName: 'United States',
-        currency: 'USD',
-        wageAreaIds: [`USA-${row['CBSA Code']}`, `USA-${state.PRIM_STATE}`, 'USA'],
-        priceParity: parity
-          ? {
-              value: parity.toFixed(5),
-              scope: 'city',
-              sourceName: 'US Bureau of Economic Analysis',
-              year: 2024,
-            }
-          : null,
-      };
-    });
+  const settlementsById = new Map(
+    settlements.map(settlement => [settlement.geonamesId, settlement]),
+  );
+  const townsByLocation = assignTowns(settlements, locations);
+  const parities = estimateParities(sourceDirectory, locations);
+  const wageAreaCodes = new Set([
+    ...oews.metro.map(row => row.AREA),
+    ...oews.state.map(row => row.PRIM_STATE),
+  ]);
+  return locations.map(location => {
+    const { id, kind, geonamesId } = location;
+    const towns = townsByLocation.get(id);
+    return {
+      id,
+      areaKind: kind === 'city' ? undefined : kind,
+      name: location.name,
+      regionCode: location.regionCode,
+      regionName: location.regionName,
+      countryIso3: location.countryIso3,
+      countryName: location.countryName,
+      currency: location.currency,
+      nameKeys: buildNameKeys(location, geonamesId ? settlementsById.get(geonamesId) : undefined),
+      townKeys: towns && buildTownKeys(towns),
+      wageAreaIds:
+        location.countryIso3 === 'USA'
+          ? [location.cbsaCode ?? '', location.regionCode]
+              .filter(code => wageAreaCodes.has(code))
+              .map(code => `USA-${code}`)
+              .concat('USA')
+          : [],
+      priceParity: parities.get(id) ?? null,
+    };
+  });
 }

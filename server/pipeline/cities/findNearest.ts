@@ -5,6 +5,13 @@ interface Point {
 
 const KILOMETRES_PER_DEGREE = 111.2;
 
+/** Only cities have coordinates. */
+export function isCity<TLocation extends { kind: string }>(
+  location: TLocation,
+): location is TLocation & Point {
+  return location.kind === 'city';
+}
+
 /** An equirectangular approximation, adequate between neighbouring settlements. */
 function measureKilometres(from: Point, to: Point): number {
   const longitudeScale = Math.cos((from.latitude * Math.PI) / 180);

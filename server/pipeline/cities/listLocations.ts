@@ -2,7 +2,7 @@ import { groupBy } from '../statistics.ts';
 import { countries, type Country } from './countries.ts';
 import { findNearest } from './findNearest.ts';
 import { listSettlements, type CodedSettlement } from './listSettlements.ts';
-import { toAsciiWords } from './toSearchKey.ts';
+import { toSearchKey } from './searchKeys.ts';
 
 export interface Location {
   /** `usa-il-chicago`, `gbr-london`, `usa-il`, `usa`. */
@@ -65,7 +65,7 @@ function addArticle(name: string): string {
 }
 
 function toId(...parts: string[]): string {
-  return parts.flatMap(toAsciiWords).join('-');
+  return toSearchKey(parts.join(' ')).replaceAll(' ', '-');
 }
 
 /** The crosswalk omits cities close to a larger one, which lends them its wider region. */

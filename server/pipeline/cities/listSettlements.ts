@@ -6,7 +6,7 @@ import { readAdmin1Names, readSettlements, type Settlement } from '../sources/ge
 import { groupBy } from '../statistics.ts';
 import { findCountry, type Country } from './countries.ts';
 import { findRegion, type Region } from './regions.ts';
-import { toSearchKey } from './toSearchKey.ts';
+import { toSearchKey } from './searchKeys.ts';
 
 export interface CodedSettlement extends Settlement {
   country: Country;
@@ -36,6 +36,10 @@ const PRINCIPAL_CITY_NAMES: Record<string, string> = {
 };
 
 const SubdivisionRow = v.object({ geonameid: NumberCell, place_code: v.string() });
+
+function toNameKey(stateName: string, cityName: string): string {
+  return `${stateName}.${toSearchKey(cityName).replace('saint ', 'st ')}`;
+}
 
 /** Every GeoNames settlement with the statistical areas that contain it, largest first. */
 export function listSettlements(sourceDirectory: string): CodedSettlement[] {
@@ -70,11 +74,11 @@ export function listSettlements(sourceDirectory: string): CodedSettlement[] {
 
   const usSettlements = groupBy(
     settlements.filter(({ country }) => country.iso3 === 'USA'),
-    ({ region, name }) => `${region.name}.${toSearchKey(name)}`,
+    ({ region, name }) => toNameKey(region.name, name),
   );
   for (const { cbsaCode, stateName, legalName } of principalCities) {
     const name = PRINCIPAL_CITY_NAMES[legalName] ?? legalName;
-    const namesakes = usSettlements.get(`${stateName}.${toSearchKey(name)}`) ?? [];
+    const namesakes = usSettlements.get(toNameKey(stateName, name)) ?? [];
     const settlement = namesakes.find(namesake => namesake.cbsaCode === cbsaCode) ?? namesakes[0];
     if (settlement) {
       Object.assign(settlement, { cbsaCode, isPrincipalCity: true });

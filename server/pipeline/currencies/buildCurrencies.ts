@@ -1,33 +1,66 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as v from 'valibot';
+import { applyEcbRates, formatRate } from '../../src/dataset/ecbRates.ts';
 import type { Currency } from '../../src/dataset/files/currencies.ts';
-import { readCsv } from '../readCsv.ts';
+import { readEcbFile } from '../../src/dataset/readEcbFile.ts';
+import { CalendarDate } from '../../src/http/schemas.ts';
+import { countries } from '../cities/countries.ts';
 
 const MAX_AMOUNT = 100_000_000;
+const LOW_VALUE_UNITS_PER_USD = 100;
+/** The Currency API differs from the IMF or US Treasury by more than 10%, or no market rate exists. */
+const UNRELIABLE_RATE_CODES = [
+  'BWP',
+  'CUP',
+  'IQD',
+  'IRR',
+  'KPW',
+  'MMK',
+  'SDG',
+  'SSP',
+  'SYP',
+  'YER',
+];
 
-function describeCurrency(code: string, unitsPerUsd: number, date: string): Currency {
+const CurrencyApiFile = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ date: CalendarDate, usd: v.record(v.string(), v.pipe(v.number(), v.gtValue(0))) }),
+);
+
+function readCurrencyApiFile(path: string): v.InferOutput<typeof CurrencyApiFile> {
+  const result = v.safeParse(CurrencyApiFile, readFileSync(path, 'utf8'));
+  if (result.success) return result.output;
+  const [issue] = result.issues;
+  throw new Error(`${path}, field ${v.getDotPath(issue) ?? '(all)'}: ${issue.message}`);
+}
+
+function describeCurrency(code: string, unitsPerUsd: number | undefined, date: string): Currency {
   const format = new Intl.NumberFormat('en', { style: 'currency', currency: code });
+  const isLowValue = (unitsPerUsd ?? 0) > LOW_VALUE_UNITS_PER_USD;
   return {
     code,
     name: new Intl.DisplayNames('en', { type: 'currency' }).of(code) ?? code,
     symbol: format.formatToParts(1).find(part => part.type === 'currency')?.value ?? code,
     minorUnitCount: format.resolvedOptions().maximumFractionDigits ?? 0,
-    maxAmount: String(unitsPerUsd > 100 ? MAX_AMOUNT * 1000 : MAX_AMOUNT),
-    rate: { unitsPerUsd: String(Number(unitsPerUsd.toPrecision(8))), date },
+    maxAmount: String(isLowValue ? MAX_AMOUNT * 1000 : MAX_AMOUNT),
+    rate:
+      unitsPerUsd && !UNRELIABLE_RATE_CODES.includes(code)
+        ? { unitsPerUsd: formatRate(unitsPerUsd), date }
+        : null,
   };
 }
 
+/** The currency of every country, ordered by code. */
 export function buildCurrencies(sourceDirectory: string): Currency[] {
-  const path = join(sourceDirectory, 'world/exchange_rates/ecb_eurofxref.csv');
-  const [row] = readCsv(
-    path,
-    v.objectWithRest({ Date: v.string(), USD: v.pipe(v.string(), v.decimal()) }, v.string()),
+  const directory = join(sourceDirectory, 'world/exchange_rates');
+  const { date, usd: rates } = readCurrencyApiFile(
+    join(directory, 'currency_api_usd_2026-09-29.json'),
   );
-  if (!row) throw new Error(`${path}: no rates row`);
-  const date = new Date(`${row.Date} UTC`).toISOString().slice(0, 10);
-  return Object.entries({ ...row, EUR: '1' })
-    .filter(([column]) => /^[A-Z]{3}$/.test(column))
-    .map(([code, unitsPerEuro]) =>
-      describeCurrency(code, Number(unitsPerEuro) / Number(row.USD), date),
-    );
+  const codes = [...new Set(countries.map(({ currency }) => currency))].sort();
+  return applyEcbRates(
+    codes.map(code => describeCurrency(code, rates[code.toLowerCase()], date)),
+    readEcbFile(join(directory, 'ecb_eurofxref.csv')),
+  );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Currency } from '../../api/generated';
 import { getCurrency } from '../../domain/money/currency';
 import { normalizeText } from '../../domain/text/normalizeText';
 import { useDataset } from '../../hooks/useDataset';
@@ -9,6 +10,21 @@ import { SelectField } from './SelectField';
 interface CurrencyFieldProps {
   currency: string;
   onChange: (currency: string) => void;
+}
+
+const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'INR', 'JPY', 'CHF', 'SGD', 'CNY'];
+const MAX_RESULT_COUNT = 30;
+
+/** An exact code comes first, then the selected and the common currencies. */
+function searchCurrencies(currencies: Currency[], query: string, selectedCode: string): Currency[] {
+  const text = normalizeText(query);
+  const leadingCodes = [text.toUpperCase(), selectedCode, ...COMMON_CODES];
+  const getRank = ({ code }: Currency): number =>
+    leadingCodes.includes(code) ? leadingCodes.indexOf(code) : leadingCodes.length;
+  return currencies
+    .filter(({ code, name, symbol }) => normalizeText(`${code} ${name} ${symbol}`).includes(text))
+    .sort((left, right) => getRank(left) - getRank(right))
+    .slice(0, MAX_RESULT_COUNT);
 }
 
 export function CurrencyField({ currency, onChange }: CurrencyFieldProps): ReactNode {
@@ -31,11 +47,11 @@ export function CurrencyField({ currency, onChange }: CurrencyFieldProps): React
         onClose={() => setIsOpen(false)}
         selectedValue={currency}
         findOptions={query =>
-          dataset.currencies
-            .filter(({ code, name }) =>
-              normalizeText(`${code} ${name}`).includes(normalizeText(query)),
-            )
-            .map(({ code, name }) => ({ value: code, title: name, subtitle: code }))
+          searchCurrencies(dataset.currencies, query, currency).map(({ code, name }) => ({
+            value: code,
+            title: name,
+            subtitle: code,
+          }))
         }
         onSelect={onChange}
       />

@@ -1,14 +1,22 @@
 import * as v from 'valibot';
 import { CityId, CurrencyCode, PositiveAmount } from '../../http/schemas.ts';
 
+/** A selectable location: a city, or the rest of a region or country. */
 export const City = v.object({
   id: CityId,
+  /** Absent for a city. */
+  areaKind: v.optional(v.picklist(['region', 'country'])),
+  /** Reads correctly after "in": `Chicago`, `Illinois`, `the Netherlands`. */
   name: v.string(),
   regionCode: v.string(),
   regionName: v.string(),
   countryIso3: v.string(),
   countryName: v.string(),
   currency: CurrencyCode,
+  /** Search keys of every name, as `|munich|munchen|`. Absent where the only key is `name` in lower case. */
+  nameKeys: v.optional(v.string()),
+  /** Search keys and region codes of the smaller towns that this location stands for, as `|evanston,IL|`. */
+  townKeys: v.optional(v.string()),
   /** Keys of `wages.areas`, from the city's own area to its country. */
   wageAreaIds: v.array(v.string()),
   /** Local currency units that buy what USD 1 buys in the United States on average. */
@@ -23,5 +31,5 @@ export const City = v.object({
 });
 export type City = v.InferOutput<typeof City>;
 
-/** Ordered by size, largest first. */
+/** Cities, then regions and countries, each largest first. */
 export const CitiesFile = v.array(City);

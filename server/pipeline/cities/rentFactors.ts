@@ -1,0 +1,76 @@
+import type { RegionalRent, UsAreaPrices } from '../sources/regionalPrices.ts';
+import { groupBy } from '../statistics.ts';
+import type { Location } from './listLocations.ts';
+
+const LONDON_CODE = 'TLI';
+
+export interface RentFactor {
+  /** The price level relative to the country. */
+  factor: number;
+  scope: 'city' | 'region';
+}
+
+function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+/** The least-squares slope of log prices on log rents across US metros. */
+export function fitRentElasticity(metros: UsAreaPrices[]): number {
+  const logRents = metros.map(({ housing }) => Math.log(housing));
+  const meanLogRent = sum(logRents) / metros.length;
+  const covariance = sum(
+    metros.map(({ housing, allItems }) => (Math.log(housing) - meanLogRent) * Math.log(allItems)),
+  );
+  return covariance / sum(logRents.map(logRent => (logRent - meanLogRent) ** 2));
+}
+
+/** Merges London's areas into one, because the city spans them all. */
+function listAreas(rents: RegionalRent[]): { nutsCode: string; amount: number }[] {
+  const groups = groupBy(rents, ({ nutsCode }) =>
+    nutsCode.startsWith(LONDON_CODE) ? LONDON_CODE : nutsCode,
+  );
+  return [...groups].map(([nutsCode, group]) => ({
+    nutsCode,
+    amount: sum(group.map(({ amount }) => amount)) / group.length,
+  }));
+}
+
+/** Price levels from rents, by location id, for the locations of one country. */
+export function estimateRentFactors(
+  locations: Location[],
+  rents: RegionalRent[],
+  elasticity: number,
+): Map<string, RentFactor> {
+  const cities = locations.filter(({ kind }) => kind === 'city');
+  const citiesByArea = groupBy(cities, ({ nutsCode }) => nutsCode ?? '');
+  const prefix = cities.find(({ nutsCode }) => nutsCode)?.nutsCode?.slice(0, 2);
+  const countryAreas = listAreas(rents.filter(({ nutsCode }) => nutsCode.slice(0, 2) === prefix));
+
+  // No source gives the population of an area: it is its listed cities plus an equal share of the rest.
+  const sumCityPopulation = (nutsCode: string): number =>
+    sum((citiesByArea.get(nutsCode) ?? []).map(({ population }) => population));
+  const remainingPopulation =
+    (locations.find(({ kind }) => kind === 'country')?.population ?? 0) -
+    sum(countryAreas.map(({ nutsCode }) => sumCityPopulation(nutsCode)));
+  const areas = countryAreas.map(area => ({
+    ...area,
+    weight: sumCityPopulation(area.nutsCode) + remainingPopulation / countryAreas.length,
+  }));
+  const computeMeanLevel = (members: typeof areas): number =>
+    sum(members.map(({ amount, weight }) => weight * amount ** elasticity)) /
+    sum(members.map(({ weight }) => weight));
+
+  const factors = new Map<string, RentFactor>();
+  for (const location of locations) {
+    const { id, nutsCode } = location;
+    const members = areas.filter(area => nutsCode !== null && area.nutsCode.startsWith(nutsCode));
+    if (members.length === 0) continue;
+    // An area's rent is measured in its largest city.
+    const isMeasured = citiesByArea.get(members[0]?.nutsCode ?? '')?.[0] === location;
+    factors.set(id, {
+      factor: computeMeanLevel(members) / computeMeanLevel(areas),
+      scope: isMeasured ? 'city' : 'region',
+    });
+  }
+  return factors;
+}
