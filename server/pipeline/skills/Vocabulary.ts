@@ -55,12 +55,12 @@ export class Vocabulary {
       name => this.findName(name) !== name,
     );
     if (unknownName) throw new Error(`generalSkills or impliedBy: unknown skill "${unknownName}"`);
-    const keyByTerm = (terms: string[]): Record<string, string> =>
-      Object.fromEntries(terms.map(term => [getTermKey(term), term]));
     return {
       skillIndexByTerm: Object.fromEntries(this.indexTerms()),
-      ambiguousTerms: keyByTerm(ambiguousTerms),
-      caseSensitiveTerms: keyByTerm(caseSensitiveTerms),
+      ambiguousTerms: ambiguousTerms.map(getTermKey),
+      caseSensitiveTerms: Object.fromEntries(
+        caseSensitiveTerms.map(term => [getTermKey(term), term]),
+      ),
       generalSkills,
       impliedBy,
     };

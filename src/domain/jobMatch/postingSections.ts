@@ -5,6 +5,8 @@ export interface Sentence {
   kind: SectionKind;
 }
 
+/** A period after a single letter belongs to an abbreviation ("e.g.") or an initial. */
+const SENTENCE_END = /([\w)]{2})[.;] /g;
 const MAX_HEADING_LENGTH = 50;
 const MAX_HEADING_WORD_COUNT = 6;
 
@@ -16,7 +18,7 @@ const HEADING_PATTERNS: [SectionKind, RegExp][] = [
   ],
   [
     'required',
-    /^(?:(?:minimum|basic|key|job|essential|your) )?(?:require(?:d|ments)|qualifications|must.have|skills|experience$|essential(?: criteria)?$|about you$|who you are|what you(?:'ll| will)? (?:need|bring|have)|what we(?:'re| are) looking for|you (?:have|bring)$|person specification)/,
+    /^(?:(?:minimum|basic|key|job|essential|your) )?(?:require(?:d|ments)|qualifications|must.have|skills|experience$|essential(?: criteria)?$|about you$|who you are|competencies|education|you will be a (?:great|good) fit|what you(?:'ll| will)? (?:need|bring|have)|what we(?:'re| are) looking for|you (?:have|bring)$|person specification)/,
   ],
   [
     'description',
@@ -24,12 +26,12 @@ const HEADING_PATTERNS: [SectionKind, RegExp][] = [
   ],
   [
     'boilerplate',
-    /^(?:(?:our|the|employee|pay|salary|compensation)(?: and| &)? )?(?:(?:benefits|perks)(?:$| and| &| include| package)|about |who we are|(?:what )?we offer|why (?:join|work)|what's in it for you|equal (?:employment )?opportunit|eeo|how to apply|(?:interview|hiring|application) process)/,
+    /^(?:(?:our|the|employee|pay|salary|compensation)(?: and| &)? )?(?:(?:benefits|perks)(?:$| and| &| include| package)|about |who we are|(?:what )?we offer|why (?:join|work)|what's in it for you|equal (?:employment )?opportunit|eeo|ada statement|diversity|how to apply|(?:interview|hiring|application) process)/,
   ],
 ];
 
 const BOILERPLATE_SENTENCE =
-  /equal (?:employment )?opportunit|without regard to|reasonable (?:accommodation|adjustment)|affirmative action|e-verify|401\(?k|paid time off|dental,? (?:and )?vision|we offer|benefits include|privacy (?:notice|policy)|recruit(?:ment|ing) (?:process|agenc|team)/;
+  /equal (?:employment )?opportunit|without regard to|reasonable (?:accommodation|adjustment)|affirmative action|e-verify|401\(?k|paid time off|dental,? (?:and )?vision|we offer|benefits include|privacy (?:notice|policy)|recruit(?:ment|ing) (?:process|agenc|team|firm|compan|services)|(?:is|are) (?:currently |actively |now )?recruiting|flsa status|follow us|log ?in ?to|apply (?:through|via)/;
 const PREFERRED_SENTENCE = /preferred|a plus|a bonus|nice.to.have|desirable|an advantage|an asset/;
 const REQUIRED_SENTENCE = /required|must (?:have|hold|be)/;
 /** Ends an introduction of the employer that no heading ends. */
@@ -64,8 +66,8 @@ export function splitPosting(posting: string): Sentence[] {
     if (section === 'boilerplate' && ROLE_SENTENCE.test(normalizedLine)) section = 'description';
     section = findHeadingKind(normalizedLine) ?? section;
     return line
-      .split('. ')
-      .flatMap(sentence => sentence.split('; '))
+      .replace(SENTENCE_END, '$1\n')
+      .split('\n')
       .map(text => ({ text, kind: getSentenceKind(normalizeCase(text), section) }));
   });
 }

@@ -9,7 +9,7 @@ export const WORD_PATTERN = /[a-z0-9\u00c0-\u024f]+(?:&[a-z0-9]+)*[+#]*|&|\B\.ne
 const EMPTY_LEXICON: Lexicon = {
   skillIndexByTerm: {},
   caseSensitiveTerms: {},
-  ambiguousTerms: {},
+  ambiguousTerms: [],
   generalSkills: [],
   impliedBy: {},
 };

@@ -14,8 +14,8 @@ export const SkillsFile = v.object({
       skillIndexByTerm: v.record(v.string(), v.number()),
       /** Spelling by term key, for terms that are a skill only in that letter case ("REST"). */
       caseSensitiveTerms: v.record(v.string(), v.string()),
-      /** Spelling by term key, for terms that are a skill only in context ("Go"). */
-      ambiguousTerms: v.record(v.string(), v.string()),
+      /** Keys of the terms that are a skill only in context ("go"). */
+      ambiguousTerms: v.array(v.string()),
       /** Skills that postings of every profession name ("Teamwork"). */
       generalSkills: v.array(v.string()),
       /** For a skill, the narrower skills that are evidence of it (SQL: PostgreSQL). */
