@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
-import { readCsv } from '../readCsv.ts';
+import { NumberCell, readCsv } from '../readCsv.ts';
 
 const CODE_COLUMN = 'O*NET-SOC Code';
 
@@ -11,11 +11,16 @@ export interface OnetTitle {
   isReported: boolean;
 }
 
-export interface OnetSkill {
+export interface OnetOccupation {
   socCode: string;
   name: string;
-  isHot: boolean;
-  isInDemand: boolean;
+}
+
+export interface OnetRelation {
+  socCode: string;
+  relatedSocCode: string;
+  /** 1 for the most similar occupation. */
+  rank: number;
 }
 
 const SocCode = v.pipe(
@@ -24,38 +29,45 @@ const SocCode = v.pipe(
   v.transform(code => code.slice(0, 7)),
 );
 
-export function readOnetTitles(sourceDirectory: string): OnetTitle[] {
-  const jobTitles = readCsv(
-    join(sourceDirectory, 'us/onet_31_0_job_titles.csv.gz'),
-    v.object({
-      [CODE_COLUMN]: SocCode,
-      'Job Title': v.string(),
-      'Short Title': v.string(),
-      'Source(s)': v.string(),
-    }),
-  );
-  return jobTitles.flatMap(row =>
-    [row['Job Title'].replace(/\s*\(.*\)/, ''), row['Short Title']].filter(Boolean).map(title => ({
-      socCode: row[CODE_COLUMN],
-      title,
-      isReported: row['Source(s)'].includes('02'),
-    })),
-  );
+/** "Chief Financial Officer (CFO)" holds two titles; "Analyst (Budget)" holds one. */
+function splitAbbreviation(text: string): string[] {
+  const [, title, note] = /^(.+?) \((.+)\)$/.exec(text) ?? [];
+  if (!title || !note) return [text];
+  return /[A-Z]{2}/.test(text) || note.includes(' ') ? [title, note] : [title];
 }
 
-export function readOnetSkills(sourceDirectory: string): OnetSkill[] {
+/** The job titles that O*NET lists or job holders reported. */
+export function readOnetTitles(sourceDirectory: string): OnetTitle[] {
+  const listedRows = readCsv(
+    join(sourceDirectory, 'us/onet_31_0_job_titles.csv.gz'),
+    v.object({ [CODE_COLUMN]: SocCode, 'Job Title': v.string() }),
+  );
+  const reportedRows = readCsv(
+    join(sourceDirectory, 'us/onet_31_0_sample_of_reported_titles.csv'),
+    v.object({ [CODE_COLUMN]: SocCode, 'Reported Job Title': v.string() }),
+  );
+  const createTitles = (socCode: string, text: string, isReported: boolean): OnetTitle[] =>
+    splitAbbreviation(text).map(title => ({ socCode, title, isReported }));
+  return [
+    ...listedRows.flatMap(row => createTitles(row[CODE_COLUMN], row['Job Title'], false)),
+    ...reportedRows.flatMap(row => createTitles(row[CODE_COLUMN], row['Reported Job Title'], true)),
+  ];
+}
+
+export function readOnetOccupations(sourceDirectory: string): OnetOccupation[] {
   return readCsv(
-    join(sourceDirectory, 'us/onet_31_0_software_skills.csv.gz'),
-    v.object({
-      [CODE_COLUMN]: SocCode,
-      'Workplace Example': v.string(),
-      'Hot Technology': v.string(),
-      'In Demand': v.string(),
-    }),
+    join(sourceDirectory, 'us/onet_31_0_occupation_data.csv'),
+    v.object({ [CODE_COLUMN]: SocCode, Title: v.string() }),
+  ).map(row => ({ socCode: row[CODE_COLUMN], name: row.Title }));
+}
+
+export function readOnetRelations(sourceDirectory: string): OnetRelation[] {
+  return readCsv(
+    join(sourceDirectory, 'us/onet_31_0_related_occupations.csv.gz'),
+    v.object({ [CODE_COLUMN]: SocCode, 'Related O*NET-SOC Code': SocCode, Index: NumberCell }),
   ).map(row => ({
     socCode: row[CODE_COLUMN],
-    name: row['Workplace Example'],
-    isHot: row['Hot Technology'] === 'Y',
-    isInDemand: row['In Demand'] === 'Y',
+    relatedSocCode: row['Related O*NET-SOC Code'],
+    rank: row.Index,
   }));
 }

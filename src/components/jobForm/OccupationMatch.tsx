@@ -13,8 +13,15 @@ import type { JobForm } from './useJobForm';
 
 const MAX_OPTION_COUNT = 30;
 
+interface OccupationMatchProps {
+  form: JobForm;
+  title: string;
+  /** A title that still has completions is unfinished, so it is not reported as unknown. */
+  hasCompletions: boolean;
+}
+
 /** Shows the occupation that `title` matched, and lets the user choose another. */
-export function OccupationMatch({ form, title }: { form: JobForm; title: string }): ReactNode {
+export function OccupationMatch({ form, title, hasCompletions }: OccupationMatchProps): ReactNode {
   const { t } = useTranslation();
   const dataset = useDataset();
   const { field } = useController({ control: form.control, name: 'occupationCode' });
@@ -28,9 +35,13 @@ export function OccupationMatch({ form, title }: { form: JobForm; title: string 
         actionLabel: t('fields.title.change'),
       };
     }
-    return matchTitle(dataset, title).status === 'vague'
-      ? { message: t('fields.title.vague'), actionLabel: t('fields.title.choose') }
-      : { message: t('fields.title.unknown'), actionLabel: t('fields.title.seeNearMatches') };
+    if (matchTitle(dataset, title).status === 'vague') {
+      return { message: t('fields.title.vague'), actionLabel: t('fields.title.choose') };
+    }
+    return {
+      message: t(hasCompletions ? 'fields.title.unfinished' : 'fields.title.unknown'),
+      actionLabel: t('fields.title.seeNearMatches'),
+    };
   }
   const { message, actionLabel } = describeMatch();
 

@@ -3,14 +3,16 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { normalizeText } from '../../domain/text/normalizeText';
-import { matchTitle, suggestTitles } from '../../domain/title/matchTitle';
+import { matchTitle, suggestTitles, type TitleMatch } from '../../domain/title/matchTitle';
 import { useDataset } from '../../hooks/useDataset';
 import { Chip, ChipGroup } from '../Chip';
 import { TextField } from '../form/TextField';
 import { OccupationMatch } from './OccupationMatch';
 import type { JobForm } from './useJobForm';
+import { useLevelPreselection } from './useLevelPreselection';
 
 const MAX_COMPLETION_COUNT = 3;
+const MIN_TITLE_LENGTH = 2;
 
 export function TitleField({ form }: { form: JobForm }): ReactNode {
   const { t } = useTranslation();
@@ -20,20 +22,22 @@ export function TitleField({ form }: { form: JobForm }): ReactNode {
     fieldState,
   } = useController({ control: form.control, name: 'title' });
   const [completions, setCompletions] = useState<string[]>([]);
+  const preselectLevel = useLevelPreselection(form);
 
-  function changeTitle(text: string): void {
+  function changeTitle(text: string): TitleMatch['status'] {
     const { status, occupations, level } = matchTitle(dataset, text);
     onChange(text);
     form.setValue('occupationCode', status === 'matched' ? (occupations[0]?.code ?? null) : null);
-    if (level) form.setValue('level', level);
+    preselectLevel(level);
+    return status;
   }
 
   function handleTyping(text: string): void {
-    changeTitle(text);
-    const suggestions = text.trim().length < 2 ? [] : suggestTitles(dataset, text);
-    const isComplete = suggestions.some(
-      suggestion => normalizeText(suggestion) === normalizeText(text),
-    );
+    const status = changeTitle(text);
+    const suggestions = text.trim().length < MIN_TITLE_LENGTH ? [] : suggestTitles(dataset, text);
+    const isComplete =
+      status === 'matched' &&
+      suggestions.some(suggestion => normalizeText(suggestion) === normalizeText(text));
     setCompletions(isComplete ? [] : suggestions.slice(0, MAX_COMPLETION_COUNT));
   }
 
@@ -66,7 +70,9 @@ export function TitleField({ form }: { form: JobForm }): ReactNode {
           />
         ))}
       </ChipGroup>
-      {title.trim().length >= 2 && <OccupationMatch form={form} title={title} />}
+      {title.trim().length >= MIN_TITLE_LENGTH && (
+        <OccupationMatch form={form} title={title} hasCompletions={completions.length > 0} />
+      )}
     </View>
   );
 }

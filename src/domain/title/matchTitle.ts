@@ -1,14 +1,15 @@
 import type { Dataset, Level, Occupation } from '../../api/generated';
 import { normalizeText } from '../text/normalizeText';
+import { completeTitle } from './completeTitle';
+import { detectLevel } from './detectLevel';
+import { findTitleEntry } from './findTitleEntry';
+import { findValue } from './lineTable';
+import { parseTitle, type TitlePhrase } from './parseTitle';
 
-const MAX_SUGGESTION_COUNT = 8;
-
-const LEVEL_PATTERNS: [Level, RegExp][] = [
-  ['executive', /\b(director|vp|vice president|chief|head of)\b/],
-  ['lead', /\b(lead|principal)\b/],
-  ['senior', /\b(senior|sr)\b/],
-  ['entry', /\b(junior|jr)\b/],
-];
+/** Text beyond this length is ignored, which bounds the work for a pasted paragraph. */
+const MAX_TITLE_LENGTH = 160;
+const MAX_NEAR_MATCH_COUNT = 8;
+const MIN_NEAR_MATCH_WORD_LENGTH = 4;
 
 export interface TitleMatch {
   /** `vague` asks the user to choose among `occupations`; for `unknown` they are near matches. */
@@ -19,50 +20,80 @@ export interface TitleMatch {
   level: Level | null;
 }
 
-export function findOccupation(dataset: Dataset, code: string): Occupation | undefined {
-  return dataset.occupations.find(occupation => occupation.code === code);
+const occupationsByCodeCache = new WeakMap<Occupation[], Map<string, Occupation>>();
+
+export function findOccupation({ occupations }: Dataset, code: string): Occupation | undefined {
+  const occupationsByCode =
+    occupationsByCodeCache.get(occupations) ??
+    new Map(occupations.map(occupation => [occupation.code, occupation]));
+  occupationsByCodeCache.set(occupations, occupationsByCode);
+  return occupationsByCode.get(code);
 }
 
-function findLines(dataset: Dataset, prefix: string): string[] {
-  const { lines } = dataset.titles;
-  const matches: string[] = [];
-  let index = lines.indexOf(`\n${prefix}`);
-  while (index >= 0 && matches.length < MAX_SUGGESTION_COUNT) {
-    const endIndex = lines.indexOf('\n', index + 1);
-    if (endIndex < 0) break;
-    matches.push(lines.slice(index + 1, endIndex));
-    index = lines.indexOf(`\n${prefix}`, endIndex);
-  }
-  return matches;
-}
-
-function findOccupationsByPrefix(dataset: Dataset, prefix: string): Occupation[] {
-  const codes = findLines(dataset, prefix).flatMap(line => line.split('\t')[1]?.split(',') ?? []);
+function findOccupations(dataset: Dataset, codes: string[]): Occupation[] {
   return [...new Set(codes)].flatMap(code => findOccupation(dataset, code) ?? []);
 }
 
-export function matchTitle(dataset: Dataset, title: string): TitleMatch {
-  const text = normalizeText(title);
-  const level = LEVEL_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
-  const baseTitle = text.replace(/^(senior|sr|junior|jr|lead|principal)\.? /, '');
-  const occupations = findOccupationsByPrefix(dataset, `${baseTitle}\t`);
-  if (occupations.length === 0) {
-    return { status: 'unknown', occupations: findOccupationsByPrefix(dataset, baseTitle), level };
+/** Occupations with similar work by O*NET's rating, the closest first. Not observed promotions. */
+export function findRelatedOccupations(dataset: Dataset, code: string): Occupation[] {
+  return findOccupations(dataset, findValue(dataset.titles.relatedCodes, code)?.split(' ') ?? []);
+}
+
+/** The best occupation code of each completion of `query`. */
+function findCompletionCodes(dataset: Dataset, query: string): string[] {
+  return suggestTitles(dataset, query).flatMap(title => {
+    const [phrase] = parseTitle(dataset.titles, title).phrases;
+    return findTitleEntry(dataset.titles, phrase)?.occupationCodes[0] ?? [];
+  });
+}
+
+function matchPhrases(
+  dataset: Dataset,
+  phrases: TitlePhrase[],
+): { status: TitleMatch['status']; codes: string[] } {
+  const entries = phrases.flatMap(phrase => findTitleEntry(dataset.titles, phrase) ?? []);
+  const specificEntries = entries.filter(entry => entry.kind === 'specific');
+  if (specificEntries.length > 0) {
+    return { status: 'matched', codes: specificEntries.flatMap(entry => entry.occupationCodes) };
   }
-  return { status: occupations.length > 5 ? 'vague' : 'matched', occupations, level };
+  const vagueEntry = entries.find(entry => entry.kind === 'vague');
+  if (vagueEntry) return { status: 'vague', codes: vagueEntry.occupationCodes };
+
+  const word = phrases[0]?.modifiers.find(({ length }) => length >= MIN_NEAR_MATCH_WORD_LENGTH);
+  const nearCodes = [
+    ...entries.flatMap(entry => entry.occupationCodes),
+    ...findCompletionCodes(dataset, word ?? ''),
+  ];
+  return { status: 'unknown', codes: nearCodes.slice(0, MAX_NEAR_MATCH_COUNT) };
+}
+
+export function matchTitle(dataset: Dataset, title: string): TitleMatch {
+  const { text, phrases } = parseTitle(dataset.titles, title.slice(0, MAX_TITLE_LENGTH));
+  const { status, codes } = matchPhrases(dataset, phrases);
+  const occupations = findOccupations(dataset, codes);
+  const level = detectLevel(text, status === 'matched' ? occupations[0] : undefined);
+  return { status, occupations, level };
 }
 
 /** Completions for a partly typed title. */
 export function suggestTitles(dataset: Dataset, query: string): string[] {
-  return findLines(dataset, normalizeText(query)).map(line =>
-    (line.split('\t')[0] ?? '').replace(/\b[a-z]/g, letter => letter.toUpperCase()),
-  );
+  return completeTitle(dataset.titles, query.slice(0, MAX_TITLE_LENGTH));
 }
 
+/** The occupations that `query` matches, completes to or names, then those related to the best. */
 export function searchOccupations(dataset: Dataset, query: string): Occupation[] {
-  const text = normalizeText(query);
-  const byName = dataset.occupations.filter(occupation =>
-    normalizeText(occupation.title).includes(text),
-  );
-  return [...new Set([...matchTitle(dataset, query).occupations, ...byName])];
+  const words = normalizeText(query).split(' ');
+  const matches = matchTitle(dataset, query).occupations;
+  const nameMatches = dataset.occupations.filter(({ title }) => {
+    const name = ` ${title.toLowerCase()}`;
+    return words.every(word => name.includes(` ${word}`));
+  });
+  return [
+    ...new Set([
+      ...matches,
+      ...findOccupations(dataset, findCompletionCodes(dataset, query)),
+      ...nameMatches,
+      ...findRelatedOccupations(dataset, matches[0]?.code ?? ''),
+    ]),
+  ];
 }
