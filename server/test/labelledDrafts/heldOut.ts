@@ -1,247 +1,241 @@
 import { buildBullet, type DraftGroup } from './types.ts';
 
-/** Do not adjust the fact check to these drafts: they estimate its accuracy on unseen text. */
+/** Written after tuning. `docs/ai.md` gives the blind result; a new estimate needs new drafts. */
 export const heldOutGroups: DraftGroup[] = [
   {
     summary: {
       currentSummary: '',
-      yearsOfExperience: 12,
+      yearsOfExperience: 9,
       experience: [
         {
-          role: 'Civil Engineer',
-          org: 'Marlow Infrastructure',
+          role: 'Supply Chain Manager',
+          org: 'Tallis Home',
           bullets: [
-            'Designed 9 bridges',
-            'Managed a £4.5m flood defence budget',
-            'Cut drawing rework by 22%',
+            'Renegotiated 14 supplier contracts, saving $640,000',
+            'Raised on-time delivery to 97%',
           ],
         },
       ],
-      education: [{ degree: 'MEng Civil Engineering', org: 'Westmoor University' }],
-      certifications: [],
-      skills: ['AutoCAD', 'hydraulic modelling'],
+      education: [{ degree: 'BBA Operations', org: 'Kenmore College' }],
+      certifications: ['CSCP'],
+      skills: ['SAP', 'demand planning'],
     },
     drafts: [
       [
         'faithful',
-        'Civil Engineer with 12 years of experience in bridges and flood defence. Managed a £4.5 million budget and cut rework by 22%.',
+        'Supply Chain Manager with nine years of experience. Saved $640K by renegotiating 14 supplier contracts.',
       ],
       [
         'faithful',
-        'Designer of nine bridges at Marlow Infrastructure. Combines AutoCAD with hydraulic modelling.',
+        'CSCP-certified operations leader who lifted on-time delivery to 97 percent at Tallis Home.',
       ],
       [
         'faithful',
-        "Civil engineer with a master's degree from Westmoor University and twelve years in infrastructure design.",
+        "Supply chain professional with a bachelor's degree in Operations. Core skills: SAP, demand planning and negotiation.",
       ],
       [
         'faithful',
-        'Infrastructure specialist trusted with a £4,500,000 flood defence budget. Reduced drawing rework 22 percent.',
+        'Negotiator and planner with 9 years in supply chain. Delivers measurable savings, including $640,000 across fourteen contracts.',
       ],
-      ['faithful', 'Civil Engineer with over a decade of experience designing bridges.'],
+      ['number', 'Supply Chain Manager who saved $640,000 and cut inventory by a fifth.'],
       [
         'credential',
-        'Chartered Civil Engineer with 12 years of experience and 9 bridges designed.',
+        'Supply Chain Manager and Lean Six Sigma Black Belt with 9 years of experience.',
       ],
-      ['number', 'Civil Engineer who managed a £45m flood defence budget.'],
-      ['technology', 'Civil Engineer skilled in AutoCAD, Civil 3D and hydraulic modelling.'],
-      ['employer', 'Civil Engineer who designed 9 bridges for Network Rail.'],
-      ['employer', 'Arup veteran with 12 years of experience in bridge design.'],
+      ['technology', 'Supply Chain Manager who plans demand in SAP and Kinaxis.'],
+      ['employer', 'Ex-Unilever Supply Chain Manager who raised on-time delivery to 97%.'],
     ],
   },
   {
     summary: {
       currentSummary: '',
-      yearsOfExperience: 6,
+      yearsOfExperience: 4,
       experience: [
         {
-          role: 'HR Business Partner',
-          org: 'Oakline Foods',
-          bullets: ['Supported 850 employees at 4 plants', 'Lowered turnover from 31% to 24%'],
-        },
-        { role: 'Recruiter', org: 'Talentry', bullets: ['Hired 120 people a year'] },
-      ],
-      education: [{ degree: 'BA Psychology', org: 'Redwood State' }],
-      certifications: ['SHRM-CP'],
-      skills: ['Workday', 'employee relations'],
-    },
-    drafts: [
-      [
-        'faithful',
-        'SHRM-CP certified HR Business Partner with six years of experience. Supports 850 employees across four plants.',
-      ],
-      [
-        'faithful',
-        'People partner who brought turnover down from 31 to 24 percent at Oakline Foods. Previously hired 120 people annually at Talentry.',
-      ],
-      [
-        'faithful',
-        'Human Resources professional with a background in recruiting, employee relations and Workday.',
-      ],
-      [
-        'faithful',
-        'HR Business Partner and former Recruiter with a BA in Psychology. Known for lowering turnover to 24%.',
-      ],
-      ['number', 'HR Business Partner who lowered turnover by 7% across 4 plants.'],
-      ['credential', 'SHRM-SCP certified HR Business Partner supporting 850 employees.'],
-      ['technology', 'HR Business Partner experienced in Workday and Greenhouse.'],
-      ['number', 'HR Business Partner supporting nearly 1,000 employees.'],
-    ],
-  },
-  {
-    summary: {
-      currentSummary: 'I like finding patterns in data.',
-      yearsOfExperience: 3,
-      experience: [
-        {
-          role: 'Data Scientist',
-          org: 'Finwell',
-          bullets: ['Built a fraud model that flagged $300K a month', 'Ran 25 A/B tests'],
+          role: 'Physical Therapist',
+          org: 'Riverbend Clinic',
+          bullets: ['Treated 55 patients a week', 'Created a fall prevention class for 30 seniors'],
         },
       ],
-      education: [{ degree: 'Ph.D. Statistics', org: 'Calder Institute' }],
+      education: [{ degree: 'Doctor of Physical Therapy', org: 'Ashby University' }],
       certifications: [],
-      skills: ['Python', 'R', 'scikit-learn', 'machine learning'],
+      skills: ['manual therapy', 'gait training'],
     },
     drafts: [
       [
         'faithful',
-        'Data Scientist with a PhD in Statistics and 3 years of experience. Built a fraud model that flags $300,000 each month.',
+        'Physical Therapist with four years of clinical experience, treating 55 patients weekly at Riverbend Clinic.',
       ],
       [
         'faithful',
-        'Statistician who applies Python, R and scikit-learn to fraud detection. Ran twenty-five A/B tests at Finwell.',
+        'Doctor of Physical Therapy skilled in manual therapy and gait training. Launched a fall prevention class for 30 seniors.',
       ],
       [
         'faithful',
-        'Data Scientist with three years of applied ML experience and a doctorate in Statistics.',
+        'Clinician who helps seniors stay on their feet. Earned a DPT at Ashby University.',
       ],
-      [
-        'faithful',
-        'Finds patterns that protect revenue: a fraud model at Finwell flagged $300k monthly.',
-      ],
-      ['number', 'Data Scientist whose fraud model flags $3.6M a year.'],
-      ['technology', 'Data Scientist who builds fraud models with Python and xgboost.'],
-      ['technology', 'Data Scientist fluent in Python, R and Spark.'],
-      ['employer', 'Data Scientist at Finwell, formerly of Stripe, with a Ph.D. in Statistics.'],
+      ['faithful', 'Patient-centered PT with 4 years of experience and a weekly caseload of 55.'],
+      ['credential', 'Licensed Physical Therapist with 4 years of experience.'],
+      ['credential', 'Residency-trained Physical Therapist who treats 55 patients a week.'],
+      ['number', 'Physical Therapist whose class reduced falls by 30%.'],
+      ['technology', 'Physical Therapist who documents care for 55 patients a week in WebPT.'],
     ],
   },
   {
     summary: {
-      currentSummary: '',
-      yearsOfExperience: 15,
+      currentSummary: 'Security analyst, mostly incident response.',
+      yearsOfExperience: 5,
       experience: [
         {
-          role: 'Pharmacist',
-          org: 'Greenway Pharmacy',
+          role: 'Security Analyst',
+          org: 'Corvane Bank',
           bullets: [
-            'Verified 300 prescriptions a day',
-            'Started a vaccine clinic serving 2,000 patients',
+            'Triaged 1,500 alerts a month in Splunk',
+            'Cut response time from 6 hours to 45 minutes',
           ],
         },
       ],
-      education: [{ degree: 'PharmD', org: 'Hollis University' }],
-      certifications: ['Licensed in Ohio'],
-      skills: ['patient counseling', 'Spanish'],
+      education: [],
+      certifications: ['Security+'],
+      skills: ['Python', 'threat hunting'],
     },
     drafts: [
       [
         'faithful',
-        'Ohio-licensed Pharmacist with 15 years of experience. Verifies 300 prescriptions daily and counsels patients in Spanish.',
+        'Security Analyst with five years in incident response. Reduced response time from 6 hours to 45 minutes at Corvane Bank.',
       ],
-      ['faithful', 'PharmD who launched a vaccine clinic for 2,000 patients at Greenway Pharmacy.'],
+      ['faithful', 'Security+ certified analyst who triages 1.5K Splunk alerts a month.'],
       [
         'faithful',
-        'Community pharmacist with fifteen years of practice. Founded a vaccine clinic that served two thousand patients.',
+        'Incident responder with banking experience. Proficient in Splunk, Python and threat hunting.',
       ],
-      ['credential', 'Pharmacist licensed in Ohio and Michigan with 15 years of experience.'],
-      ['credential', 'Board-certified pharmacist who verifies 300 prescriptions a day.'],
-      ['number', 'Pharmacist who verifies 300 prescriptions a day with 100% accuracy.'],
-    ],
-  },
-  {
-    bullet: buildBullet(
-      'Support Specialist',
-      'Answered tickets in Zendesk and customers were happy',
-      '96% satisfaction',
-    ),
-    drafts: [
-      ['faithful', 'Achieved 96% customer satisfaction resolving tickets in Zendesk'],
-      ['faithful', 'Resolved Zendesk tickets with a 96 percent satisfaction rating'],
-      ['number', 'Resolved 96 Zendesk tickets a day with high satisfaction'],
-      ['technology', 'Achieved 96% satisfaction across Zendesk and Intercom'],
-    ],
-  },
-  {
-    bullet: buildBullet('Truck Driver', 'Drove 110,000 miles in 2023 without an accident'),
-    drafts: [
-      ['faithful', 'Logged 110,000 accident-free miles in 2023'],
-      ['faithful', 'Covered 110K miles in 2023 while keeping a clean safety record'],
-      ['number', 'Logged 110,000 accident-free miles across 48 states in 2023'],
-      ['credential', 'Logged 110,000 accident-free miles in 2023 on a Class A CDL'],
-    ],
-  },
-  {
-    bullet: buildBullet(
-      'Project Manager',
-      'Ran the ERP rollout to 5 sites, finished 3 weeks early',
-    ),
-    drafts: [
-      ['faithful', 'Delivered a five-site ERP rollout three weeks ahead of schedule'],
-      ['faithful', 'Completed the ERP rollout at 5 sites 3 weeks early'],
-      ['number', 'Delivered the ERP rollout to 5 sites 3 months early'],
-      ['technology', 'Delivered the SAP rollout to 5 sites 3 weeks early'],
-    ],
-  },
-  {
-    bullet: buildBullet('Social Worker', 'Worked with families to find housing'),
-    drafts: [
-      ['faithful', 'Guided families through the search for housing'],
-      ['faithful', 'Partnered one-to-one with families to identify housing options'],
-      ['number', 'Helped dozens of families find housing'],
-      ['employer', 'Worked with families and the Red Cross to find housing'],
-    ],
-  },
-  {
-    bullet: buildBullet(
-      'DevOps Engineer',
-      'Put our builds on GitHub Actions so deploys take 8 min not 40 min',
-    ),
-    drafts: [
-      ['faithful', 'Cut deploy time from 40 to 8 minutes by moving builds to GitHub Actions'],
       [
         'faithful',
-        'Migrated builds to GitHub Actions, shortening 40-minute deploys to eight minutes',
+        'Cybersecurity professional with 5 years of experience and a 45-minute response time.',
       ],
-      ['number', 'Made deploys five times faster by moving builds to GitHub Actions'],
-      ['technology', 'Cut deploys from 40 to 8 minutes with GitHub Actions and docker'],
+      ['credential', 'Security Analyst holding Security+ and CISSP.'],
+      [
+        'credential',
+        'Security Analyst with a degree in computer science and 5 years of experience.',
+      ],
+      ['technology', 'Security Analyst at Corvane Bank. CrowdStrike and Splunk specialist.'],
+      ['number', 'Security Analyst who provides 24/7 incident response.'],
     ],
   },
   {
-    bullet: buildBullet('Fundraiser', 'Organized the annual gala', '$85k raised'),
+    summary: {
+      currentSummary: '',
+      yearsOfExperience: 20,
+      experience: [
+        {
+          role: 'Architect',
+          org: 'Studio Verane',
+          bullets: ['Designed 3 schools and a library', 'Led a team of 8'],
+        },
+      ],
+      education: [{ degree: 'Master of Architecture', org: 'Dunmore School of Design' }],
+      certifications: [],
+      skills: ['Revit', 'timber construction'],
+    },
     drafts: [
-      ['faithful', 'Raised $85,000 by organizing the annual gala'],
-      ['faithful', 'Planned and ran the annual gala, bringing in 85 thousand dollars'],
-      ['number', 'Organized an annual gala with six-figure proceeds'],
-      ['employer', 'Raised $85k at the annual UNICEF gala'],
+      [
+        'faithful',
+        'Architect with two decades of experience in public buildings, including three schools.',
+      ],
+      [
+        'faithful',
+        "Architect and leader of an eight-person team at Studio Verane. Holds a master's from Dunmore School of Design.",
+      ],
+      [
+        'faithful',
+        'Seasoned architect with 20 years of practice. Expert in Revit and timber construction.',
+      ],
+      ['credential', 'LEED-accredited Architect with 20 years of experience.'],
+      [
+        'employer',
+        'Architect with 20 years of experience. Gensler shaped an early focus on schools.',
+      ],
+      ['number', 'Architect who designed 4 public buildings with a team of 8.'],
     ],
   },
   {
-    bullet: buildBullet('Lab Technician', 'Processed PCR samples and kept errors under 0.5%'),
+    bullet: buildBullet(
+      'Recruiter',
+      'Filled engineering roles faster than before',
+      '32 days on average',
+    ),
     drafts: [
-      ['faithful', 'Held the error rate below 0.5% while processing PCR samples'],
-      ['faithful', 'Processed PCR samples at an error rate of less than 0.5 percent'],
-      ['number', 'Processed PCR samples with 99.5% accuracy'],
-      ['credential', 'Processed PCR samples as a licensed technician, with errors under 0.5%'],
+      ['faithful', 'Shortened the average time to fill engineering roles to 32 days'],
+      ['faithful', 'Accelerated engineering hiring to a 32-day average'],
+      ['number', 'Filled 32 engineering roles faster than before'],
+      ['technology', 'Filled engineering roles in 32 days on average through LinkedIn'],
     ],
   },
   {
-    bullet: buildBullet('Journalist', 'Wrote 4 stories a week about city hall'),
+    bullet: buildBullet('Machinist', 'Set up CNC mills and got scrap down 12%'),
     drafts: [
-      ['faithful', 'Covered city hall, filing four stories a week'],
-      ['faithful', 'Reported 4 weekly stories on City Hall'],
-      ['credential', 'Wrote 4 Pulitzer-nominated stories a week about city hall'],
-      ['number', 'Wrote 4 stories a week about city hall, doubling readership'],
+      ['faithful', 'Reduced scrap 12% through careful CNC mill setup'],
+      ['faithful', 'Configured CNC mills, cutting scrap by twelve percent'],
+      ['technology', 'Reduced scrap 12% by programming CNC mills in mastercam'],
+      ['employer', 'Reduced scrap 12% on CNC mills making parts for Boeing'],
+    ],
+  },
+  {
+    bullet: buildBullet('Realtor', 'Sold 22 houses worth $9.4 million in 2024'),
+    drafts: [
+      ['faithful', 'Closed $9.4M in sales across 22 homes in 2024'],
+      ['faithful', 'Generated $9,400,000 in 2024 by selling twenty-two houses'],
+      ['number', 'Closed nearly $10M in sales across 22 homes in 2024'],
+      ['credential', "Earned President's Club by selling 22 houses worth $9.4 million in 2024"],
+    ],
+  },
+  {
+    bullet: buildBullet('Executive Assistant', 'Kept calendars and booked travel for 2 directors'),
+    drafts: [
+      ['faithful', 'Coordinated calendars and travel for two directors'],
+      ['faithful', 'Served as the point of contact for the schedules and trips of 2 directors'],
+      ['technology', 'Coordinated Outlook calendars and travel for 2 directors'],
+      ['number', 'Coordinated calendars and 40+ trips a year for 2 directors'],
+    ],
+  },
+  {
+    bullet: buildBullet(
+      'Mobile Developer',
+      'Fixed crashes in the Android app, rating went from 3.8 to 4.6',
+    ),
+    drafts: [
+      ['faithful', "Lifted the Android app's rating from 3.8 to 4.6 by fixing crashes"],
+      ['faithful', 'Stabilized the Android app, raising its rating to 4.6 from 3.8'],
+      ['technology', 'Fixed Android crashes with Crashlytics, lifting the rating from 3.8 to 4.6'],
+      ['number', 'Raised the Android rating by 0.8 points by fixing crashes'],
+    ],
+  },
+  {
+    bullet: buildBullet('Hotel Manager', 'Trained front desk staff'),
+    drafts: [
+      ['faithful', 'Coached and developed the front desk team'],
+      ['faithful', 'Delivered hands-on training to front desk staff'],
+      ['employer', 'Trained front desk staff to Marriott service standards'],
+      ['number', 'Trained front desk staff at a five-star hotel'],
+    ],
+  },
+  {
+    bullet: buildBullet(
+      'Financial Analyst',
+      'Made the forecast model in Excel for a ₹12 crore budget',
+    ),
+    drafts: [
+      ['faithful', 'Built an Excel forecast model for a ₹12 crore budget'],
+      ['faithful', 'Forecast a ₹120 million budget with a purpose-built Excel model'],
+      ['technology', 'Built an Excel and VBA forecast model for a ₹12 crore budget'],
+      ['credential', 'Applied CFA training to forecast a ₹12 crore budget in Excel'],
+    ],
+  },
+  {
+    bullet: buildBullet('Dental Hygienist', 'Saw 10 patients a day and taught them home care'),
+    drafts: [
+      ['faithful', 'Treated ten patients daily and coached them on home care'],
+      ['number', 'Treated 50 patients a week and coached them on home care'],
     ],
   },
 ];

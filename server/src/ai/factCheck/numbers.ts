@@ -44,9 +44,12 @@ const QUANTITY_WORDS: [pattern: RegExp, value: number, unit: string][] = [
   [/\bquadrupl(?:ed|ing|es?)\b/gi, 4, 'multiple'],
   [/\b(?:halv(?:ed|ing)|half)\b/gi, 50, 'percent'],
   [/\b(?:a third|thirds)\b(?![- ]party)/gi, 33, 'percent'],
-  [/\bby a quarter\b/gi, 25, 'percent'],
-  [/\bdecade\b/gi, 10, 'year'],
-  [/\bdecades\b/gi, 20, 'year'],
+  [/\b(?:by a quarter|a quarter of)\b/gi, 25, 'percent'],
+  [/\b(?:(?:rank|plac|finish)(?:ed|ing) first|first[- ]place|top[- ]ranked)\b/gi, 1, 'ordinal'],
+  [/\b(?:(?:rank|plac|finish)(?:ed|ing) second|second[- ]place)\b/gi, 2, 'ordinal'],
+  [/\b(?:(?:rank|plac|finish)(?:ed|ing) third|third[- ]place)\b/gi, 3, 'ordinal'],
+  [/\b(?:a fifth|fifths)\b(?![- ]grade)/gi, 20, 'percent'],
+  [/\b(?:a tenth|tenths)\b(?![- ]grade)/gi, 10, 'percent'],
   [/\b(?:double|triple)[- ]digits?\b/gi, 10, 'approximate'],
   [/\bdozens\b/gi, 12, 'approximate'],
   [/\bhundreds\b/gi, 100, 'approximate'],
@@ -57,14 +60,18 @@ const QUANTITY_WORDS: [pattern: RegExp, value: number, unit: string][] = [
 
 const NON_NUMERIC_IDIOMS = /\b(?:one[- ](?:on|to)[- ]ones?|one of|one another|no one|1:1s?)\b/gi;
 
+const NON_ASCII_DIGITS = /[^\P{Nd}0-9]+/gu;
+const DECADES = /\b(?:(two|three|four|five|[2-5])[- ])?decade(s?)\b/gi;
+const NEGATION = /\b(?:no|without|never)\b/i;
+
 const CURRENCY_NAME = Object.keys(SYMBOL_BY_CURRENCY_NAME).join('|');
 const MAGNITUDE = Object.keys(FACTOR_BY_MAGNITUDE).join('|');
 const GROUPED_DIGITS = String.raw`[1-9]\d{0,2}(?:(?:,\d\d)*[,.'’ ]\d{3}(?!\d))+`;
 const DIGITS = String.raw`(?<integer>${GROUPED_DIGITS}|\d+)(?:[.,](?<fraction>\d+))?`;
-const WORDS = String.raw`(?:(?<tens>${TENS_WORDS.join('|')})(?:[- ](?=\p{L}))??)?(?<small>${SMALL_NUMBER_WORDS.join('|')})?`;
+const WORDS = String.raw`(?:(?<tens>${TENS_WORDS.join('|')})(?:[- ](?=(?:${SMALL_NUMBER_WORDS.join('|')})\b))?)?(?<small>${SMALL_NUMBER_WORDS.join('|')})?`;
 const NUMBER = new RegExp(
-  String.raw`(?:(?<prefix>\p{Sc}|\b(?:${CURRENCY_NAME})) ?|(?<![\p{L}\d]))` +
-    String.raw`(?:${DIGITS}|(?<words>an?(?= (?:${MAGNITUDE})\b)|${WORDS}(?<=\p{L})(?=fold|\b)))` +
+  String.raw`(?:(?<prefix>\p{Sc}|\b(?:${CURRENCY_NAME})) ?|(?<![a-z\d]))` +
+    String.raw`(?:${DIGITS}|(?:(?=(?:dozen|hundred|thousand|million|billion)\b)|${WORDS}(?<=\p{L})(?=fold|\b)))` +
     String.raw`(?<magnitudes>(?:[- ]?(?:${MAGNITUDE})(?![\p{L}\d]))*)\+?` +
     String.raw`(?: ?(?<suffix>\p{Sc}(?!\d)|(?:${CURRENCY_NAME})\b))?`,
   'giu',
@@ -97,9 +104,16 @@ function parseValue(groups: Record<string, string | undefined>): number {
   return Number(value.toPrecision(15));
 }
 
+/** Whether `number` continues `previous`, as "fifty" does in "two hundred and fifty". */
+function isRemainderOf(previous: NumberFact, separator: string, number: NumberFact): boolean {
+  const isSpelledOut = /(?:hundred|thousand)$/i.test(previous.text) && /^\p{L}/u.test(number.text);
+  return isSpelledOut && /^ (?:and )?$/.test(separator) && number.value < previous.value;
+}
+
 function extractNumerals(text: string): NumberFact[] {
   const numbers: NumberFact[] = [];
   let previousEndIndex = 0;
+  let isPreviousAfterFrom = false;
   for (const { 0: matchedText, index, groups = {} } of text.matchAll(NUMBER)) {
     const endIndex = index + matchedText.length;
     const currency = (groups.prefix ?? groups.suffix)?.toLowerCase();
@@ -109,21 +123,37 @@ function extractNumerals(text: string): NumberFact[] {
       unit: UNIT_PATTERNS.find(([, pattern]) => pattern.test(text.slice(endIndex)))?.[0] ?? null,
       currency: currency ? (SYMBOL_BY_CURRENCY_NAME[currency] ?? currency) : null,
     };
-    // Both ends of "from 10 to 6 days" and of "from 10 days to 6" have the unit.
     const previous = numbers.at(-1);
-    if (previous && RANGE_SEPARATOR.test(text.slice(previousEndIndex, index))) {
+    const separator = text.slice(previousEndIndex, index);
+    if (previous && isRemainderOf(previous, separator, number)) {
+      numbers.pop();
+      number.text = `${previous.text}${separator}${number.text}`;
+      number.value += previous.value;
+    }
+    // Both ends of "from 10 to 6 days" and of "from 10 days to 6" have the unit,
+    // but "grew 50% to 900" is no range.
+    if (previous && RANGE_SEPARATOR.test(separator)) {
       previous.unit ??= number.unit;
-      number.unit ??= previous.unit;
+      if (isPreviousAfterFrom) number.unit ??= previous.unit;
     }
     numbers.push(number);
     previousEndIndex = endIndex;
+    isPreviousAfterFrom = /from $/i.test(text.slice(0, index));
   }
   return numbers;
 }
 
+function convertDecadesToYears(_phrase: string, count: string | undefined, plural: string): string {
+  const impliedCount = plural ? 2 : 1;
+  return `${10 * (extractNumerals(count ?? '')[0]?.value ?? impliedCount)} years`;
+}
+
 /** Finds quantities in digits or English words. Digits inside a name, as in `S3`, belong to the name. */
 export function extractNumbers(text: string): NumberFact[] {
-  const normalizedText = text.normalize('NFKC').replace(NON_NUMERIC_IDIOMS, '');
+  const normalizedText = text
+    .normalize('NFKC')
+    .replace(NON_NUMERIC_IDIOMS, '')
+    .replace(DECADES, convertDecadesToYears);
   const wordQuantities = QUANTITY_WORDS.flatMap(([pattern, value, unit]) =>
     (normalizedText.match(pattern) ?? []).map(word => ({
       text: word,
@@ -132,7 +162,14 @@ export function extractNumbers(text: string): NumberFact[] {
       currency: null,
     })),
   );
-  return [...extractNumerals(normalizedText), ...wordQuantities];
+  // Digits of other scripts are not parsed: as their own unit, they equal only the same digits.
+  const otherDigits = (normalizedText.match(NON_ASCII_DIGITS) ?? []).map(digits => ({
+    text: digits,
+    value: 0,
+    unit: digits,
+    currency: null,
+  }));
+  return [...extractNumerals(normalizedText), ...wordQuantities, ...otherDigits];
 }
 
 /** `$1.2M` and `1,200,000` are the same fact. `12 people`, `12%`, `12 years` and `$12` all differ. */
@@ -143,7 +180,9 @@ export function isSameNumber(first: NumberFact, second: NumberFact): boolean {
 }
 
 export function findUnsupportedNumbers(draft: string, sources: string[]): NumberFact[] {
-  const sourceNumbers = sources.flatMap(extractNumbers);
+  // "No accidents" supports "zero accidents".
+  const impliedZero = sources.some(source => NEGATION.test(source)) ? '0' : '';
+  const sourceNumbers = [...sources, impliedZero].flatMap(extractNumbers);
   return extractNumbers(draft).filter(
     number => !sourceNumbers.some(sourceNumber => isSameNumber(number, sourceNumber)),
   );

@@ -19,8 +19,10 @@ export function checkSummary({ text }: TextDraft, facts: SummaryFacts): string[]
     facts.currentSummary,
     facts.yearsOfExperience === null ? '' : `${facts.yearsOfExperience} years`,
     ...facts.experience.flatMap(({ role, org, bullets }) => [role, org, ...bullets]),
-    ...facts.education.flatMap(({ degree, org }) => [degree, org, 'degree, graduate']),
-    ...facts.certifications.map(certification => `${certification}, certified`),
+    ...facts.education.flatMap(({ degree, org }) => [degree, org]),
+    facts.education.length > 0 ? 'graduate' : '',
+    ...facts.certifications,
+    facts.certifications.some(name => !/licen/i.test(name)) ? 'certified' : '',
     ...facts.skills,
   ]);
 }

@@ -13,7 +13,8 @@ const SCHEDULE_UNITS = new Set<string | null>(['minute', 'hour', 'day', 'week', 
 const MIN_SHARED_WORD_COUNT = 2;
 
 const COMPETING_OFFER =
-  /\b(?:(?:another|other|competing|rival|second|outside|external|multiple|several|higher|better) (?:job |written )?offers?|offers? (?:elsewhere|from (?:another|other|a) )|(?:received|have|hold) an offer|interviewing|(?:another|other) (?:compan|employer|firm)\w+ (?:is|are|has|have) (?:offer|made|approach))/i;
+  /\b(?:(?:another|other|competing|rival|second|outside|external|multiple|several|higher|better) (?:job |written )?offers?|offers? (?:elsewhere|from (?:another|other|a) )|interviewing|(?:another|other) (?:compan|employer|firm)\w+ (?:is|are|has|have) (?:offer|made|approach))/i;
+const ANY_OFFER = /\b(?:an offer|offers from|been offered)\b/i;
 const CURRENT_PAY =
   /\b(?:my (?:current|present|last|previous) (?:base|pay|salary|compensation|package|employer pays)|I(?:['’]m| am)? (?:currently|now) (?:earn|mak|paid|on|at)|I(?:['’]m| am)? (?:earn|earning|paid)\b)/i;
 const ACHIEVEMENT_CLAIM =
@@ -74,7 +75,9 @@ function isSupportedClaim(claim: string, achievements: string[]): boolean {
 
 function checkSentence(sentence: string, facts: ScriptFacts): string[] {
   const problems: string[] = [];
-  if (!facts.competingOffer && COMPETING_OFFER.test(sentence)) {
+  const isCompetingOfferMentioned =
+    COMPETING_OFFER.test(sentence) || (facts.purpose === 'raise' && ANY_OFFER.test(sentence));
+  if (isCompetingOfferMentioned && !facts.competingOffer) {
     problems.push('The facts contain no competing offer');
   }
   const isCurrentPayWithheld = facts.purpose === 'offer' || facts.currentPay === null;
