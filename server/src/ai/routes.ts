@@ -32,11 +32,8 @@ function defineDraftEndpoint<TFacts extends object, TDraft>(
     path: `/ai/${definition.prompt.kind}`,
     access: 'user',
     maxBodyBytes: MAX_BODY_BYTES,
-    body: v.object({ requestId: RecordId, facts: definition.factsSchema }) as v.GenericSchema<
-      unknown,
-      { requestId: string; facts: TFacts }
-    >,
-    result: v.object({ draft: definition.prompt.replySchema as v.GenericSchema, quota: AiQuota }),
+    body: v.object({ requestId: RecordId, facts: definition.factsSchema }),
+    result: v.object({ draft: definition.prompt.replySchema, quota: AiQuota }),
     handle: async ({ caller: { userId }, body, response }, dependencies) => {
       const draft = await deliverDraft(definition, { userId, ...body, response }, dependencies);
       return { draft, quota: await findQuota(userId, dependencies) };
