@@ -29,6 +29,7 @@ export async function generateDraft<TFacts extends object, TDraft>(
   signal: AbortSignal,
 ): Promise<TDraft> {
   async function requestCheckedDraft(previousProblems: string[]): Promise<TDraft> {
+    signal.throwIfAborted();
     const reply = await client.requestReply({ prompt, facts, previousProblems }, signal);
     const result = v.safeParse(prompt.replySchema, reply);
     if (!result.success) {

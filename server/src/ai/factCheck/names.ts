@@ -8,7 +8,7 @@ import {
 
 /** Keeps `C++`, `C#`, `Node.js` and `R&D` whole. A word that starts with a digit is a number. */
 const WORD = /(?<![\p{L}\d])\p{L}[\p{L}\p{M}\d]*(?:[.&'][\p{L}\d]+)*[+#]*/gu;
-const SENTENCE_START = /(?:^|[.!?:]["”]?\s+|["“])$/;
+const SENTENCE_START = /(?:^|[.!?]["”]?\s+|["“])$/;
 const AFFILIATION_SUFFIX =
   /^(?:-(?:trained|educated|backed|funded)| (?:veteran|alum\w*|graduate))\b/;
 const CREDENTIAL_SUFFIX = /^-(?:certified|licensed|accredited|qualified)\b/;

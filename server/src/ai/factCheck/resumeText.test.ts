@@ -31,6 +31,7 @@ it.each([
   ['$1.2M', '$1.2B'],
   ['$5,000', '£5,000'],
   ['1.5', '15'],
+  ['planned demand', 'Tools: Kinaxis'],
   ['cut stock', 'cut stock by a fifth'],
   ['zł120,000', 'zł120,000,000'],
   ['ran accounts', 'ran million-dollar accounts'],
