@@ -1,0 +1,40 @@
+import { findAdBanner } from '../support/account';
+import { expect, findText, openSignedInApp, pressButton, setBehavior, test } from '../support/app';
+import { captureScreen, emulateSafeArea } from '../support/capture';
+
+test.beforeEach(({ page }) => emulateSafeArea(page));
+
+test('purchase', async ({ page }) => {
+  await openSignedInApp(page);
+  await findAdBanner(page).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-ad', { isMain: true });
+  await pressButton(page, 'Remove ads');
+  await captureScreen(page, 'paywall', { isMain: true });
+  await pressButton(page, 'Terms');
+  await captureScreen(page, 'subscription-terms');
+  await pressButton(page, 'Back');
+
+  await setBehavior(page, 'billing', 'fail');
+  await pressButton(page, 'Continue with Annual');
+  await captureScreen(page, 'paywall-error');
+
+  await setBehavior(page, 'billing', 'succeed');
+  await page.route('**/api/entitlement/receipts', route => route.abort());
+  await pressButton(page, 'Continue with Annual');
+  await expect(findText(page, 'We’re confirming your purchase')).toBeVisible();
+  await captureScreen(page, 'paywall-pending');
+});
+
+test('no ad source and no store', async ({ page }) => {
+  await openSignedInApp(page);
+  await setBehavior(page, 'ads', 'no-fill');
+  await setBehavior(page, 'billing', 'offline');
+  await page.reload();
+  await findAdBanner(page).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-pro-banner');
+  await pressButton(page, /^Get Worthdial Pro/);
+  await captureScreen(page, 'paywall-offline');
+  await setBehavior(page, 'billing', 'no-plans');
+  await pressButton(page, 'Retry');
+  await captureScreen(page, 'paywall-no-plans', { isMain: true });
+});
