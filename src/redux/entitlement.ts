@@ -44,7 +44,7 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
   };
 }
 
-/** Checks the entitlement first, so the store charges nobody whom the server cannot reach or who has Pro. */
+/** Checks the entitlement first, so that nobody is charged while the server is unreachable or Pro is active. */
 export function purchasePlan(plan: Plan): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     await dispatch(checkEntitlement());
@@ -76,7 +76,7 @@ export function selectHasPendingReceipt(state: RootState): boolean {
   return state.entitlement.pendingReceipts.length > 0;
 }
 
-/** False while the user may have Pro that this device has not learned of: before this launch's check settles, or with a receipt queued. */
+/** False before this launch's check settles and while a receipt is queued: the user may then have Pro. */
 export function selectIsTierKnown(state: RootState): boolean {
   const { isOnline, isSessionExpired, lastSyncedAt, syncErrorCode } = state.status;
   const isFirstCheckPending = isOnline && !isSessionExpired && !lastSyncedAt && !syncErrorCode;

@@ -15,8 +15,8 @@ import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme';
 import { BenefitsTable } from './components/BenefitsTable';
 import { PaywallHeader } from './components/PaywallHeader';
-import { PaywallLinks } from './components/PaywallLinks';
 import { PLAN_OPTION_HEIGHT, PlanPicker } from './components/PlanPicker';
+import { RenewalTerms } from './components/RenewalTerms';
 import { StatusCard } from './components/StatusCard';
 import { usePlans } from './usePlans';
 import { usePurchaseActions } from './usePurchaseActions';
@@ -87,7 +87,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
             isDisabled={runningAction !== null}
             onPress={() => actions.purchase(offer.plan)}
           />
-          <PaywallLinks />
+          <RenewalTerms offer={offer} />
         </>
       ),
     };

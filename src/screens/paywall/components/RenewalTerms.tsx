@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
+import type { PlanOffer } from '../../../domain/entitlement/plans';
+import { useMoney } from '../../../hooks/useMoney';
 import { sizes, spacing } from '../../../theme';
 
 const LINKS = [
@@ -11,13 +13,15 @@ const LINKS = [
   { screen: 'Privacy', labelKey: 'settings.privacy.title' },
 ] as const;
 
-export function PaywallLinks(): ReactNode {
+/** Repeats the price, because on a small phone the plans can be scrolled out of view. */
+export function RenewalTerms({ offer }: { offer: PlanOffer }): ReactNode {
   const { t } = useTranslation();
+  const price = useMoney().formatAmount(offer.price, offer.currency);
   const navigation = useNavigation();
   return (
     <View style={styles.row}>
       <AppText variant="caption" color="secondaryText">
-        {t('paywall.renewal')}
+        {t(`paywall.renewal.${offer.plan}`, { price })}
       </AppText>
       {LINKS.map(({ screen, labelKey }) => (
         <Touchable key={screen} onPress={() => navigation.navigate(screen)} style={styles.link}>
@@ -37,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.sm,
-    marginVertical: -spacing.sm,
+    marginBottom: -spacing.sm,
   },
   link: {
     minWidth: sizes.touchTarget,
