@@ -7,7 +7,7 @@ import { computeKeyedHash } from '../auth/keyedHash.ts';
 
 /** A new table must cascade from `users`, be erased by `eraseAccount`, or hold no user data. */
 const TABLES_ERASED_EXPLICITLY = ['users', 'sign_in_codes', 'rate_limits'];
-const TABLES_WITHOUT_USER_DATA = ['migrations'];
+const TABLES_WITHOUT_USER_DATA = ['migrations', 'dataset_releases', 'dataset_files'];
 
 const server = useTestServer({
   overrides: {
