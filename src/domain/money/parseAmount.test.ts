@@ -48,3 +48,8 @@ it.each([
 ])('annualizes %s per %s to %s', (text, period, expected) => {
   expect(parseText(text, { period })).toEqual({ amount: expected });
 });
+
+it('reads three fraction digits in a currency that has them', () => {
+  const currency = buildCurrency({ code: 'KWD', minorUnitCount: 3 });
+  expect(parseText('250.500', { currency })).toEqual({ amount: '250.5' });
+});

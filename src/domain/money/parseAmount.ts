@@ -26,7 +26,10 @@ export function parseAmount(
   { currency, separators, period = 'year', isZeroAllowed = false }: AmountOptions,
 ): ParsedAmount {
   if (text.trim() === '') return { amount: null };
-  const { value, error } = parseNumber(text, separators, [currency.code, currency.symbol]);
+  const { value, error } = parseNumber(text, separators, {
+    units: [currency.code, currency.symbol],
+    hasThreeFractionDigits: currency.minorUnitCount === 3,
+  });
   if (error) return { error };
   const annualAmount = value.times(PERIOD_COUNT_PER_YEAR[period]);
   const amount = serializeAmount(annualAmount);

@@ -8,6 +8,13 @@ export interface NumberSeparators {
 export type ParsedNumber =
   { value: Big; error?: never } | { value?: never; error: 'invalid' | 'ambiguous' };
 
+interface NumberOptions {
+  /** Labels to ignore, such as the field's currency code. */
+  units?: string[];
+  /** True where three fraction digits are normal, as in dinars, so `250.500` is not ambiguous. */
+  hasThreeFractionDigits?: boolean;
+}
+
 const CURRENCY_SYMBOL = /^[a-z]{0,2}\$|[$¢£¥₠-₿]/g;
 const SPACE_OR_APOSTROPHE = /[\s'’]/g;
 const MULTIPLIER_BY_SUFFIX: Record<string, number> = { k: 1_000, m: 1_000_000 };
@@ -16,13 +23,13 @@ const MULTIPLIER_BY_SUFFIX: Record<string, number> = { k: 1_000, m: 1_000_000 };
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:([.,])\d{3}(?:\1\d{3})*|([.,])(?:\d{2}\2)+\d{3})$/;
 
 /**
- * Parses a non-negative number as people type or paste it. `units` are labels to ignore, such as
- * the field's currency code. The locale decides only the case of one separator before three digits.
+ * Parses a non-negative number as people type or paste it. The locale decides only the case of one
+ * separator before three digits.
  */
 export function parseNumber(
   text: string,
   { decimalSeparator }: NumberSeparators,
-  units: string[] = [],
+  { units = [], hasThreeFractionDigits = false }: NumberOptions = {},
 ): ParsedNumber {
   const compactText = text.normalize('NFKC').toLowerCase().replace(SPACE_OR_APOSTROPHE, '');
   const bareText = units.reduce(
@@ -42,7 +49,7 @@ export function parseNumber(
   const hasOneDecimalSeparator = digits.split(decimalSeparator).length === 2;
   if (GROUPED_INTEGER.test(digits)) {
     if (!hasOneDecimalSeparator) return createResult(digits);
-    if (!suffix) return { error: 'ambiguous' };
+    if (!suffix && !hasThreeFractionDigits) return { error: 'ambiguous' };
   }
 
   const [, integer = '', separator = '', fraction] = /^(.*)([.,])(\d*)$/.exec(digits) ?? [];

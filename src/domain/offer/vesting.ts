@@ -1,0 +1,29 @@
+import Big from 'big.js';
+import type { EquityGrant } from '../../api/generated';
+import { serializeAmount } from '../money/currency';
+
+export const VESTING_YEAR_INDEXES = [0, 1, 2, 3] as const;
+
+export const VESTING_SCHEDULES = ['even', 'backLoaded', 'custom'] as const;
+export type VestingSchedule = (typeof VESTING_SCHEDULES)[number];
+
+export const PERCENTS_BY_SCHEDULE = {
+  even: ['25', '25', '25', '25'],
+  backLoaded: ['5', '15', '40', '40'],
+};
+
+export function getVestingSchedule(vestingPercents: string[]): VestingSchedule {
+  const presetSchedule = (['even', 'backLoaded'] as const).find(
+    schedule => PERCENTS_BY_SCHEDULE[schedule].join() === vestingPercents.join(),
+  );
+  return presetSchedule ?? 'custom';
+}
+
+export function getVestedAmount({ value, vestingPercents }: EquityGrant, yearIndex: number): Big {
+  return new Big(value).times(vestingPercents[yearIndex] ?? 0).div(100);
+}
+
+/** The four-year average, which is the same for every schedule. */
+export function computeAnnualEquity(grantValue: string): string {
+  return serializeAmount(new Big(grantValue).div(VESTING_YEAR_INDEXES.length));
+}

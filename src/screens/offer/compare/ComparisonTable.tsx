@@ -1,0 +1,193 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { createThemedStyles } from '../../../context/ThemeContext';
+import type { ComparedOffer, LockedOffer } from '../../../domain/offer/compareOffers';
+import { radius, spacing } from '../../../theme';
+
+export interface TableRow {
+  label: string;
+  /** Null when the figure is not available. */
+  getText: (offer: ComparedOffer) => string | null;
+  emphasis?: 'total' | 'result' | 'rank';
+}
+
+const ROW_HEIGHT = 44;
+const HEADER_HEIGHT = 70;
+const LABEL_COLUMN_WIDTH = 78;
+
+/** The fixed labels and the scrolling columns line up because both use these heights. */
+function useTableMetrics(): { rowHeight: number; headerHeight: number; labelWidth: number } {
+  const fontScale = Math.max(1, useWindowDimensions().fontScale);
+  return {
+    rowHeight: ROW_HEIGHT * fontScale,
+    headerHeight: HEADER_HEIGHT * fontScale,
+    labelWidth: LABEL_COLUMN_WIDTH * fontScale,
+  };
+}
+
+function CellValue({ row, offer }: { row: TableRow; offer: ComparedOffer }): ReactNode {
+  const text = row.getText(offer) ?? '—';
+  const isWinner = offer.rank === 1;
+  if (row.emphasis === 'rank' && isWinner)
+    return <Badge tone="success" icon="trophy" label={text} />;
+  return (
+    <AppText
+      variant={row.emphasis ? 'captionStrong' : 'caption'}
+      color={row.emphasis === 'result' && isWinner ? 'link' : 'text'}
+      numberOfLines={1}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+function OfferColumn({ rows, offer }: { rows: TableRow[]; offer: ComparedOffer }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { rowHeight, headerHeight } = useTableMetrics();
+  const { company } = offer.offer;
+  const cityName = offer.city?.name ?? t('offer.unknownCity');
+  const rowSummaries = rows.map(
+    row => `${row.label} ${row.getText(offer) ?? t('offer.compare.notAvailable')}`,
+  );
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[company, cityName, ...rowSummaries].join(', ')}
+      style={[styles.column, offer.rank === 1 && styles.winnerColumn]}
+    >
+      <View style={[styles.cell, { height: headerHeight }]}>
+        <AppText variant="captionStrong" align="right" numberOfLines={2} style={styles.name}>
+          {company}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.name}>
+          {cityName}
+        </AppText>
+      </View>
+      {rows.map(row => (
+        <View key={row.label} style={[styles.cell, styles.rowBorder, { height: rowHeight }]}>
+          <CellValue row={row} offer={offer} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function LockedColumn({ company }: LockedOffer): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { headerHeight, labelWidth } = useTableMetrics();
+  return (
+    <Touchable
+      aria-label={t('offer.compare.locked', { company })}
+      onPress={() => navigation.navigate('Paywall', { reason: 'comparison' })}
+      style={[styles.lockedColumn, { width: labelWidth }]}
+    >
+      <View style={[styles.lockedHeader, { height: headerHeight }]}>
+        <AppText variant="captionStrong" color="secondaryText" align="center" numberOfLines={2}>
+          {company}
+        </AppText>
+      </View>
+      <Icon name="lock" />
+      <View style={styles.proPill}>
+        <AppText variant="captionStrong" color="onBrand">
+          {t('common.pro')}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ComparisonTableProps {
+  rows: TableRow[];
+  offers: ComparedOffer[];
+  lockedOffers?: LockedOffer[];
+}
+
+/** Each column is as wide as its longest amount, and a screen reader reads it as one item. */
+export function ComparisonTable({
+  rows,
+  offers,
+  lockedOffers = [],
+}: ComparisonTableProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { rowHeight, headerHeight, labelWidth } = useTableMetrics();
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  return (
+    <>
+      <Card style={styles.table}>
+        <View aria-hidden style={{ width: labelWidth, paddingTop: headerHeight }}>
+          {rows.map(({ label }) => (
+            <View key={label} style={[styles.labelCell, styles.rowBorder, { height: rowHeight }]}>
+              <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+                {label}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          onLayout={event => setVisibleWidth(event.nativeEvent.layout.width)}
+          onContentSizeChange={setContentWidth}
+          contentContainerStyle={styles.columns}
+        >
+          {offers.map(offer => (
+            <OfferColumn key={offer.id} rows={rows} offer={offer} />
+          ))}
+          {lockedOffers.map(offer => (
+            <LockedColumn key={offer.id} {...offer} />
+          ))}
+        </ScrollView>
+      </Card>
+      {contentWidth > visibleWidth + spacing.sm && (
+        <AppText variant="caption" color="secondaryText" align="center">
+          {t('offer.compare.scrollHint')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  table: { flexDirection: 'row', padding: 0, gap: 0, overflow: 'hidden' },
+  columns: { flexGrow: 1 },
+  column: { flexGrow: 1 },
+  winnerColumn: { backgroundColor: colors.selected },
+  cell: { alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  labelCell: { justifyContent: 'center', paddingLeft: spacing.gap },
+  rowBorder: { borderTopWidth: 1, borderTopColor: colors.border },
+  name: { maxWidth: 84 },
+  lockedColumn: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+    backgroundColor: colors.inset,
+  },
+  lockedHeader: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.xs,
+    right: spacing.xs,
+    justifyContent: 'center',
+  },
+  proPill: {
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
+  },
+}));

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Notice } from '../../../components/Notice';
+import type { ComparedOffer } from '../../../domain/offer/compareOffers';
+import { getVerdict } from '../../../domain/offer/verdict';
+import { useMoney } from '../../../hooks/useMoney';
+import { spacing } from '../../../theme';
+import { CompensationBar, CompensationLegend } from '../components/CompensationBar';
+import { SectionCard } from '../components/SectionCard';
+
+interface VerdictCardProps {
+  offers: ComparedOffer[];
+  homeCurrency: string;
+}
+
+export function VerdictCard({ offers, homeCurrency }: VerdictCardProps): ReactNode {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const verdict = getVerdict(offers);
+  const maxPower = offers[0]?.purchasingPower;
+
+  function describeVerdict(): string {
+    if (verdict.kind === 'none') return t('offer.compare.noVerdict');
+    if (verdict.kind === 'tie') {
+      const names = verdict.winners.map(({ offer }) => offer.company);
+      return t('offer.compare.tie', { first: names.slice(0, -1).join(', '), last: names.at(-1) });
+    }
+    const { company } = verdict.winner.offer;
+    if (!verdict.margin) return t('offer.compare.winnerWithoutMargin', { company });
+    const amount = money.formatWholeAmount(verdict.margin, homeCurrency);
+    const runnerUp = verdict.runnerUp.offer.company;
+    return offers.length > 2
+      ? t('offer.compare.winnerOfMany', { company, amount, runnerUp })
+      : t('offer.compare.winner', { company, amount });
+  }
+
+  return (
+    <SectionCard title={describeVerdict()} text={t('offer.compare.basis')}>
+      {offers.map(
+        ({ id, offer, city, compensation, purchasingPower, adjustedTotal }) =>
+          purchasingPower &&
+          maxPower && (
+            <View key={id} style={styles.offer}>
+              <View style={styles.labels}>
+                <AppText variant="captionStrong" numberOfLines={2} style={styles.name}>
+                  {offer.company} · {city?.name}
+                </AppText>
+                {adjustedTotal && (
+                  <AppText variant="captionStrong">
+                    {money.formatWholeAmount(adjustedTotal, homeCurrency)}
+                  </AppText>
+                )}
+              </View>
+              <CompensationBar
+                compensation={compensation}
+                widthFraction={purchasingPower.div(maxPower).toNumber()}
+              />
+            </View>
+          ),
+      )}
+      {maxPower && <CompensationLegend />}
+      {verdict.kind === 'winner' && verdict.highestPaying && (
+        <Notice
+          tone="brand"
+          icon="lightbulb-outline"
+          message={t('offer.compare.costOfLivingReason', {
+            company: verdict.highestPaying.offer.company,
+            city: verdict.highestPaying.city?.name,
+            winnerCity: verdict.winner.city?.name,
+          })}
+        />
+      )}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: spacing.xs },
+  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  name: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { City } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { BrandBackground } from '../../../components/BrandBackground';
+import { Notice } from '../../../components/Notice';
+import {
+  computePriceIndex,
+  convertPurchasingPower,
+} from '../../../domain/costOfLiving/convertPurchasingPower';
+import { convertAmount } from '../../../domain/money/currency';
+import { useDataset } from '../../../hooks/useDataset';
+import { useMoney } from '../../../hooks/useMoney';
+import { radius, spacing } from '../../../theme';
+import { RateDateNote } from './RateDateNote';
+
+const MAX_LARGE_AMOUNT_LENGTH = 11;
+
+interface EquivalentAmountCardProps {
+  /** In the currency of `from`. */
+  amount: string;
+  from: City;
+  to: City;
+}
+
+export function EquivalentAmountCard({ amount, from, to }: EquivalentAmountCardProps): ReactNode {
+  const { t } = useTranslation();
+  const dataset = useDataset();
+  const money = useMoney();
+  const result = convertPurchasingPower(
+    dataset,
+    { amount, currency: from.currency, city: from },
+    to,
+  );
+  if (result.error) {
+    const city = from.priceParity ? to.name : from.name;
+    return <Notice tone="warning" message={t('offer.missingIndex', { city })} />;
+  }
+
+  const amountText = money.formatWholeAmount(result.amount, to.currency);
+  const converted = convertAmount(
+    result.amount,
+    money.getCurrency(to.currency),
+    money.getCurrency(from.currency),
+  );
+  const percentChange = computePriceIndex(dataset, to, from)?.round().minus(100).toNumber();
+
+  function describePrices(percent: number): string {
+    const names = { from: from.name, to: to.name };
+    if (percent === 0) return t('offer.costOfLiving.same', names);
+    return t(percent > 0 ? 'offer.costOfLiving.higher' : 'offer.costOfLiving.lower', {
+      ...names,
+      percent: Math.abs(percent),
+    });
+  }
+
+  return (
+    <>
+      <BrandBackground aria-live="polite" style={styles.card}>
+        <AppText color="onBrand">{t('offer.costOfLiving.resultLabel', { city: to.name })}</AppText>
+        <AppText
+          variant={amountText.length > MAX_LARGE_AMOUNT_LENGTH ? 'headline' : 'amount'}
+          color="onBrand"
+        >
+          {amountText}
+        </AppText>
+        {converted?.rateDate ? (
+          <AppText variant="label" color="onBrand">
+            {t('offer.costOfLiving.converted', {
+              amount: money.formatWholeAmount(converted.amount, from.currency),
+            })}
+          </AppText>
+        ) : null}
+        <AppText variant="caption" color="onBrand">
+          {percentChange !== undefined && `${describePrices(percentChange)} `}
+          {t('offer.costOfLiving.beforeTax')}
+        </AppText>
+      </BrandBackground>
+      {converted?.rateDate ? <RateDateNote rateDate={converted.rateDate} /> : null}
+      {!converted && (
+        <Notice message={t('offer.missingRate', { from: from.currency, to: to.currency })} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, gap: spacing.xs, borderRadius: radius.card },
+});

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Offer } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { SwipeTouchable } from '../../../components/Touchable';
+import { createThemedStyles } from '../../../context/ThemeContext';
+import { findCity } from '../../../domain/city/cities';
+import { computeCompensation, PAY_COMPONENTS } from '../../../domain/offer/compensation';
+import { useDataset } from '../../../hooks/useDataset';
+import { useMoney } from '../../../hooks/useMoney';
+import { sizes, spacing } from '../../../theme';
+import { CompensationBar, CompensationLegend } from './CompensationBar';
+
+interface OfferCardProps {
+  offer: Offer;
+  isSelected: boolean;
+  onToggle: () => void;
+  onEdit: () => void;
+  onOpenMenu: () => void;
+}
+
+export function OfferCard({
+  offer,
+  isSelected,
+  onToggle,
+  onEdit,
+  onOpenMenu,
+}: OfferCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const money = useMoney();
+  const city = findCity(useDataset(), offer.cityId);
+  const compensation = computeCompensation(offer);
+  const { company, currency } = offer;
+  return (
+    <Card style={[styles.card, isSelected && styles.selected]}>
+      <SwipeTouchable
+        role="checkbox"
+        aria-checked={isSelected}
+        aria-label={t('offer.list.select', { company })}
+        onPress={onToggle}
+        style={styles.checkbox}
+      >
+        <Icon
+          name={isSelected ? 'check-circle' : 'checkbox-blank-circle-outline'}
+          color={isSelected ? 'link' : 'secondaryText'}
+          size={24}
+        />
+      </SwipeTouchable>
+      <View style={styles.body}>
+        <SwipeTouchable onPress={onEdit} style={styles.summary}>
+          <View style={styles.heading}>
+            <AppText variant="subheading" numberOfLines={2}>
+              {company}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {city?.name ?? t('offer.unknownCity')} · {currency}
+            </AppText>
+          </View>
+          <View style={styles.figures}>
+            <AppText variant="title">{money.formatAmount(compensation.total, currency)}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {t('offer.list.perYear')}
+            </AppText>
+            {offer.isCurrentJob && <Badge tone="neutral" label={t('offer.list.current')} />}
+            {Number(offer.signingBonus) > 0 && (
+              <Badge
+                tone="success"
+                label={t('offer.list.signingBonus', {
+                  amount: money.formatCompactAmount(offer.signingBonus, currency),
+                })}
+              />
+            )}
+          </View>
+          <CompensationBar compensation={compensation} height={8} />
+          <CompensationLegend
+            components={PAY_COMPONENTS.filter(component => compensation[component].gt(0))}
+            getValueText={component => money.formatCompactAmount(compensation[component], currency)}
+          />
+        </SwipeTouchable>
+      </View>
+      <View style={styles.menu}>
+        <SwipeTouchable
+          aria-label={t('offer.list.actions', { company })}
+          onPress={onOpenMenu}
+          style={styles.menuButton}
+        >
+          <Icon name="dots-vertical" />
+        </SwipeTouchable>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { flexDirection: 'row', padding: 0, gap: 0 },
+  selected: { borderColor: colors.link, backgroundColor: colors.selected },
+  checkbox: { width: sizes.control, alignItems: 'center', paddingVertical: spacing.md },
+  body: { flex: 1 },
+  summary: { gap: 6, paddingVertical: spacing.md, paddingRight: spacing.md },
+  heading: { paddingRight: spacing.xl },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  menu: { position: 'absolute', top: 6, right: 0 },
+  menuButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

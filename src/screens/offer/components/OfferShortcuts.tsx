@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipGroup } from '../../../components/Chip';
+
+export function OfferShortcuts({ hasCurrentJob }: { hasCurrentJob: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ChipGroup>
+      {!hasCurrentJob && (
+        <Chip
+          icon="briefcase-outline"
+          label={t('offer.list.addCurrentJob')}
+          onPress={() => navigation.navigate('OfferForm', { isCurrentJob: true })}
+        />
+      )}
+      <Chip
+        icon="earth"
+        label={t('offer.costOfLiving.title')}
+        onPress={() => navigation.navigate('CostOfLiving')}
+      />
+    </ChipGroup>
+  );
+}
