@@ -35,7 +35,6 @@ export function JobSection({ form }: { form: OfferForm }): ReactNode {
     // Once a currency has been set, typed pay keeps it: changing the unit would change its value.
     const isCurrencySet = city !== undefined || currency.fieldState.isDirty;
     cityId.field.onChange(id);
-    cityId.field.onBlur();
     if (!isCurrencySet || form.getValues('base').trim() === '') changeCurrency(cityCurrency);
   }
 

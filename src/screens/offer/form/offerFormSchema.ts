@@ -8,12 +8,17 @@ import {
   vOfferNotes,
   vPerkName,
 } from '../../../api/generated/valibot.gen';
+import { PAY_PERIODS } from '../../../domain/money/parseAmount';
 import { parsePercent } from '../../../domain/money/parsePercent';
 import { sumAmounts, type AnnualPay } from '../../../domain/offer/compensation';
-import { computeAnnualEquity, PERCENTS_BY_SCHEDULE } from '../../../domain/offer/vesting';
+import {
+  computeAnnualEquity,
+  PERCENTS_BY_SCHEDULE,
+  VESTING_SCHEDULES,
+} from '../../../domain/offer/vesting';
 import type { Money } from '../../../hooks/useMoney';
 import { describeAmountError } from '../../../i18n/describeAmountError';
-import type { OfferFormValues } from './offerFormValues';
+import { BONUS_TYPES, EQUITY_TYPES, type OfferFormValues } from './offerFormValues';
 
 export type OfferFormOutput = Omit<Offer, 'createdAt' | 'isCurrentJob'>;
 
@@ -22,7 +27,7 @@ type TextSchema = v.GenericSchema<string>;
 interface OfferFormSchemas {
   /** Only the fields of the running total, so that it shows before the form is complete. */
   annualPay: v.GenericSchema<unknown, AnnualPay>;
-  offer: v.GenericSchema<unknown, OfferFormOutput>;
+  offer: v.GenericSchema<OfferFormValues, OfferFormOutput>;
 }
 
 const VestingPercent = v.pipe(v.number(), v.maxValue(100));
@@ -103,6 +108,11 @@ export function createOfferFormSchemas(
   const allFields = v.object({
     company: createTextSchema(vCompanyName, t('offer.form.companyLength')),
     cityId: v.message(vCityId, t('fields.city.required')),
+    currency: v.string(),
+    basePeriod: v.picklist(PAY_PERIODS),
+    bonusType: v.picklist(BONUS_TYPES),
+    equityType: v.picklist(EQUITY_TYPES),
+    vestingSchedule: v.picklist(VESTING_SCHEDULES),
     ...payFields.entries,
     signingBonus: amount,
     customPercents: isGrant && vestingSchedule === 'custom' ? customPercents : v.array(hiddenText),

@@ -14,15 +14,11 @@ export function useOfferForm(initialOffer: Partial<Offer>): OfferForm {
   const { t } = useTranslation();
   const money = useMoney();
   return useForm<OfferFormValues, unknown, OfferFormOutput>({
-    mode: 'onTouched',
+    mode: 'onChange',
     defaultValues: getOfferFormValues(initialOffer, money),
     resolver: (values, context, options) => {
       const { offer } = createOfferFormSchemas(values, money, t);
-      return valibotResolver<OfferFormValues, unknown, OfferFormOutput>(offer)(
-        values,
-        context,
-        options,
-      );
+      return valibotResolver(offer)(values, context, options);
     },
   });
 }
