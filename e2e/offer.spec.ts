@@ -217,7 +217,7 @@ test('the cost-of-living tool gives both currencies and swaps', async ({ page })
   await findInput(page, 'Amount').fill('100k');
   await chooseCity(page, 'Berlin', 'To city');
   await expect(findText(page, '€70,000')).toBeVisible();
-  await expect(findText(page, '$77,000 at the exchange rate')).toBeVisible();
+  await expect(findText(page, '$77,000 at the rate of 30 Dec 2026')).toBeVisible();
   await expect(findText(page, 'Country-level figure')).toBeVisible();
   await expect(findText(page, 'Fixture parities, 2025')).toBeVisible();
 

@@ -24,7 +24,7 @@ export function buildOfferRecord(id: string, overrides: Partial<Offer> = {}) {
   return { type: 'offer' as const, id, data: buildOffer({ company: id, ...overrides }) };
 }
 
-export function buildPricedCity(name: string, currency: string, parity: string | null): City {
+function buildPricedCity(name: string, currency: string, parity: string | null): City {
   return buildCity({
     id: name.toLowerCase().replace(' ', '-'),
     name,
@@ -42,8 +42,8 @@ export const berlin: City = {
   countryName: 'Germany',
   priceParity: { value: '0.7', scope: 'country', sourceName: 'Fixture parities', year: 2025 },
 };
-export const seoul = buildPricedCity('Seoul', 'KRW', '800');
-export const jakarta = buildPricedCity('Jakarta', 'IDR', '5000');
+export const seoul = { ...buildPricedCity('Seoul', 'KRW', '800'), countryName: 'South Korea' };
+export const jakarta = { ...buildPricedCity('Jakarta', 'IDR', '5000'), countryName: 'Indonesia' };
 export const cityWithoutIndex = buildPricedCity('Nome', 'USD', null);
 
 const lowValueCurrency = { minorUnitCount: 0, maxAmount: '100000000000' };

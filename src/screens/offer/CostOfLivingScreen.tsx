@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { AmountField } from '../../components/form/AmountField';
 import { CityField } from '../../components/form/CityField';
+import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { Notice } from '../../components/Notice';
 import { findCity } from '../../domain/city/cities';
 import { convertPurchasingPower } from '../../domain/costOfLiving/convertPurchasingPower';
 import { useDataset } from '../../hooks/useDataset';
@@ -18,6 +19,7 @@ import { selectProfile } from '../../redux/profile';
 import { spacing } from '../../theme';
 import { EquivalentAmountCard } from './components/EquivalentAmountCard';
 import { PriceLevelsCard } from './components/PriceLevelsCard';
+import { ResultPanel } from './components/ResultPanel';
 
 export function CostOfLivingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +50,13 @@ export function CostOfLivingScreen(): ReactNode {
       {from && to && amount ? (
         <EquivalentAmountCard amount={amount} from={from} to={to} />
       ) : (
-        <Notice tone="brand" icon="earth" message={t('offer.costOfLiving.prompt')} />
+        <ResultPanel>
+          <Icon name="earth" size={32} color="onBrand" />
+          <AppText variant="heading" color="onBrand">
+            {t('offer.costOfLiving.promptTitle')}
+          </AppText>
+          <AppText color="onBrand">{t('offer.costOfLiving.prompt')}</AppText>
+        </ResultPanel>
       )}
       <Card>
         <AmountField

@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import type { ComparedOffer, LockedOffer } from '../../../domain/offer/compareOffers';
+import { shortenName } from '../../../domain/offer/shortenName';
 import { radius, spacing } from '../../../theme';
 
 export interface TableRow {
@@ -19,15 +20,21 @@ export interface TableRow {
 }
 
 const ROW_HEIGHT = 44;
-const HEADER_HEIGHT = 70;
+const HEADER_HEIGHT = 80;
 const LABEL_COLUMN_WIDTH = 78;
+const NAME_WIDTH = 86;
+const MAX_NAME_LENGTH = 24;
 
 /** The fixed labels and the scrolling columns line up because both use these heights. */
-function useTableMetrics(): { rowHeight: number; headerHeight: number; labelWidth: number } {
+function useTableMetrics(): Record<
+  'rowHeight' | 'headerHeight' | 'labelWidth' | 'nameWidth',
+  number
+> {
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
   return {
     rowHeight: ROW_HEIGHT * fontScale,
     headerHeight: HEADER_HEIGHT * fontScale,
+    nameWidth: NAME_WIDTH * fontScale,
     labelWidth: LABEL_COLUMN_WIDTH * fontScale,
   };
 }
@@ -51,7 +58,8 @@ function CellValue({ row, offer }: { row: TableRow; offer: ComparedOffer }): Rea
 function OfferColumn({ rows, offer }: { rows: TableRow[]; offer: ComparedOffer }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { rowHeight, headerHeight } = useTableMetrics();
+  const { rowHeight, headerHeight, nameWidth } = useTableMetrics();
+  const nameStyle = { maxWidth: nameWidth };
   const { company } = offer.offer;
   const cityName = offer.city?.name ?? t('offer.unknownCity');
   const rowSummaries = rows.map(
@@ -65,10 +73,10 @@ function OfferColumn({ rows, offer }: { rows: TableRow[]; offer: ComparedOffer }
       style={[styles.column, offer.rank === 1 && styles.winnerColumn]}
     >
       <View style={[styles.cell, { height: headerHeight }]}>
-        <AppText variant="captionStrong" align="right" numberOfLines={2} style={styles.name}>
-          {company}
+        <AppText variant="captionStrong" align="right" numberOfLines={3} style={nameStyle}>
+          {shortenName(company, MAX_NAME_LENGTH)}
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.name}>
+        <AppText variant="caption" color="secondaryText" numberOfLines={1} style={nameStyle}>
           {cityName}
         </AppText>
       </View>
@@ -166,9 +174,8 @@ const useStyles = createThemedStyles(colors => ({
   column: { flexGrow: 1 },
   winnerColumn: { backgroundColor: colors.selected },
   cell: { alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: spacing.sm },
-  labelCell: { justifyContent: 'center', paddingLeft: spacing.gap },
+  labelCell: { justifyContent: 'center', paddingLeft: spacing.gap, paddingRight: spacing.xs },
   rowBorder: { borderTopWidth: 1, borderTopColor: colors.border },
-  name: { maxWidth: 84 },
   lockedColumn: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { City } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
+import { formatDate } from '../../../domain/dates';
 import {
   compareOffers,
   type ComparedOffer,
@@ -12,7 +14,6 @@ import { useDataset } from '../../../hooks/useDataset';
 import { useMoney } from '../../../hooks/useMoney';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { PriceLevelsCard } from '../components/PriceLevelsCard';
-import { RateDateNote } from '../components/RateDateNote';
 import { SectionHeading } from '../components/SectionCard';
 import { BreakEvenCard } from './BreakEvenCard';
 import { ComparisonTable } from './ComparisonTable';
@@ -63,7 +64,11 @@ export function ComparisonView({ records, homeCity }: ComparisonViewProps): Reac
         <UnrankedNotice key={offer.id} {...offer} />
       ))}
       <ComparisonTable rows={annualRows} offers={offers} lockedOffers={lockedOffers} />
-      {rateDate ? <RateDateNote rateDate={rateDate} /> : null}
+      {rateDate ? (
+        <AppText variant="caption" color="secondaryText" align="center">
+          {t('offer.rateDate', { date: formatDate(rateDate) })}
+        </AppText>
+      ) : null}
       {lockedOffers.length > 0 && (
         <Notice
           tone="brand"

@@ -4,11 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
 import type { ComparedOffer } from '../../../domain/offer/compareOffers';
+import { shortenName } from '../../../domain/offer/shortenName';
 import { getVerdict } from '../../../domain/offer/verdict';
 import { useMoney } from '../../../hooks/useMoney';
 import { spacing } from '../../../theme';
 import { CompensationBar, CompensationLegend } from '../components/CompensationBar';
 import { SectionCard } from '../components/SectionCard';
+
+const MAX_NAME_LENGTH = 28;
+
+const getName = ({ offer }: ComparedOffer): string => shortenName(offer.company, MAX_NAME_LENGTH);
 
 interface VerdictCardProps {
   offers: ComparedOffer[];
@@ -24,13 +29,13 @@ export function VerdictCard({ offers, homeCurrency }: VerdictCardProps): ReactNo
   function describeVerdict(): string {
     if (verdict.kind === 'none') return t('offer.compare.noVerdict');
     if (verdict.kind === 'tie') {
-      const names = verdict.winners.map(({ offer }) => offer.company);
+      const names = verdict.winners.map(getName);
       return t('offer.compare.tie', { first: names.slice(0, -1).join(', '), last: names.at(-1) });
     }
-    const { company } = verdict.winner.offer;
+    const company = getName(verdict.winner);
     if (!verdict.margin) return t('offer.compare.winnerWithoutMargin', { company });
     const amount = money.formatWholeAmount(verdict.margin, homeCurrency);
-    const runnerUp = verdict.runnerUp.offer.company;
+    const runnerUp = getName(verdict.runnerUp);
     return offers.length > 2
       ? t('offer.compare.winnerOfMany', { company, amount, runnerUp })
       : t('offer.compare.winner', { company, amount });
@@ -44,8 +49,8 @@ export function VerdictCard({ offers, homeCurrency }: VerdictCardProps): ReactNo
           maxPower && (
             <View key={id} style={styles.offer}>
               <View style={styles.labels}>
-                <AppText variant="captionStrong" numberOfLines={2} style={styles.name}>
-                  {offer.company} · {city?.name}
+                <AppText variant="captionStrong" style={styles.name}>
+                  {shortenName(offer.company, MAX_NAME_LENGTH)} · {city?.name}
                 </AppText>
                 {adjustedTotal && (
                   <AppText variant="captionStrong">
@@ -66,7 +71,7 @@ export function VerdictCard({ offers, homeCurrency }: VerdictCardProps): ReactNo
           tone="brand"
           icon="lightbulb-outline"
           message={t('offer.compare.costOfLivingReason', {
-            company: verdict.highestPaying.offer.company,
+            company: getName(verdict.highestPaying),
             city: verdict.highestPaying.city?.name,
             winnerCity: verdict.winner.city?.name,
           })}

@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { City } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
-import { BrandBackground } from '../../../components/BrandBackground';
 import { Notice } from '../../../components/Notice';
 import {
   computePriceIndex,
   convertPurchasingPower,
 } from '../../../domain/costOfLiving/convertPurchasingPower';
+import { formatDate } from '../../../domain/dates';
 import { convertAmount } from '../../../domain/money/currency';
 import { useDataset } from '../../../hooks/useDataset';
 import { useMoney } from '../../../hooks/useMoney';
-import { radius, spacing } from '../../../theme';
-import { RateDateNote } from './RateDateNote';
+import { ResultPanel } from './ResultPanel';
 
 const MAX_LARGE_AMOUNT_LENGTH = 11;
 
@@ -57,7 +55,7 @@ export function EquivalentAmountCard({ amount, from, to }: EquivalentAmountCardP
 
   return (
     <>
-      <BrandBackground aria-live="polite" style={styles.card}>
+      <ResultPanel>
         <AppText color="onBrand">{t('offer.costOfLiving.resultLabel', { city: to.name })}</AppText>
         <AppText
           variant={amountText.length > MAX_LARGE_AMOUNT_LENGTH ? 'headline' : 'amount'}
@@ -69,6 +67,7 @@ export function EquivalentAmountCard({ amount, from, to }: EquivalentAmountCardP
           <AppText variant="label" color="onBrand">
             {t('offer.costOfLiving.converted', {
               amount: money.formatWholeAmount(converted.amount, from.currency),
+              date: formatDate(converted.rateDate),
             })}
           </AppText>
         ) : null}
@@ -76,15 +75,10 @@ export function EquivalentAmountCard({ amount, from, to }: EquivalentAmountCardP
           {percentChange !== undefined && `${describePrices(percentChange)} `}
           {t('offer.costOfLiving.beforeTax')}
         </AppText>
-      </BrandBackground>
-      {converted?.rateDate ? <RateDateNote rateDate={converted.rateDate} /> : null}
+      </ResultPanel>
       {!converted && (
         <Notice message={t('offer.missingRate', { from: from.currency, to: to.currency })} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.md, gap: spacing.xs, borderRadius: radius.card },
-});

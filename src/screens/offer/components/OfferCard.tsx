@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { SwipeTouchable } from '../../../components/Touchable';
+import { SwipeTouchable, Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { findCity } from '../../../domain/city/cities';
 import { computeCompensation, PAY_COMPONENTS } from '../../../domain/offer/compensation';
@@ -38,7 +38,8 @@ export function OfferCard({
   const { company, currency } = offer;
   return (
     <Card style={[styles.card, isSelected && styles.selected]}>
-      <SwipeTouchable
+      {/* SwipeTouchable supports only the button role. */}
+      <Touchable
         role="checkbox"
         aria-checked={isSelected}
         aria-label={t('offer.list.select', { company })}
@@ -50,13 +51,11 @@ export function OfferCard({
           color={isSelected ? 'link' : 'secondaryText'}
           size={24}
         />
-      </SwipeTouchable>
+      </Touchable>
       <View style={styles.body}>
         <SwipeTouchable onPress={onEdit} style={styles.summary}>
           <View style={styles.heading}>
-            <AppText variant="subheading" numberOfLines={2}>
-              {company}
-            </AppText>
+            <AppText variant="subheading">{company}</AppText>
             <AppText variant="caption" color="secondaryText">
               {city?.name ?? t('offer.unknownCity')} · {currency}
             </AppText>

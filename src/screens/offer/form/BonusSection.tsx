@@ -11,7 +11,11 @@ import { useRunningCompensation, type OfferForm } from './useOfferForm';
 export function BonusSection({ form }: { form: OfferForm }): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
-  const { field: bonusType } = useController({ control: form.control, name: 'bonusType' });
+  const { field: bonusType } = useController({
+    control: form.control,
+    name: 'bonusType',
+    rules: { deps: ['bonusPercent', 'bonusAmount'] },
+  });
   const currency = useWatch({ control: form.control, name: 'currency' });
   const bonus = useRunningCompensation(form)?.bonus;
   return (

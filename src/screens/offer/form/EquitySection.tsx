@@ -19,7 +19,11 @@ import type { OfferForm } from './useOfferForm';
 
 function VestingField({ form }: { form: OfferForm }): ReactNode {
   const { t } = useTranslation();
-  const { field } = useController({ control: form.control, name: 'vestingSchedule' });
+  const { field } = useController({
+    control: form.control,
+    name: 'vestingSchedule',
+    rules: { deps: ['customPercents'] },
+  });
   const percentsError = useFormState({ control: form.control }).errors.customPercents;
   const schedule = field.value;
   const messageProps =
@@ -60,7 +64,11 @@ function VestingField({ form }: { form: OfferForm }): ReactNode {
 export function EquitySection({ form }: { form: OfferForm }): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
-  const { field: equityType } = useController({ control: form.control, name: 'equityType' });
+  const { field: equityType } = useController({
+    control: form.control,
+    name: 'equityType',
+    rules: { deps: ['equityAnnual', 'grantValue', 'customPercents'] },
+  });
   const currency = useWatch({ control: form.control, name: 'currency' });
   return (
     <SectionCard title={t('offer.form.equity')}>

@@ -11,6 +11,15 @@ import { useDataset } from '../../../hooks/useDataset';
 import { OfferAmountField, OfferTextField } from './controlledFields';
 import type { OfferForm } from './useOfferForm';
 
+const AMOUNT_FIELDS = [
+  'base',
+  'bonusAmount',
+  'signingBonus',
+  'equityAnnual',
+  'grantValue',
+  'perks',
+] as const;
+
 /** Company, city, currency and base pay. */
 export function JobSection({ form }: { form: OfferForm }): ReactNode {
   const { t } = useTranslation();
@@ -22,8 +31,7 @@ export function JobSection({ form }: { form: OfferForm }): ReactNode {
 
   /** The maximum amount depends on the currency and the period. */
   function revalidateAmounts(): void {
-    if (form.formState.isSubmitted) void form.trigger();
-    else if (form.getValues('base') !== '') void form.trigger('base');
+    void form.trigger(AMOUNT_FIELDS.filter(name => form.getValues(name).length > 0));
   }
 
   function changeCurrency(code: string): void {

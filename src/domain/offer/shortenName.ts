@@ -1,0 +1,12 @@
+const SUFFIX_LENGTH = 7;
+
+/**
+ * Elides the middle, because similar offers differ at the end, as in "(copy)" or "London".
+ * Android's `ellipsizeMode="middle"` works on one line only.
+ */
+export function shortenName(name: string, maxLength: number): string {
+  const characters = Array.from(name);
+  if (characters.length <= maxLength) return name;
+  const prefix = characters.slice(0, maxLength - SUFFIX_LENGTH - 1).join('');
+  return `${prefix.trimEnd()}… ${characters.slice(-SUFFIX_LENGTH).join('').trimStart()}`;
+}
