@@ -17,6 +17,7 @@ export const fixtureWages = {
   levelFactors: [
     { entry: factors, mid: factors, senior: factors, lead: factors, executive: factors },
   ],
+  managementCodes: {},
   tables: { 'USA-16980': buildTable(100_000), USA: buildTable(90_000) },
   areaLists: [
     [

@@ -5,6 +5,15 @@ import * as v from 'valibot';
 
 export const NumberCell = v.pipe(v.string(), v.decimal(), v.toNumber());
 
+/** An empty cell gives null. */
+export const OptionalNumberCell = v.union([
+  NumberCell,
+  v.pipe(
+    v.literal(''),
+    v.transform(() => null),
+  ),
+]);
+
 /** Reads a CSV or gzipped CSV file with a header. An invalid cell throws with its file, row and column. */
 export function readCsv<TRow>(
   path: string,

@@ -44,3 +44,14 @@ export function computeGeometricMean(values: WeightedValue[]): number {
     computeWeightedMean(values.map(({ value, weight }) => ({ value: Math.log(value), weight }))),
   );
 }
+
+/** Ordinary least squares. */
+export function fitLine(points: { x: number; y: number }[]): { intercept: number; slope: number } {
+  const computeMean = (getValue: (point: { x: number; y: number }) => number): number =>
+    points.reduce((sum, point) => sum + getValue(point), 0) / points.length;
+  const meanX = computeMean(({ x }) => x);
+  const meanY = computeMean(({ y }) => y);
+  const slope =
+    computeMean(({ x, y }) => (x - meanX) * (y - meanY)) / computeMean(({ x }) => (x - meanX) ** 2);
+  return { intercept: meanY - slope * meanX, slope };
+}

@@ -1,6 +1,7 @@
-import { OEWS_VINTAGE, type OewsRow } from '../sources/oews.ts';
-import { computeMedian } from '../statistics.ts';
+import { OEWS_VINTAGE, type OewsRow, type OewsTables } from '../sources/oews.ts';
+import { computeMedian, groupBy } from '../statistics.ts';
 import { getPayDistribution, type PayDistribution, type UsOccupations } from './payDistribution.ts';
+import { listNestedAreas, type CountryWages } from './wageAreas.ts';
 import type { ModelledTable } from './wageTable.ts';
 
 /** The employment at which an area's own percentiles and its typical spread weigh the same. */
@@ -11,7 +12,7 @@ function computeLogWidth({ p10, p25, p75, p90 }: PayDistribution): number {
 }
 
 /** Builds the table of one OEWS area. Medians stay as published; spreads of small occupations are shrunk. */
-export function buildUsTable(
+function buildTable(
   id: string,
   areaRows: OewsRow[],
   usOccupations: UsOccupations,
@@ -31,6 +32,7 @@ export function buildUsTable(
   const typicalSpread = computeMedian(cells.flatMap(cell => cell.ownSpread ?? []));
   return {
     id,
+    name: id === 'USA' ? 'United States' : (areaRows[0]?.AREA_TITLE ?? id),
     currency: 'USD',
     sourceName: 'US Bureau of Labor Statistics',
     vintage: OEWS_VINTAGE,
@@ -41,5 +43,30 @@ export function buildUsTable(
         return [code, { median, spread }];
       }),
     ),
+  };
+}
+
+export function buildUsWages(
+  oews: OewsTables,
+  usOccupations: UsOccupations,
+  growthFactor: number,
+): CountryWages {
+  const national = buildTable('USA', oews.national, usOccupations, growthFactor);
+  const tablesByCode = new Map(
+    [...groupBy(oews.state, row => row.PRIM_STATE), ...groupBy(oews.metro, row => row.AREA)].map(
+      ([code, rows]) => [code, buildTable(`USA-${code}`, rows, usOccupations, growthFactor)],
+    ),
+  );
+  return {
+    tables: [national, ...tablesByCode.values()],
+    listAreas({ kind, cbsaCode, regionCode }) {
+      const state = tablesByCode.get(regionCode);
+      const ownTables = {
+        city: tablesByCode.get(cbsaCode ?? ''),
+        region: state,
+        country: national,
+      };
+      return listNestedAreas(ownTables[kind], [state, national]);
+    },
   };
 }

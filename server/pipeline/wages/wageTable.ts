@@ -10,6 +10,8 @@ export type WagesByOccupation = Map<string, OccupationWage>;
 
 export interface ModelledTable extends Pick<WageTable, 'currency' | 'sourceName' | 'vintage'> {
   id: string;
+  /** Of the area, as users see it. */
+  name: string;
   wages: WagesByOccupation;
 }
 

@@ -1,7 +1,7 @@
 import type { LevelFactors, PercentileFactors } from '../../../src/dataset/files/wages.ts';
 import type { PayDistribution } from '../payDistribution.ts';
 import type { ExperienceRanks, PercentileRanks } from './experienceRanks.ts';
-import { findManagementCode, isManagement } from './managementOccupations.ts';
+import { isManagement } from './managementOccupations.ts';
 import { computeLogit } from './payRanks.ts';
 import type { RankShifts } from './titleShifts.ts';
 
@@ -57,16 +57,11 @@ function enforceOrder(level: PercentileFactors, lowerLevel?: PercentileFactors):
 
 export function computeLevelFactors(occupationCode: string, model: LevelModel): LevelFactors {
   const pay = computePayByLevel(occupationCode, model);
-  const managementCode = findManagementCode(occupationCode);
-  const managerPay = managementCode ? computePayByLevel(managementCode, model) : pay;
-  // Physicians, for one, earn more than the managers of their field.
-  const executivePay = managerPay.executive[1] > pay.lead[1] ? managerPay.executive : pay.executive;
-
   const entry = enforceOrder(pay.entry);
   const mid = enforceOrder(pay.mid, entry);
   const senior = enforceOrder(pay.senior, mid);
   const lead = enforceOrder(pay.lead, senior);
-  const executive = enforceOrder(executivePay, lead);
+  const executive = enforceOrder(pay.executive, lead);
 
   const median = model.getDistribution(occupationCode).p50;
   const convertToFactors = (amounts: PercentileFactors): PercentileFactors =>

@@ -29,8 +29,10 @@ export function isManagement(occupationCode: string): boolean {
   return occupationCode.startsWith('11-');
 }
 
-export function findManagementCode(occupationCode: string): string | undefined {
-  return Object.entries(MANAGEMENT_CODE_BY_PREFIX).find(([prefix]) =>
-    occupationCode.startsWith(prefix),
-  )?.[1];
+export function indexManagementCodes(occupationCodes: string[]): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(MANAGEMENT_CODE_BY_PREFIX).flatMap(([prefix, managementCode]) =>
+      occupationCodes.filter(code => code.startsWith(prefix)).map(code => [code, managementCode]),
+    ),
+  );
 }

@@ -46,6 +46,8 @@ export const WagesFile = v.object({
   occupationCodes: v.array(v.string()),
   /** In the order of `occupationCodes`. A lookup raises each factor to the power of the cell's spread. */
   levelFactors: v.array(LevelFactors),
+  /** The management occupation that an occupation's executives belong to, where there is one. */
+  managementCodes: v.record(v.string(), v.string()),
   tables: v.record(v.string(), WageTable),
   /** A lookup uses the first area of the location's list whose table has the occupation. */
   areaLists: v.array(v.array(WageArea)),

@@ -1,0 +1,66 @@
+/** Job Bank area codes by province or territory. */
+export const PROVINCE_AREA_CODES: Record<string, string> = {
+  AB: 'ER48',
+  BC: 'ER59',
+  MB: 'ER46',
+  NB: 'ER13',
+  NL: 'ER10',
+  NS: 'ER12',
+  NT: 'ER6110',
+  NU: 'ER6210',
+  ON: 'ER35',
+  PE: 'ER1110',
+  QC: 'ER24',
+  SK: 'ER47',
+  YT: 'ER6010',
+};
+
+/** Model-labelled: the cities of each Statistics Canada economic region, by location id without `can-`. */
+const CITIES_BY_ECONOMIC_REGION: Record<string, string> = {
+  ER1010: 'st-johns',
+  ER1110: 'charlottetown',
+  ER1210: 'sydney',
+  ER1250: 'halifax dartmouth',
+  ER1320: 'moncton',
+  ER1330: 'saint-john',
+  ER1340: 'fredericton',
+  ER2420: 'quebec-city',
+  ER2425: 'levis',
+  ER2430: 'sherbrooke',
+  ER2433: 'drummondville',
+  ER2435: 'longueuil',
+  ER2440: 'montreal',
+  ER2445: 'laval',
+  ER2450: 'terrebonne',
+  ER2460: 'gatineau',
+  ER2470: 'trois-rivieres',
+  ER2475: 'saguenay',
+  ER3510: 'ottawa nepean kanata',
+  ER3515: 'kingston belleville',
+  ER3520: 'peterborough',
+  ER3530:
+    'toronto north-york east-york scarborough etobicoke mississauga brampton markham vaughan richmond-hill oakville milton oshawa ajax',
+  ER3540: 'kitchener waterloo cambridge guelph barrie',
+  ER3550: 'hamilton burlington st-catharines brantford',
+  ER3560: 'london',
+  ER3570: 'windsor',
+  ER3590: 'greater-sudbury',
+  ER3595: 'thunder-bay',
+  ER4650: 'winnipeg',
+  ER4710: 'regina',
+  ER4730: 'saskatoon',
+  ER4810: 'lethbridge',
+  ER4830: 'calgary',
+  ER4850: 'red-deer',
+  ER4860: 'edmonton',
+  ER5910: 'victoria nanaimo',
+  ER5920: 'vancouver surrey burnaby richmond coquitlam delta ladner abbotsford',
+  ER5930: 'kelowna kamloops',
+  ER6110: 'yellowknife',
+};
+
+export const ECONOMIC_REGION_BY_CITY_ID = new Map(
+  Object.entries(CITIES_BY_ECONOMIC_REGION).flatMap(([areaCode, cities]) =>
+    cities.split(' ').map(city => [`can-${city}`, areaCode]),
+  ),
+);
