@@ -1,4 +1,4 @@
-import { cp, readFile, rm } from 'node:fs/promises';
+import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { createClient } from '@hey-api/openapi-ts';
 import { execa } from 'execa';
 
@@ -19,4 +19,13 @@ if ((await readFile('src/api/generated/valibot.gen.ts', 'utf8')).includes('v.obj
 }
 
 await rm(DATASET_DIRECTORY, { recursive: true, force: true });
-await cp('server/data', DATASET_DIRECTORY, { recursive: true });
+await cp('server/data', DATASET_DIRECTORY, {
+  recursive: true,
+  filter: path => !path.endsWith('.md'),
+});
+const { stdout: manifest } = await execa(
+  process.execPath,
+  ['--import', 'tsx', 'scripts/printDatasetManifest.ts'],
+  { cwd: 'server' },
+);
+await writeFile(`${DATASET_DIRECTORY}/manifest.json`, `${manifest}\n`);

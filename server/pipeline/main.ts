@@ -2,7 +2,8 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
-import { Dataset } from '../src/dataset/schema.ts';
+import { Dataset, FILE_NAMES, FileName } from '../src/dataset/schema.ts';
+import { buildAttributions, formatAttributionPage } from './attributions.ts';
 import { buildCities } from './cities/buildCities.ts';
 import { buildCurrencies } from './currencies/buildCurrencies.ts';
 import { buildSkills } from './skills/buildSkills.ts';
@@ -11,37 +12,55 @@ import { buildOccupations } from './titles/buildOccupations.ts';
 import { buildTitles } from './titles/buildTitles.ts';
 import { buildWages } from './wages/buildWages.ts';
 
-const { positionals, values: options } = parseArgs({
-  allowPositionals: true,
-  options: {
-    output: { type: 'string', default: 'data' },
-    only: { type: 'string', multiple: true },
-  },
-});
-if (positionals[0] === undefined) {
-  throw new Error(
-    'Usage: npm run dataset:build -- SOURCE_DIRECTORY [--output DIRECTORY] [--only FILE_NAME]',
-  );
+const USAGE =
+  'Usage: npm run dataset:build -- SOURCE_DIRECTORY [--output DIRECTORY] [--only FILE_NAME]';
+
+function createBuilders(sourceDirectory: string): { [TName in FileName]: () => Dataset[TName] } {
+  const oews = readOews(sourceDirectory);
+  return {
+    attributions: () => buildAttributions(sourceDirectory),
+    cities: () => buildCities(sourceDirectory, oews),
+    currencies: () => buildCurrencies(sourceDirectory),
+    occupations: () => buildOccupations(oews),
+    skills: () => buildSkills(sourceDirectory),
+    titles: () => buildTitles(sourceDirectory, oews),
+    wages: () => buildWages(sourceDirectory, oews, buildOccupations(oews)),
+  };
 }
-const sourceDirectory = resolve(process.env.INIT_CWD ?? '.', positionals[0]);
-const oews = readOews(sourceDirectory);
 
-const builders: { [TName in keyof Dataset]: () => Dataset[TName] } = {
-  cities: () => buildCities(sourceDirectory, oews),
-  currencies: () => buildCurrencies(sourceDirectory),
-  occupations: () => buildOccupations(oews),
-  skills: () => buildSkills(sourceDirectory),
-  titles: () => buildTitles(sourceDirectory, oews),
-  wages: () => buildWages(sourceDirectory, oews, buildOccupations(oews)),
-};
+function buildDataset(): void {
+  const {
+    positionals: [sourcePath],
+    values: options,
+  } = parseArgs({
+    allowPositionals: true,
+    options: { output: { type: 'string' }, only: { type: 'string', multiple: true } },
+  });
+  if (sourcePath === undefined) throw new Error(USAGE);
+  const names = v.parse(v.array(FileName), options.only ?? FILE_NAMES);
+  // npm runs scripts in the package's directory, and names the caller's in INIT_CWD.
+  const callerDirectory = process.env.INIT_CWD ?? '.';
+  const outputDirectory = options.output ? resolve(callerDirectory, options.output) : 'data';
+  const builders = createBuilders(resolve(callerDirectory, sourcePath));
 
-// Every file is built and validated before the first write.
-const names = v.parse(v.array(v.keyof(Dataset)), options.only ?? Object.keys(builders));
-const files = names.map(name => ({
-  name,
-  content: v.parse(Dataset.entries[name], builders[name]()),
-}));
-mkdirSync(options.output, { recursive: true });
-for (const { name, content } of files) {
-  writeFileSync(join(options.output, `${name}.json`), `${JSON.stringify(content)}\n`);
+  // Every file is built and validated before the first write.
+  const texts = new Map<string, string>();
+  for (const name of names) {
+    texts.set(
+      `${name}.json`,
+      `${JSON.stringify(v.parse(Dataset.entries[name], builders[name]()))}\n`,
+    );
+    if (name === 'attributions')
+      texts.set('ATTRIBUTION.md', formatAttributionPage(builders.attributions()));
+  }
+  mkdirSync(outputDirectory, { recursive: true });
+  for (const [fileName, text] of texts) writeFileSync(join(outputDirectory, fileName), text);
+  console.log(`Wrote ${[...texts.keys()].join(', ')} to ${outputDirectory}`);
+}
+
+try {
+  buildDataset();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
 }

@@ -22,11 +22,17 @@ const ConfigSchema = v.object({
   ...aiConfigEntries,
 });
 
+const DatasetConfigSchema = v.pick(ConfigSchema, ['DATABASE_URL', 'DATASET_DIRECTORY']);
+
+type Environment = Record<string, string | undefined>;
 export type Config = v.InferOutput<typeof ConfigSchema>;
 
 /** Throws an error that names each invalid variable and never includes its value. */
-export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const result = v.safeParse(ConfigSchema, environment, {
+function parseEnvironment<TConfig>(
+  schema: v.GenericSchema<unknown, TConfig>,
+  environment: Environment,
+): TConfig {
+  const result = v.safeParse(schema, environment, {
     message: issue => (issue.input === undefined ? 'is required' : 'has an invalid value'),
   });
   if (!result.success) {
@@ -34,4 +40,15 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     throw new Error(`Invalid configuration: ${problems.join('; ')}`);
   }
   return result.output;
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(ConfigSchema, environment);
+}
+
+/** The settings of the dataset commands, which need no secrets. */
+export function parseDatasetConfig(
+  environment: Environment,
+): v.InferOutput<typeof DatasetConfigSchema> {
+  return parseEnvironment(DatasetConfigSchema, environment);
 }

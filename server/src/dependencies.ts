@@ -3,7 +3,7 @@ import type { AiDependencies } from './ai/dependencies.ts';
 import type { Mailer } from './auth/mailer.ts';
 import type { Config } from './config.ts';
 import type { Database } from './database/openDatabase.ts';
-import type { Dataset } from './dataset/schema.ts';
+import type { DatasetRepository } from './dataset/DatasetRepository.ts';
 import type { ReceiptVerifier } from './entitlement/receiptVerifier.ts';
 
 /** What an entry point passes to `createApp`. */
@@ -11,7 +11,7 @@ export interface Dependencies extends AiDependencies {
   config: Config;
   logger: Logger;
   database: Database;
-  dataset: Dataset;
+  datasets: DatasetRepository;
   mailer: Mailer;
   receiptVerifier: ReceiptVerifier;
   getCurrentTime: () => Date;

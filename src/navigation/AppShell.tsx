@@ -22,9 +22,22 @@ function useAutomaticSync(): void {
   }, [sync]);
 }
 
+/** Runs as an effect, so the first screen is drawn before any stored file is read. */
+function useDatasetUpdates(): void {
+  const { datasetStore } = useServices();
+  useEffect(() => {
+    void datasetStore.refresh();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') void datasetStore.refresh();
+    });
+    return () => subscription.remove();
+  }, [datasetStore]);
+}
+
 /** The app once its stored state is loaded. */
 export function AppShell(): ReactNode {
   useAutomaticSync();
+  useDatasetUpdates();
   const systemScheme = useColorScheme();
   const appearance = useAppSelector(state => state.preferences.appearance);
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';

@@ -1,7 +1,9 @@
 import { persistStore, type Persistor } from 'redux-persist';
 import { ApiClient, type SessionEndReason } from '../api/ApiClient';
+import { findManifest } from '../services/bundledDataset';
 import type { CoreServices } from '../services/types';
 import { eraseLocalAccount } from './account';
+import { DatasetStore } from './dataset/DatasetStore';
 import { statusChanged } from './slice/statusSlice';
 import { AccountStorage } from './storage/AccountStorage';
 import { loadStoredState } from './storage/loadStoredState';
@@ -12,6 +14,7 @@ export interface Runtime {
   store: AppStore;
   api: ApiClient;
   sync: SyncScheduler;
+  datasetStore: DatasetStore;
   /** Resolves after every buffered change was written to the device, or the write failed. */
   flushStorage: () => Promise<void>;
 }
@@ -42,6 +45,7 @@ export async function createRuntime(services: CoreServices): Promise<Runtime> {
     store,
     api,
     sync: new SyncScheduler(store, services),
+    datasetStore: new DatasetStore(api, services, findManifest(services.bundledDataset)),
     flushStorage: async () => {
       await Promise.all([accountStorage.flush(), persistor.flush()]);
     },

@@ -1,7 +1,10 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- require() defers each file until its first use */
-import type { Dataset } from '../api/generated';
+import type { Dataset, DatasetManifest } from '../api/generated';
 
 export const bundledDataset: Dataset = {
+  get attributions() {
+    return require('../assets/dataset/attributions.json') as Dataset['attributions'];
+  },
   get cities() {
     return require('../assets/dataset/cities.json') as Dataset['cities'];
   },
@@ -21,3 +24,10 @@ export const bundledDataset: Dataset = {
     return require('../assets/dataset/wages.json') as Dataset['wages'];
   },
 };
+
+/** Null for any dataset but the bundled one: its versions are unknown, so no download may replace it. */
+export function findManifest(dataset: Dataset): DatasetManifest | null {
+  return dataset === bundledDataset
+    ? (require('../assets/dataset/manifest.json') as DatasetManifest)
+    : null;
+}

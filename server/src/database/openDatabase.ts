@@ -2,10 +2,11 @@ import { Sequelize } from 'sequelize';
 import { defineUserModel } from '../account/model.ts';
 import { defineAiModels, type AiModels } from '../ai/model.ts';
 import { defineSessionModel, defineSignInCodeModel } from '../auth/models.ts';
+import { defineDatasetModels, type DatasetModels } from '../dataset/model.ts';
 import { defineEntitlementModels, type EntitlementModels } from '../entitlement/model.ts';
 import { defineRecordModel } from '../sync/model.ts';
 
-export interface Database extends AiModels, EntitlementModels {
+export interface Database extends AiModels, DatasetModels, EntitlementModels {
   sequelize: Sequelize;
   users: ReturnType<typeof defineUserModel>;
   signInCodes: ReturnType<typeof defineSignInCodeModel>;
@@ -42,6 +43,7 @@ export async function openDatabase(databaseUrl: string): Promise<Database> {
     sessions: defineSessionModel(sequelize),
     records: defineRecordModel(sequelize),
     ...defineEntitlementModels(sequelize),
+    ...defineDatasetModels(sequelize),
     ...defineAiModels(sequelize),
   };
 }

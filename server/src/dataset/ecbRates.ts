@@ -44,3 +44,13 @@ export function applyEcbRates(
     return { ...currency, rate: { unitsPerUsd: formatRate((units * quote) / quotes.USD), date } };
   });
 }
+
+/** Takes each rate from `served` where it is newer than the one in `currencies`. */
+export function keepNewerRates(currencies: Currency[], served: Currency[]): Currency[] {
+  return currencies.map(currency => {
+    const rate = served.find(({ code }) => code === currency.code)?.rate;
+    return rate && currency.rate && rate.date > currency.rate.date
+      ? { ...currency, rate }
+      : currency;
+  });
+}

@@ -22,10 +22,19 @@ function splitCells(line: string): string[] {
     );
 }
 
+export function createCellError(
+  path: string,
+  rowNumber: number,
+  column: string | number,
+  problem: string,
+): Error {
+  return new Error(`${path}, row ${rowNumber}, column ${column}: ${problem}`);
+}
+
 /** Returns the newest row of `eurofxref.csv` or `eurofxref-hist.csv`. An invalid cell throws with its file, row and column. */
-export function readEcbFile(path: string): EcbRates {
+export function readEcbFile(path: string): EcbRates & { rowNumber: number } {
   const createError = (rowNumber: number, column: string | number, problem: string): Error =>
-    new Error(`${path}, row ${rowNumber}, column ${column}: ${problem}`);
+    createCellError(path, rowNumber, column, problem);
   const [header, ...rows] = new TextDecoder()
     .decode(readFileSync(path))
     .split(/\r\n|\r|\n/)
@@ -51,7 +60,7 @@ export function readEcbFile(path: string): EcbRates {
     }
   });
 
-  const days = rows.map(({ rowNumber, cells: [dateCell = '', ...rateCells] }): EcbRates => {
+  const days = rows.map(({ rowNumber, cells: [dateCell = '', ...rateCells] }) => {
     const date = dayjs(dateCell, DATE_FORMATS, true);
     if (!date.isValid()) {
       throw createError(
@@ -77,7 +86,7 @@ export function readEcbFile(path: string): EcbRates {
       unitsPerEuro[code] = Number(cell);
     });
     if (!unitsPerEuro.USD) throw createError(rowNumber, 'USD', 'the rate is missing');
-    return { date: date.format('YYYY-MM-DD'), unitsPerEuro };
+    return { date: date.format('YYYY-MM-DD'), unitsPerEuro, rowNumber };
   });
   const [newest] = days.sort((left, right) => right.date.localeCompare(left.date));
   if (!newest) throw createError(header.rowNumber + 1, 'Date', 'the file has no rates');

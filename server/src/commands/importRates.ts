@@ -1,0 +1,6 @@
+import { importEcbFile } from '../dataset/importEcbFile.ts';
+import { runDatasetCommand } from '../dataset/runDatasetCommand.ts';
+
+await runDatasetCommand('npm run rates:import -- ECB_CSV_FILE', (datasets, path) =>
+  importEcbFile(datasets, path, new Date()),
+);
