@@ -1,3 +1,26 @@
-import type { ResumeServices } from '../../src/services/resumeServices';
+import axios from 'axios';
+import { queuePdfExports } from '../../src/services/queuePdfExports';
+import type { PdfExporter, ResumeServices } from '../../src/services/resumeServices';
+import { getBrowserBehavior } from './browserBehaviors';
+import { BrowserDocumentView } from './BrowserDocumentView';
 
-export const previewResumeServices: ResumeServices = {};
+const SLOW_EXPORT_DELAY_MS = 5000;
+
+/** Posts the HTML to `printPdfPlugin`, which prints it with Chromium. */
+const chromiumPdfExporter: PdfExporter = {
+  async createPdf({ html }) {
+    const behavior = getBrowserBehavior('pdfExport');
+    if (behavior === 'fail') throw new Error('pdfExport is set to fail');
+    if (behavior === 'slow')
+      await new Promise(resolve => setTimeout(resolve, SLOW_EXPORT_DELAY_MS));
+    const response = await axios.post<string>('/print-pdf', html, {
+      headers: { 'Content-Type': 'text/html' },
+    });
+    return response.data;
+  },
+};
+
+export const previewResumeServices: ResumeServices = {
+  pdfExporter: queuePdfExports(chromiumPdfExporter),
+  DocumentView: BrowserDocumentView,
+};

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import type { InlineConfig, Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
+import { printPdfPlugin } from './printPdfPlugin.mts';
 
 const babelPlugins = ['react-native-worklets/plugin'];
 
@@ -31,7 +32,7 @@ export function createViteConfig(apiUrl: string, port: number): InlineConfig {
     configFile: false,
     root: fileURLToPath(new URL('.', import.meta.url)),
     logLevel: 'warn',
-    plugins: [rnw({ babel: { plugins: babelPlugins } })],
+    plugins: [rnw({ babel: { plugins: babelPlugins } }), printPdfPlugin],
     optimizeDeps: { rolldownOptions: { plugins: [dependencyWorkletsPlugin] } },
     server: serverOptions,
     preview: serverOptions,

@@ -12,3 +12,45 @@ export function formatDateRange({ start, end, isCurrent }: DateRange): string {
   const endText = isCurrent ? 'Present' : end && formatResumeDate(end);
   return [...new Set([startText, endText])].filter(Boolean).join(' – ');
 }
+
+/** Compares by year alone when either date has no month. */
+function compareDates(left: ResumeDate, right: ResumeDate): number {
+  const length = Math.min(left.length, right.length);
+  const [leftPart, rightPart] = [left.slice(0, length), right.slice(0, length)];
+  return Number(leftPart > rightPart) - Number(leftPart < rightPart);
+}
+
+export function isEndBeforeStart({ start, end }: DateRange): boolean {
+  return start !== null && end !== null && compareDates(end, start) < 0;
+}
+
+const PRESENT = '9999-12';
+
+function getLatestDate({ start, end, isCurrent }: DateRange): ResumeDate | null {
+  return isCurrent ? PRESENT : (end ?? start);
+}
+
+function isNewer(range: DateRange, other: DateRange): boolean {
+  const [end, otherEnd] = [getLatestDate(range), getLatestDate(other)];
+  if (end === null || otherEnd === null) return false;
+  return (
+    compareDates(end, otherEnd) > 0 && compareDates(range.start ?? end, other.start ?? otherEnd) > 0
+  );
+}
+
+/** An item is out of order when it both starts and ends after an earlier one, so overlaps are valid. */
+export function isNewestFirst(ranges: DateRange[]): boolean {
+  return ranges.every(
+    (range, index) => !ranges.slice(0, index).some(other => isNewer(range, other)),
+  );
+}
+
+/** By end, then by start; undated items go last. */
+export function sortNewestFirst<TRange extends DateRange>(ranges: TRange[]): TRange[] {
+  const getSortKey = (range: DateRange): string =>
+    `${getLatestDate(range) ?? ''} ${range.start ?? ''}`;
+  return [...ranges].sort((left, right) => {
+    const [leftKey, rightKey] = [getSortKey(left), getSortKey(right)];
+    return Number(leftKey < rightKey) - Number(leftKey > rightKey);
+  });
+}

@@ -3,8 +3,17 @@ import { vResumeSectionKind } from '../../api/generated/valibot.gen';
 
 export type ResumeSection = Resume['sections'][number];
 export type ItemSectionKind = Exclude<ResumeSectionKind, 'summary'>;
-export type ItemTextField =
-  'title' | 'fieldOfStudy' | 'organization' | 'location' | 'grade' | 'url' | 'description';
+export type ItemTextField = (typeof ITEM_TEXT_FIELDS)[number];
+
+export const ITEM_TEXT_FIELDS = [
+  'title',
+  'fieldOfStudy',
+  'organization',
+  'location',
+  'grade',
+  'url',
+  'description',
+] as const;
 
 export const SECTION_KINDS = vResumeSectionKind.options;
 export const ITEM_SECTION_KINDS = SECTION_KINDS.filter(kind => kind !== 'summary');
@@ -61,9 +70,8 @@ export function isBlank(text: string): boolean {
 }
 
 export function isItemEmpty(item: ResumeItem): boolean {
-  const { title, fieldOfStudy, organization, location, grade, url, description } = item;
   return (
-    [title, fieldOfStudy, organization, location, grade, url, description].every(isBlank) &&
+    ITEM_TEXT_FIELDS.every(field => isBlank(item[field])) &&
     item.start === null &&
     item.end === null &&
     item.keywords.length === 0 &&

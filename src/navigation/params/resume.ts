@@ -1,3 +1,20 @@
+import type { ResumeSectionKind, ResumeTemplateId } from '../../api/generated';
+import type { ContactField } from '../../domain/resume/ats/checkResume';
+import type { ItemAddress } from '../../domain/resume/edits';
+
 export interface ResumeParams {
-  TemplatePicker: undefined;
+  /** Changes the template of `resumeId`, or creates a resume without it. */
+  TemplatePicker: { resumeId: string } | undefined;
+  TemplatePreview: { templateId: ResumeTemplateId; resumeId: string | undefined };
+  ResumeEditor: { resumeId: string };
+  ResumePreview: { resumeId: string };
+  ResumeCheck: { resumeId: string };
+  ResumeSections: { resumeId: string };
+  ResumeContact: { resumeId: string; focusedField?: ContactField };
+  ResumeSection: {
+    resumeId: string;
+    kind: ResumeSectionKind;
+    focusedField?: 'heading' | 'content';
+  };
+  ResumeItem: { resumeId: string; focusedField?: string } & ItemAddress;
 }

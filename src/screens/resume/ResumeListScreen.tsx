@@ -1,19 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { HeaderPill } from '../../components/layout/HeaderPill';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { TabScreen } from '../../components/layout/TabScreen';
+import { TabListScreen } from '../../components/layout/TabScreen';
+import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { usePermissions } from '../../hooks/usePermissions';
+import { selectResumes } from '../../redux/resumes';
+import { ResumeRow } from './components/ResumeRow';
+import { useFocusedSelector } from './hooks/useFocusedSelector';
 
 export function ResumeListScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const resumes = useFocusedSelector(selectResumes);
+  const { maxResumeCount, tier } = usePermissions();
+  const deleteResume = useDeleteWithUndo('resume', t('resume.list.deleted'));
+  const count = resumes.length;
+  const newResumeAction = {
+    label: t('resume.list.new'),
+    onPress: () =>
+      count < maxResumeCount
+        ? navigation.navigate('TemplatePicker')
+        : navigation.navigate('Paywall', { reason: 'resumes' }),
+  };
+  const countText =
+    tier === 'free'
+      ? t('resume.list.freeCount', { count: maxResumeCount })
+      : t('resume.list.count', { count });
   return (
-    <TabScreen header={<TabHeader title={t('resume.list.title')} />}>
-      <EmptyState
-        icon="file-document-edit-outline"
-        tone="ai"
-        title={t('resume.list.emptyTitle')}
-        text={t('resume.list.emptyText')}
-      />
-    </TabScreen>
+    <TabListScreen
+      header={
+        <TabHeader
+          title={t('resume.list.title')}
+          subtitle={count > 0 ? countText : t('resume.list.subtitle')}
+          action={count > 0 && <HeaderPill icon="plus" {...newResumeAction} />}
+        />
+      }
+      data={resumes}
+      renderItem={({ item }) => (
+        <SwipeToDelete
+          key={item.id}
+          itemName={item.data.name}
+          onDelete={() => deleteResume(item.id)}
+        >
+          <ResumeRow record={item} />
+        </SwipeToDelete>
+      )}
+      emptyState={
+        <EmptyState
+          icon="file-document-edit-outline"
+          tone="ai"
+          title={t('resume.list.emptyTitle')}
+          text={t('resume.list.emptyText')}
+          action={newResumeAction}
+        />
+      }
+    />
   );
 }

@@ -1,3 +1,30 @@
-import type { ResumeServices } from '../resumeServices';
+import { generatePDF } from 'react-native-html-to-pdf';
+import { queuePdfExports } from '../queuePdfExports';
+import type { PdfExporter, ResumeServices } from '../resumeServices';
+import { NativeDocumentView } from './NativeDocumentView';
 
-export const nativeResumeServices: ResumeServices = {};
+const htmlToPdfExporter: PdfExporter = {
+  async createPdf({ html, widthPt, heightPt, marginPt }) {
+    const { base64 } = await generatePDF({
+      html,
+      width: widthPt,
+      height: heightPt,
+      // iOS takes its margins from `padding`; Android takes them from the `@page` rule.
+      padding: marginPt,
+      // The default page on iOS is beige.
+      bgColor: '#FFFFFF',
+      shouldPrintBackgrounds: true,
+      // Android adds digits to this name and rejects a short one, so the share sheet names the file.
+      fileName: 'resume',
+      base64: true,
+    });
+    if (!base64) throw new Error('generatePDF returned no base64 content');
+    return base64;
+  },
+};
+
+export const nativeResumeServices: ResumeServices = {
+  // A concurrent call is rejected on Android, and replaces the pending promise on iOS.
+  pdfExporter: queuePdfExports(htmlToPdfExporter),
+  DocumentView: NativeDocumentView,
+};

@@ -3,6 +3,7 @@ import type { Resume, ResumeContact, ResumeItem, ResumeLink } from '../../../api
 import { vResume, vResumeDate } from '../../../api/generated/valibot.gen';
 import { createBlankResume } from '../createResume';
 import type { DateRange } from '../dates';
+import { insertSection } from '../edits';
 import { getMaxItemCount, STORAGE_LIMITS } from '../limits';
 import { createItem, createSection, ITEM_SECTION_KINDS, type ItemSectionKind } from '../sections';
 import { isObject, ObjectReader, type OmittedValue } from './ObjectReader';
@@ -153,8 +154,7 @@ export function readJsonResume(source: unknown, createId: CreateId): JsonResumeR
   };
   for (const kind of ITEM_SECTION_KINDS) {
     resume[kind] = readItems(reader, kind, { createId, isOwnExport: meta.success });
-    if (resume[kind].length > 0 && !resume.sections.some(section => section.kind === kind))
-      resume.sections.push(createSection(kind));
+    if (resume[kind].length > 0) insertSection(resume, createSection(kind));
   }
   reader.reportUnreadValues();
   return { resume, omittedValues };

@@ -30,7 +30,6 @@ export function buildStyleSheet(template: Template, widthPt: number, heightPt: n
 html {
   --accent: ${template.accentColor};
   --tint: ${template.tintColor};
-  background: #fff;
   -webkit-print-color-adjust: exact;
   -webkit-text-size-adjust: none;
 }
@@ -40,7 +39,9 @@ body {
   color: #1a1a1a;
   overflow-wrap: anywhere;
 }
-@media screen { body { width: ${widthPt}pt; padding: ${template.marginPt}pt; } }
+@media screen {
+  main { width: ${widthPt}pt; min-height: ${heightPt}pt; padding: ${template.marginPt}pt; background: #fff; }
+}
 a { color: inherit; text-decoration: none; }
 h1, h2 { font-family: ${template.displayFont}; color: var(--accent); }
 h1 { font-size: ${template.nameSizePt}pt; line-height: 1.2; }

@@ -111,20 +111,22 @@ function renderSection({ heading, lines, entries }: OutlineSection, template: Te
 }
 
 /** The one document behind the thumbnail, the preview and the PDF. */
-export function renderDocument(resume: Resume): PrintDocument {
+export function renderDocument(
+  resume: Resume,
+  { widthPt, heightPt } = PAPER_SIZES[resume.paperSize],
+): PrintDocument {
   const template = TEMPLATES[resume.templateId];
-  const { widthPt, heightPt } = PAPER_SIZES[resume.paperSize];
   const outline = buildOutline(resume);
   const sections = outline.sections.map(section => renderSection(section, template));
   const html = `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
-<meta name="viewport" content="width=${Math.ceil(widthPt * CSS_PIXELS_PER_POINT)}">
+<meta name="viewport" content="width=${Math.ceil(widthPt * CSS_PIXELS_PER_POINT)}, minimum-scale=0.1">
 <title>${escapeHtml(outline.fullName || resume.name)}</title>
 <style>${buildStyleSheet(template, widthPt, heightPt)}</style>
 </head>
-<body>${renderHeader(outline)}${sections.join('')}</body>
+<body><main>${renderHeader(outline)}${sections.join('')}</main></body>
 </html>`;
   return { html, widthPt, heightPt, marginPt: template.marginPt };
 }

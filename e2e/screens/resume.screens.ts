@@ -1,0 +1,94 @@
+import { buildFreeResumeRecords, buildProResumeRecords } from '../../dev/demo/resumes';
+import {
+  findInput,
+  findText,
+  openSignedInApp,
+  openTab,
+  pressButton,
+  setBehavior,
+  test,
+} from '../support/app';
+import { captureScreen, emulateSafeArea } from '../support/capture';
+
+test.beforeEach(({ page }) => emulateSafeArea(page));
+
+async function openDemoResume(page) {
+  await openSignedInApp(page, { records: buildFreeResumeRecords() });
+  await openTab(page, 'Resumes');
+  await findText(page, 'ICU nurse resume').click();
+}
+
+test('new resume', async ({ page }) => {
+  await openSignedInApp(page);
+  await openTab(page, 'Resumes');
+  await captureScreen(page, 'resumes-empty');
+  await pressButton(page, 'New resume');
+  await captureScreen(page, 'resume-templates', { isMain: true });
+  await page.getByRole('radio', { name: 'Executive' }).click();
+  await pressButton(page, 'Preview');
+  await captureScreen(page, 'resume-template-locked');
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', { name: 'Clean' }).click();
+  await pressButton(page, 'Use Clean');
+  await captureScreen(page, 'resume-editor-new');
+  await pressButton(page, /^ATS check/);
+  await captureScreen(page, 'resume-check', { isMain: true });
+});
+
+test('editor and export', async ({ page }) => {
+  await openDemoResume(page);
+  await captureScreen(page, 'resume-editor', { isMain: true });
+  await findInput(page, 'Bullet 2').first().fill('Led 12 nurses on every night shift. '.repeat(7));
+  await findText(page, 'Staff Nurse, Emergency').hover();
+  await page.mouse.wheel(0, 200);
+  await captureScreen(page, 'resume-editor-long-bullet');
+  await findText(page, 'Paper size').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'resume-editor-end', { isMain: true });
+  await pressButton(page, 'Preview');
+  await captureScreen(page, 'resume-preview');
+  await setBehavior(page, 'pdfExport', 'fail');
+  await pressButton(page, 'Export PDF');
+  await captureScreen(page, 'resume-export-failed');
+  await setBehavior(page, 'pdfExport', 'slow');
+  await pressButton(page, 'Retry');
+  await captureScreen(page, 'resume-export-progress');
+});
+
+test('editor forms', async ({ page }) => {
+  await openDemoResume(page);
+  await pressButton(page, /^Contact/);
+  await pressButton(page, 'Add link');
+  await captureScreen(page, 'resume-contact');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Edit Experience');
+  await captureScreen(page, 'resume-section');
+  await pressButton(page, /^Charge Nurse/);
+  await captureScreen(page, 'resume-item', { isMain: true });
+  await pressButton(page, /^End:/);
+  await captureScreen(page, 'resume-year-picker');
+  await page.getByRole('radio', { name: '2024' }).click();
+  await captureScreen(page, 'resume-month-picker');
+  await page.getByRole('radio', { name: 'Jun' }).click();
+  await pressButton(page, 'Add bullet');
+  await captureScreen(page, 'resume-item-bullets');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Skills/);
+  await captureScreen(page, 'resume-skills');
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Sections/);
+  await captureScreen(page, 'resume-sections', { isMain: true });
+});
+
+test('resume list after a downgrade', async ({ page }) => {
+  await openSignedInApp(page, { records: buildProResumeRecords() });
+  await openTab(page, 'Resumes');
+  await captureScreen(page, 'resumes', { isMain: true });
+  await pressButton(page, 'More options for General resume');
+  await captureScreen(page, 'resume-menu');
+  await pressButton(page, 'Rename');
+  await captureScreen(page, 'resume-rename');
+  await pressButton(page, 'Close');
+  await findText(page, 'Platform roles').click();
+  await captureScreen(page, 'resume-read-only');
+});

@@ -1,0 +1,86 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createSignedInDevice } from '../../../test/createTestDevice';
+import { buildPage } from '../../../test/httpStub';
+import { renderApp } from '../../../test/renderApp';
+import { buildLongResume, buildResume } from '../../../test/resumeFactories';
+import { resumeRoutes } from '../../navigation/routes/resumeRoutes';
+import { deleteRecord, saveRecord } from '../../redux/records/writeRecords';
+import { selectResume } from '../../redux/resumes';
+import { BulletField } from './editor/BulletField';
+
+async function openEditor(resume = buildResume(), name = 'ResumeEditor', params = {}) {
+  const device = await createSignedInDevice();
+  device.store.dispatch(saveRecord('resume', 'a', resume));
+  await device.sync.syncNow();
+  renderApp(device, resumeRoutes, { name, params: { resumeId: 'a', ...params } });
+  await act(device.flushStorage);
+  return { ...device, getResume: () => selectResume(device.store.getState(), 'a') };
+}
+
+const typeText = (input, text) => act(async () => fireEvent.changeText(input, text));
+const listElements = root => root.findAll(element => typeof element.type === 'string');
+
+it('re-renders only the typed field, with 15 jobs of 10 bullets', async () => {
+  await openEditor(buildLongResume(15, 10));
+  const field = screen.UNSAFE_getAllByType(BulletField)[75];
+  const [input] = field.findAll(element => element.type === 'TextInput');
+  // A component that renders gives each of its elements a new props object.
+  const previousProps = new Set(listElements(screen.UNSAFE_root).map(element => element.props));
+
+  await typeText(input, `${input.props.value}!`);
+
+  const renderedElements = listElements(screen.UNSAFE_root).filter(
+    element => !previousProps.has(element.props),
+  );
+  const fieldElements = listElements(field);
+  expect(renderedElements.includes(input)).toBe(true);
+  expect(renderedElements.filter(element => !fieldElements.includes(element)).length).toBe(0);
+});
+
+it('saves a pasted bullet of 230 characters whole and shows its excess', async () => {
+  const { getResume } = await openEditor();
+  const text = `${'1'.repeat(200)}${'x'.repeat(30)}`;
+  await typeText(screen.getByLabelText('Bullet 1'), text);
+  expect(getResume().experience[0].bullets[0].text).toBe(text);
+  expect(screen.getByText('30 characters too long')).toBeTruthy();
+  expect(screen.getByText(`…${'x'.repeat(30)}`)).toBeTruthy();
+});
+
+it('keeps text beyond the storage limit in its input, with an error', async () => {
+  await openEditor();
+  await typeText(screen.getByLabelText('Summary'), 'x'.repeat(10_005));
+  expect(screen.getByLabelText('Summary').props.value).toHaveLength(10_005);
+  expect(screen.getByText('Too long to save. Remove 5 characters.')).toBeTruthy();
+});
+
+it('writes nothing when a resume is opened and closed', async () => {
+  const { store } = await openEditor();
+  screen.unmount();
+  expect(store.getState().records.unsynced).toEqual({});
+});
+
+it('keeps an edit pulled from another device while the editor is open', async () => {
+  const { handlers, sync, getResume } = await openEditor();
+  const data = buildResume({ summary: 'Edited elsewhere' });
+  handlers['GET /sync'] = () =>
+    buildPage(
+      [{ type: 'resume', id: 'a', data, updatedAt: '2027-01-10T13:00:00.000Z', revision: 2 }],
+      2,
+    );
+  await act(() => sync.syncNow());
+  await typeText(screen.getByLabelText('Bullet 1'), 'Led 4 nurses');
+  expect(getResume().summary).toBe('Edited elsewhere');
+});
+
+it('says so when the open resume is deleted', async () => {
+  const { store } = await openEditor();
+  await act(async () => store.dispatch(deleteRecord('resume', 'a')));
+  expect(screen.getByText('This was deleted')).toBeTruthy();
+});
+
+it('keeps a trailing comma in the skills input while it stores the list', async () => {
+  const { getResume } = await openEditor(buildResume(), 'ResumeSection', { kind: 'skills' });
+  await typeText(screen.getByLabelText('Skills'), 'C++,C#, ');
+  expect(screen.getByLabelText('Skills').props.value).toBe('C++,C#, ');
+  expect(getResume().skills[0].keywords).toEqual(['C++', 'C#']);
+});

@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { createThemedStyles, useColors } from '../../../context/ThemeContext';
+import { countCharacters } from '../../../domain/resume/limits';
+import { radius, sizes, spacing, typography } from '../../../theme';
+
+interface CountedInputProps extends TextInputProps {
+  value: string;
+  /** Longer text is kept, and its excess is shown below the input. */
+  recommendedLength: number;
+  isCounterPinned?: boolean;
+  warning?: string;
+  /** Replaces the excess and the warning. */
+  error?: string;
+}
+
+const MAX_EXCESS_LINE_COUNT = 3;
+
+/** A borderless input that grows with its text, and counts characters while it has focus. */
+export function CountedInput({
+  value,
+  recommendedLength,
+  isCounterPinned = false,
+  warning,
+  error,
+  ...inputProps
+}: CountedInputProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = countCharacters(value);
+  const excessLength = length - recommendedLength;
+  const isTooLong = excessLength > 0;
+  const message =
+    error ?? (isTooLong ? t('resume.editor.excess', { count: excessLength }) : warning);
+  const messageColor = error || isTooLong ? 'error' : 'warning';
+  return (
+    <View style={[styles.container, isFocused && styles.focused]}>
+      <View>
+        {/* This invisible copy sets the height; the space keeps a trailing line break in it. */}
+        <AppText aria-hidden style={[styles.text, styles.sizer]}>
+          {value || inputProps.placeholder}{' '}
+        </AppText>
+        <TextInput
+          {...inputProps}
+          value={value}
+          multiline
+          placeholderTextColor={colors.secondaryText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.text, styles.input]}
+        />
+      </View>
+      {isTooLong && !error && (
+        <AppText
+          variant="caption"
+          color="error"
+          numberOfLines={MAX_EXCESS_LINE_COUNT}
+          style={styles.excess}
+        >
+          …{Array.from(value).slice(recommendedLength).join('')}
+        </AppText>
+      )}
+      <View style={styles.footer}>
+        {message ? <Icon name="alert-circle-outline" size={14} color={messageColor} /> : null}
+        <View style={styles.message}>
+          {message ? (
+            <AppText role={error ? 'alert' : undefined} variant="caption" color={messageColor}>
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {(isCounterPinned || isFocused || isTooLong) && (
+          <AppText variant="caption" color={isTooLong ? 'error' : 'secondaryText'}>
+            {length} / {recommendedLength}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderRadius: radius.input,
+  },
+  focused: { boxShadow: `0 0 0 2px ${colors.link}` },
+  text: { paddingTop: spacing.gap, paddingBottom: spacing.xs, paddingHorizontal: 0 },
+  sizer: { minHeight: sizes.touchTarget, opacity: 0 },
+  input: {
+    ...typography.body,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    color: colors.text,
+    textAlignVertical: 'top',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  excess: {
+    marginBottom: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.errorFill,
+  },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  message: { flex: 1 },
+}));

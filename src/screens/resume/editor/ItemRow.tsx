@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/ListRow';
+import { formatDateRange } from '../../../domain/resume/dates';
+import { findItem, type ItemAddress } from '../../../domain/resume/edits';
+import { joinTexts } from '../../../domain/resume/render/buildOutline';
+import { useResumeId, useResumeValue } from '../hooks/useResume';
+
+/** Names an item and opens its form. */
+export function ItemRow({ address }: { address: ItemAddress }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const resumeId = useResumeId();
+  const [title = '', subtitle = ''] = useResumeValue(resume => {
+    const item = findItem(resume, address);
+    if (!item) return [];
+    return [
+      joinTexts([item.title, item.fieldOfStudy], ', '),
+      joinTexts([item.organization, formatDateRange(item)], ' · '),
+    ];
+  });
+  return (
+    <ListRow
+      title={title || t(`resume.sections.${address.kind}.item`)}
+      subtitle={subtitle || t('resume.item.addDetails')}
+      onPress={() => navigation.navigate('ResumeItem', { resumeId, ...address })}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_SUMMARY_LENGTH, STORAGE_LIMITS } from '../../../domain/resume/limits';
+import { bindProperty, useResumeText } from '../hooks/useResumeText';
+import { CountedInput } from './CountedInput';
+
+const summaryBinding = bindProperty(resume => resume, 'summary', STORAGE_LIMITS.textLength);
+
+export function SummaryField({ autoFocus = false }: { autoFocus?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { discardPrompt, ...text } = useResumeText(summaryBinding);
+  return (
+    <>
+      <CountedInput
+        {...text}
+        aria-label={t('resume.sections.summary.name')}
+        placeholder={t('resume.editor.summaryPlaceholder')}
+        recommendedLength={MAX_SUMMARY_LENGTH}
+        isCounterPinned
+        autoFocus={autoFocus}
+      />
+      {discardPrompt}
+    </>
+  );
+}

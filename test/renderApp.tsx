@@ -1,0 +1,35 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { render } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ServicesContext } from '../src/context/ServicesContext';
+import { i18n } from '../src/i18n';
+import { RootStack } from '../src/navigation/RootStack';
+
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Renders `routes` with the app's real providers on a device from `createSignedInDevice`, opened at `initialRoute`. */
+export function renderApp(device, routes, initialRoute) {
+  return render(
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+        <I18nextProvider i18n={i18n}>
+          <ServicesContext value={{ ...device.services, ...device }}>
+            <Provider store={device.store}>
+              <NavigationContainer initialState={{ routes: [initialRoute] }}>
+                <RootStack.Navigator screenOptions={{ headerShown: false }}>
+                  {routes}
+                </RootStack.Navigator>
+              </NavigationContainer>
+            </Provider>
+          </ServicesContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>,
+  );
+}
