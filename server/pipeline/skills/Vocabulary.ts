@@ -1,20 +1,10 @@
 import type { SkillsFile } from '../../src/dataset/files/skills.ts';
 import type { CuratedSkills } from './curatedSkills.ts';
+import { listTermVariants } from './termVariants.ts';
 
 /** The file format's definition of a word. The app splits text by the same pattern. */
 const WORD_PATTERN = /[a-z0-9\u00c0-\u024f]+(?:&[a-z0-9]+)*[+#]*|&|\B\.net\b/g;
 const PREFIX_ONLY = -1;
-
-const SPELLING_VARIANTS: [RegExp, string][] = [
-  [/([iy])z(ation|e|ing)/g, '$1s$2'],
-  [/(model|counsel)ing/g, '$1ling'],
-  [/pediatric/g, 'paediatric'],
-  [/behavior/g, 'behaviour'],
-  [/license/g, 'licence'],
-  [/ and /g, ' & '],
-  // The plural of a phrase. A single word often changes its meaning ("words").
-  [/( [a-z]*[^s])$/, '$1s'],
-];
 
 function getTermKey(term: string): string {
   return term.toLowerCase().match(WORD_PATTERN)?.join(' ') ?? '';
@@ -72,9 +62,8 @@ export class Vocabulary {
     const addIfAbsent = (key: string, index: number): void => {
       if (!indexes.has(key)) indexes.set(key, index);
     };
-    for (const [pattern, replacement] of SPELLING_VARIANTS) {
-      for (const [key, index] of [...indexes])
-        addIfAbsent(key.replace(pattern, replacement), index);
+    for (const [key, index] of [...indexes]) {
+      for (const variant of listTermVariants(key)) addIfAbsent(variant, index);
     }
     for (const key of [...indexes.keys()]) {
       for (const space of key.matchAll(/ /g)) addIfAbsent(key.slice(0, space.index), PREFIX_ONLY);

@@ -7,12 +7,17 @@ function isInAddress(line: string, { start, end }: TermMatch): boolean {
   return line[start - 1] === '@' || line[end] === '@' || line.startsWith('.com', end);
 }
 
+/** True for "No cold calling" and "Non-CDL". */
+function isNegated(line: string, { start }: TermMatch): boolean {
+  return /\b(?:no |non[- ])$/i.test(line.slice(Math.max(0, start - 5), start));
+}
+
 /** Gives the name of the skill for each mention in `line`, in order and with repeats. */
 export function findMentions(skills: SkillsFile, line: string): string[] {
   const { ambiguousTerms, caseSensitiveTerms } = getLexicon(skills);
   return findTerms(skills, line)
     .filter((match, index, matches) => {
-      if (isInAddress(line, match)) return false;
+      if (isInAddress(line, match) || isNegated(line, match)) return false;
       const spelling = getOwnValue(caseSensitiveTerms, match.termKey);
       if (spelling) return line.slice(match.start, match.end) === spelling;
       return !ambiguousTerms.includes(match.termKey) || isSkillInContext(line, matches, index);

@@ -31,7 +31,7 @@ const HEADING_PATTERNS: [SectionKind, RegExp][] = [
 ];
 
 const BOILERPLATE_SENTENCE =
-  /equal (?:employment )?opportunit|without regard to|reasonable (?:accommodation|adjustment)|affirmative action|e-verify|401\(?k|paid time off|dental,? (?:and )?vision|we offer|benefits include|privacy (?:notice|policy)|recruit(?:ment|ing) (?:process|agenc|team|firm|compan|services)|(?:is|are) (?:currently |actively |now )?recruiting|flsa status|follow us|log ?in ?to|apply (?:through|via)/;
+  /equal (?:employment )?opportunit|without regard to|reasonable (?:accommodation|adjustment)|affirmative action|e-verify|401\(?k|paid time off|dental,? (?:and )?vision|we offer|benefits include|privacy (?:notice|policy)|recruit(?:ment|ing) (?:process|type|pool|agenc|team|firm|compan|services)|(?:is|are) (?:currently |actively |now )?recruiting|flsa status|follow us|log ?in ?to|apply (?:through|via)/;
 const PREFERRED_SENTENCE = /preferred|a plus|a bonus|nice.to.have|desirable|an advantage|an asset/;
 const REQUIRED_SENTENCE = /required|must (?:have|hold|be)/;
 /** Ends an introduction of the employer that no heading ends. */
