@@ -18,7 +18,7 @@ export class Vocabulary {
     for (const { name, aliases } of curated.groups.flatMap(group => group.skills)) {
       this.addSkill(name, aliases);
     }
-    Object.values(curated.onetElementNames).forEach(name => this.addSkill(name));
+    for (const name of Object.values(curated.onetElementNames)) this.addSkill(name);
   }
 
   addSkill(name: string, aliases: string[] = []): void {

@@ -17,6 +17,8 @@ const MAX_RESIDUAL = 0.6;
  * so their mean is an upward bias. Near the median, 1% moves calibration by about 1.2 points.
  */
 const MAX_MEAN_PREMIUM_PERCENT = 2.5;
+/** Absorbs what the shrinkage of one skill leaves in the residuals of the skills held with it. */
+const MIN_THRESHOLD = 0.01;
 const THRESHOLD_STEP = 0.0025;
 
 /** Percent by skill name. */
@@ -63,7 +65,7 @@ function listResiduals(respondents: Respondent[]): Observation[] {
 /** Shrinks until the mean premium is within its limit even if all respondents enter their best-paid skills. */
 export function fitPremiums(respondents: Respondent[]): Premiums {
   const equations = buildNormalEquations(listResiduals(respondents));
-  for (let threshold = 0; ; threshold += THRESHOLD_STEP) {
+  for (let threshold = MIN_THRESHOLD; ; threshold += THRESHOLD_STEP) {
     const premiums = Object.fromEntries(
       [...fitNonNegative(equations, { threshold, priorCount: PRIOR_COUNT })]
         .map(([skill, coefficient]) => [skill, Math.round(1000 * coefficient) / 10] as const)

@@ -15,7 +15,7 @@ const BEFORE_PREPOSITION = /\b(?:in|with|and|or|as) $/;
 const BEFORE_SKILL_CUE =
   /\b(?:us(?:e|ing)|utili[sz]e|advanced|strong|modern|embedded|senior|junior|fluent|bilingual|(?:proficien\w+|experienced?|skilled|fluen\w+|expert(?:ise)?|knowledge|familiar\w*|written) (?:in|with|of)) $/i;
 const AFTER_SKILL_CUE =
-  /^ (?:developer|development|engineer|programm|architect|analyst|consultant|administrat|experience|skills|proficien|expertise|knowledge|language|certifi|software|system|macros|framework|librar|required|preferred|speak|bilingual|is (?:a plus|required|preferred))/i;
+  /^[ -](?:based|developer|development|engineer|programm|architect|analyst|consultant|administrat|experience|skills|proficien|expertise|knowledge|language|certifi|software|system|macros|framework|librar|required|preferred|speak|bilingual|is (?:a plus|required|preferred))/i;
 const BEFORE_LIST_ITEM = /(?:^\W*|[,;:/(|•·] ?)$/;
 const AFTER_LIST_ITEM = /^\s*(?:[,;:/()|•·]|[-–] |\.?$)/;
 const LIST_SEPARATOR = /^\s*(?:[,;/|•·&(]\s*|,? ?(?:and\/or|and|or) )$/;

@@ -2,7 +2,7 @@ import type { Dataset } from '../../api/generated';
 import { resolveSkillName } from '../skill/skills';
 import { getLexicon, getOwnValue, type SkillsFile } from '../skill/terms';
 import { findMentions } from './findMentions';
-import { splitPosting, type SectionKind } from './postingSections';
+import { classifySentence, splitPosting, type SectionKind } from './postingSections';
 
 export const MAX_POSTING_LENGTH = 20_000;
 /** With fewer skills, general ones aside, a single skill would decide the score. */
@@ -42,9 +42,12 @@ export type JobMatchResult =
 /** Gives the skills that `posting` asks for, most important first and then in order of appearance. */
 export function findPostingSkills(skills: SkillsFile, posting: string): PostingSkill[] {
   const mentionsByName = new Map<string, { section: SectionKind; count: number }>();
-  for (const { text, kind } of splitPosting(posting)) {
+  for (const sentence of splitPosting(posting)) {
+    const names = findMentions(skills, sentence.text);
+    if (names.length === 0) continue;
+    const kind = classifySentence(sentence);
     if (kind === 'boilerplate') continue;
-    for (const name of findMentions(skills, text)) {
+    for (const name of names) {
       const { section, count } = mentionsByName.get(name) ?? { section: kind, count: 0 };
       const isStronger = WEIGHT_BY_SECTION[kind] > WEIGHT_BY_SECTION[section];
       mentionsByName.set(name, { section: isStronger ? kind : section, count: count + 1 });

@@ -2,13 +2,13 @@ export type SectionKind = 'required' | 'description' | 'preferred' | 'boilerplat
 
 export interface Sentence {
   text: string;
-  kind: SectionKind;
+  section: SectionKind;
 }
 
 /** A period after a single letter belongs to an abbreviation ("e.g.") or an initial. */
 const SENTENCE_END = /([\w)]{2})[.;] /g;
 const MAX_HEADING_LENGTH = 50;
-const MAX_HEADING_WORD_COUNT = 6;
+const MAX_HEADING_WORD_COUNT = 8;
 
 /** Tested in order, since "Preferred qualifications" and "About you" each match two patterns. */
 const HEADING_PATTERNS: [SectionKind, RegExp][] = [
@@ -18,7 +18,7 @@ const HEADING_PATTERNS: [SectionKind, RegExp][] = [
   ],
   [
     'required',
-    /^(?:(?:minimum|basic|key|job|essential|your) )?(?:require(?:d|ments)|qualifications|must.have|skills|experience$|essential(?: criteria)?$|about you$|who you are|competencies|education|you will be a (?:great|good) fit|what you(?:'ll| will)? (?:need|bring|have)|what we(?:'re| are) looking for|you (?:have|bring)$|person specification)/,
+    /^(?:(?:minimum|basic|key|job|essential|your) )?(?:require(?:d|ments)|qualifications|must.have|skills|experience$|essential(?: criteria)?$|about you$|who you are|competencies|education|you will be a (?:great|good) fit|what you(?:'ll| will)? (?:need|bring|have)|wh(?:at|o) we(?:'re| are)? look|ideal candidate|you (?:have|bring)$|person specification)/,
   ],
   [
     'description',
@@ -34,8 +34,9 @@ const BOILERPLATE_SENTENCE =
   /equal (?:employment )?opportunit|without regard to|reasonable (?:accommodation|adjustment)|affirmative action|e-verify|401\(?k|paid time off|dental,? (?:and )?vision|we offer|benefits include|privacy (?:notice|policy)|recruit(?:ment|ing) (?:process|type|pool|agenc|team|firm|compan|services)|(?:is|are) (?:currently |actively |now )?recruiting|flsa status|follow us|log ?in ?to|apply (?:through|via)/;
 const PREFERRED_SENTENCE = /preferred|a plus|a bonus|nice.to.have|desirable|an advantage|an asset/;
 const REQUIRED_SENTENCE = /required|must (?:have|hold|be)/;
-/** Ends an introduction of the employer that no heading ends. */
-const ROLE_SENTENCE = /we(?:'re| are) (?:looking|seeking|hiring)|is (?:looking for|seeking|hiring)/;
+/** Ends a boilerplate section that no known heading ends. */
+const ROLE_SENTENCE =
+  /we(?:'re| are) (?:looking|seeking|hiring)|is (?:looking for|seeking|hiring)|responsible for|ideal candidate|years(?: of)? experience (?:in|with|as)/;
 
 /** Reads a heading that fills `line` or precedes its colon. */
 function findHeadingKind(line: string): SectionKind | undefined {
@@ -47,17 +48,11 @@ function findHeadingKind(line: string): SectionKind | undefined {
   return HEADING_PATTERNS.find(([, pattern]) => pattern.test(heading))?.[0];
 }
 
-function getSentenceKind(sentence: string, section: SectionKind): SectionKind {
-  if (BOILERPLATE_SENTENCE.test(sentence)) return 'boilerplate';
-  if (REQUIRED_SENTENCE.test(sentence)) return 'required';
-  return PREFERRED_SENTENCE.test(sentence) ? 'preferred' : section;
-}
-
 function normalizeCase(text: string): string {
   return text.toLowerCase().replace(/’/g, "'");
 }
 
-/** Splits `posting` into sentences, each labelled by its own words ("is a plus") or else by its heading. */
+/** Splits `posting` into sentences, each with the section that its heading opens. */
 export function splitPosting(posting: string): Sentence[] {
   let section: SectionKind = 'description';
   return posting.split('\n').flatMap(line => {
@@ -68,6 +63,14 @@ export function splitPosting(posting: string): Sentence[] {
     return line
       .replace(SENTENCE_END, '$1\n')
       .split('\n')
-      .map(text => ({ text, kind: getSentenceKind(normalizeCase(text), section) }));
+      .map(text => ({ text, section }));
   });
+}
+
+/** A sentence's own words ("is a plus") override its section. */
+export function classifySentence({ text, section }: Sentence): SectionKind {
+  const normalizedText = normalizeCase(text);
+  if (BOILERPLATE_SENTENCE.test(normalizedText)) return 'boilerplate';
+  if (REQUIRED_SENTENCE.test(normalizedText)) return 'required';
+  return PREFERRED_SENTENCE.test(normalizedText) ? 'preferred' : section;
 }
