@@ -102,6 +102,7 @@ test('another home city changes the currency of the comparison', async ({ page }
   await compareAllOffers(page);
   await expect(findColumns(page, 'Spree').first()).toContainText('$128,571');
   await expect(findText(page, 'Exchange rates from 30 Dec 2026')).toBeVisible();
+  await expect(findText(page, /^Berlin: prices are for the wider region/)).toBeVisible();
 
   await chooseCity(page, 'Berlin', 'Home city');
   await expect(findText(page, 'Spree buys €20,000 more a year')).toBeVisible();

@@ -1,4 +1,5 @@
 const SUFFIX_LENGTH = 7;
+const LEADING_PARTIAL_WORD = /^\S*\s/;
 
 /**
  * Elides the middle, because similar offers differ at the end, as in "(copy)" or "London".
@@ -8,5 +9,6 @@ export function shortenName(name: string, maxLength: number): string {
   const characters = Array.from(name);
   if (characters.length <= maxLength) return name;
   const prefix = characters.slice(0, maxLength - SUFFIX_LENGTH - 1).join('');
-  return `${prefix.trimEnd()}… ${characters.slice(-SUFFIX_LENGTH).join('').trimStart()}`;
+  const suffix = characters.slice(-SUFFIX_LENGTH).join('');
+  return `${prefix.trimEnd()}… ${suffix.replace(LEADING_PARTIAL_WORD, '')}`;
 }

@@ -21,8 +21,8 @@ export interface TableRow {
 
 const ROW_HEIGHT = 44;
 const HEADER_HEIGHT = 80;
-const LABEL_COLUMN_WIDTH = 78;
-const NAME_WIDTH = 86;
+const LABEL_COLUMN_WIDTH = 74;
+const NAME_WIDTH = 85;
 const MAX_NAME_LENGTH = 24;
 
 /** The fixed labels and the scrolling columns line up because both use these heights. */
@@ -173,7 +173,12 @@ const useStyles = createThemedStyles(colors => ({
   columns: { flexGrow: 1 },
   column: { flexGrow: 1 },
   winnerColumn: { backgroundColor: colors.selected },
-  cell: { alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  cell: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+  },
   labelCell: { justifyContent: 'center', paddingLeft: spacing.gap, paddingRight: spacing.xs },
   rowBorder: { borderTopWidth: 1, borderTopColor: colors.border },
   lockedColumn: {

@@ -25,6 +25,11 @@ export function VerdictCard({ offers, homeCurrency }: VerdictCardProps): ReactNo
   const money = useMoney();
   const verdict = getVerdict(offers);
   const maxPower = offers[0]?.purchasingPower;
+  const approximateCityNames = new Set(
+    offers.flatMap(({ city }) =>
+      city?.priceParity && city.priceParity.scope !== 'city' ? city.name : [],
+    ),
+  );
 
   function describeVerdict(): string {
     if (verdict.kind === 'none') return t('offer.compare.noVerdict');
@@ -66,6 +71,11 @@ export function VerdictCard({ offers, homeCurrency }: VerdictCardProps): ReactNo
           ),
       )}
       {maxPower && <CompensationLegend />}
+      {approximateCityNames.size > 0 && (
+        <AppText variant="caption" color="secondaryText">
+          {t('offer.compare.approximatePrices', { cities: [...approximateCityNames].join(', ') })}
+        </AppText>
+      )}
       {verdict.kind === 'winner' && verdict.highestPaying && (
         <Notice
           tone="brand"
