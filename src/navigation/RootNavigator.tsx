@@ -9,6 +9,7 @@ import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import { RootStack } from './RootStack';
 import { estimateRoutes } from './routes/estimateRoutes';
+import { negotiationRoutes } from './routes/negotiationRoutes';
 import { offerRoutes } from './routes/offerRoutes';
 import { resumeRoutes } from './routes/resumeRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactNode {
         <>
           <RootStack.Screen name="Tabs" component={TabNavigator} />
           {estimateRoutes}
+          {negotiationRoutes}
           {offerRoutes}
           {resumeRoutes}
           {settingsRoutes}

@@ -5,13 +5,15 @@ import type {
 } from '@react-navigation/native-stack';
 import type { AuthParams } from './params/auth';
 import type { EstimateParams } from './params/estimate';
+import type { NegotiationParams } from './params/negotiation';
 import type { OfferParams } from './params/offer';
 import type { ResumeParams } from './params/resume';
 import type { SettingsParams } from './params/settings';
 
 export type TabParams = Record<'Home' | 'Estimates' | 'Resumes' | 'Offers' | 'Settings', undefined>;
 
-interface AllParams extends AuthParams, EstimateParams, OfferParams, ResumeParams, SettingsParams {
+interface AllParams
+  extends AuthParams, EstimateParams, NegotiationParams, OfferParams, ResumeParams, SettingsParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 }
 

@@ -1,0 +1,3 @@
+export interface NegotiationParams {
+  Guidance: { estimateId: string };
+}
