@@ -1,0 +1,109 @@
+import { replaceTabs, type Line } from '../extract/line.ts';
+import type { JsonResume } from '../schemas.ts';
+import { findDateRange } from './dates.ts';
+import {
+  EMAIL,
+  isLocation,
+  isProse,
+  JOB_TITLE_WORD,
+  splitFields,
+  WEB_ADDRESS,
+} from './vocabulary.ts';
+
+type Basics = NonNullable<JsonResume['basics']>;
+
+const PHONE = /(?<![\w/])\(?\+?\d[\d ().‑–/-]{5,}\d(?: ?(?:x|ext\.?) ?\d+)?(?!\w)/;
+const FIELD_LABEL =
+  /^(?:e-?mail|(?:tele|cell |mobile )?phone|tel|mobile|cell|address|location|website|web|name)\b\.?(?::\s*|$)|^[empt]:\s*/i;
+const DOCUMENT_TITLE = /^(r[eé]sum[eé]|curriculum vitae|cv)$/i;
+
+function findPhone(text: string): string | undefined {
+  const phone = PHONE.exec(text)?.[0];
+  const digitCount = phone?.replace(/\D/g, '').length ?? 0;
+  const isDate = findDateRange(text)?.text === phone;
+  const isPostalCode = /^\d{5}-\d{4}$/.test(phone ?? '');
+  return digitCount >= 7 && digitCount <= 18 && !isDate && !isPostalCode ? phone : undefined;
+}
+
+function isPossibleName(text: string): boolean {
+  const isNameText = /^\p{L}[\p{L}\p{M} .,'’"“”()-]*$/u.test(text) && text.split(' ').length <= 7;
+  return isNameText && !DOCUMENT_TITLE.test(text) && !WEB_ADDRESS.test(text);
+}
+
+/** The name is the largest text, or the first among texts of one size. */
+function findName(lines: Line[]): string | undefined {
+  const candidates = lines.flatMap(({ text, fieldText, fontSize }) => {
+    // A name can change weight between its words, and a title can follow it in another font.
+    const [firstField = '', secondField = ''] = splitFields(fieldText);
+    const field = JOB_TITLE_WORD.test(secondField) ? firstField : (splitFields(text)[0] ?? '');
+    const name = field.replace(FIELD_LABEL, '');
+    return isPossibleName(name) ? [{ name, fontSize }] : [];
+  });
+  return candidates.sort((a, b) => b.fontSize - a.fontSize)[0]?.name;
+}
+
+function addLink(basics: Basics, url: string, network: string): void {
+  if (!network && !basics.url && !basics.profiles) basics.url = url;
+  else (basics.profiles ??= []).push({ network: network || undefined, url });
+}
+
+/** Moves an email address, a link and a phone number from `field` to `basics`; returns the rest. */
+function takeContactDetails(field: string, basics: Basics): string {
+  let remainder = field.replace(FIELD_LABEL, '');
+  const email = EMAIL.exec(remainder)?.[0];
+  if (email && (basics.email ??= email) === email) remainder = remainder.replace(email, '\t');
+
+  const url = EMAIL.test(remainder) ? undefined : WEB_ADDRESS.exec(remainder)?.[0];
+  if (url) {
+    const [before = '', after = ''] = remainder.split(url, 2);
+    const [labelText = '', network = ''] = /([^\t:,]+):\s*$/.exec(before) ?? [];
+    addLink(basics, url, network.trim());
+    return takeContactDetails(`${before.replace(labelText, '')}\t${after}`, basics);
+  }
+
+  const phone = findPhone(remainder);
+  if (phone && (basics.phone ??= phone) === phone) remainder = remainder.replace(phone, '\t');
+  return remainder;
+}
+
+/** Reads the lines above the first heading and those of a Contact section. */
+export function parseContact(lines: Line[]): { basics: Basics; unplacedTexts: string[] } {
+  const basics: Basics = { name: findName(lines) };
+  const unplacedTexts: string[] = [];
+  for (const line of lines) {
+    const hasDetails = EMAIL.test(line.text) || findPhone(line.text) !== undefined;
+    if (isProse(line.text) && !hasDetails && line.text.length > 60) {
+      basics.summary = [basics.summary, replaceTabs(line.text)].filter(Boolean).join('\n');
+      continue;
+    }
+    const text =
+      basics.name && line.text.replace(FIELD_LABEL, '').startsWith(basics.name)
+        ? line.text.replace(basics.name, '\t')
+        : line.text;
+    const fields = splitFields(text)
+      .flatMap(field => splitFields(takeContactDetails(field, basics)))
+      .filter(field => !DOCUMENT_TITLE.test(field) && field.replace(FIELD_LABEL, '') !== '');
+    const hasLocation = fields.some(isLocation);
+    const isHeadline = !hasDetails && !hasLocation && !basics.email && !WEB_ADDRESS.test(text);
+    if (isHeadline && !basics.label && fields.length > 0 && !FIELD_LABEL.test(text)) {
+      basics.label = replaceTabs(text).replace(/^[\s,|–—-]+/, '');
+      continue;
+    }
+    for (const field of fields) {
+      const [, network, username] = /^([^:]+): (@?[\w.-]+)$/.exec(field) ?? [];
+      const isAddress = hasLocation ? isLocation(field) : hasDetails || FIELD_LABEL.test(text);
+      if (network && /linked|git|twitter|^x$|gram|skype|behance|dribbble/i.test(network))
+        (basics.profiles ??= []).push({ network, username });
+      else if (!basics.label && JOB_TITLE_WORD.test(field)) basics.label = field;
+      else if (
+        !basics.location &&
+        isAddress &&
+        /^[^:@]*\p{L}[^:@]*$/u.test(field) &&
+        !/^(linkedin|github|portfolio)$/i.test(field)
+      )
+        basics.location = { address: field };
+      else unplacedTexts.push(field);
+    }
+  }
+  return { basics, unplacedTexts };
+}

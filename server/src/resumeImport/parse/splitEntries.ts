@@ -1,0 +1,84 @@
+import type { Line } from '../extract/line.ts';
+import { findDateRange } from './dates.ts';
+import { isProse, WEB_ADDRESS } from './vocabulary.ts';
+
+/** "Highlights" and the like, which label the list below them. */
+const LIST_LABEL =
+  /^(key |main |relevant )?(highlights|responsibilities|achievements|accomplishments|duties|courses|coursework):?$/i;
+
+export function isHeaderLine({ text, isBullet, isBold }: Line): boolean {
+  return !isBullet && (isBold || !isProse(findDateRange(text)?.remainder.trim() ?? text));
+}
+
+export function isLinkLine({ text }: Line): boolean {
+  return WEB_ADDRESS.exec(text)?.[0] === text;
+}
+
+/** A year inside a sentence or a name is not an entry's date: that stands at an end of its field. */
+export function hasEntryDate(line: Line): boolean {
+  const range = isHeaderLine(line) ? findDateRange(line.fieldText) : undefined;
+  if (!range) return false;
+  const [before = '', after = ''] = line.fieldText.split(range.text);
+  return (
+    range.text.length > 4 || (/(^|[\t,|(·•–—:-]\s*)$/.test(before) && !/^ \p{Ll}/u.test(after))
+  );
+}
+
+/** Each date starts an entry, as many lines above itself as the first date does. */
+function findDatedStarts(lines: Line[]): number[] {
+  const dateIndexes = lines.flatMap((line, index) => (hasEntryDate(line) ? [index] : []));
+  const [firstDateIndex = 0] = dateIndexes;
+  const leadingLineCount = Math.min(firstDateIndex, 3);
+  return dateIndexes.map((dateIndex, order) => {
+    const minIndex = Math.max(dateIndex - leadingLineCount, (dateIndexes[order - 1] ?? -1) + 1);
+    let startIndex = dateIndex;
+    for (; startIndex > minIndex; startIndex--) {
+      const [previous, line] = [lines[startIndex - 1], lines[startIndex]];
+      if (!previous || !line || !isHeaderLine(previous)) break;
+      if (isEmphasized(line, previous) && line.style === lines[0]?.style) break;
+      if (line.hasGapBefore && !previous.hasGapBefore && line.style === lines[0]?.style) break;
+    }
+    return startIndex;
+  });
+}
+
+function isEmphasized(line: Line, other: Line): boolean {
+  return line.fontSize > other.fontSize || (line.isBold && !other.isBold);
+}
+
+/** An entry without a date shows by looking like the first entry. */
+function isUndatedStart(line: Line, previous: Line, first: Line): boolean {
+  if (line.style !== first.style || !isHeaderLine(line) || isLinkLine(line)) return false;
+  if (line.isBold || isEmphasized(line, previous))
+    return previous.style !== line.style || line.hasGapBefore;
+  return previous.isBullet || (line.hasGapBefore && !isHeaderLine(previous));
+}
+
+/** Splits a section into its jobs, degrees or other entries. */
+export function splitEntries(sectionLines: Line[]): Line[][] {
+  const contentLines = sectionLines.filter(line => !LIST_LABEL.test(line.text));
+  const [firstLine] = contentLines;
+  if (!firstLine) return [];
+  // In a section that starts with a list item, the items of that style are the entries.
+  const isListedEntry = (line: Line): boolean =>
+    firstLine.isBullet && line.isBullet && line.style === firstLine.style && !isProse(line.text);
+  const lines = contentLines.map(line =>
+    isListedEntry(line) ? { ...line, isBullet: false } : line,
+  );
+
+  const datedStarts = new Set(findDatedStarts(lines));
+  const entries: Line[][] = [];
+  for (const [index, line] of lines.entries()) {
+    const entry = entries.at(-1) ?? [];
+    const previous = entry.at(-1);
+    const isHeaderComplete = entry.length > 1 || !datedStarts.has(index - 1);
+    const isStart =
+      !previous ||
+      datedStarts.has(index) ||
+      (line !== contentLines[index] && !datedStarts.has(index - 1)) ||
+      (isHeaderComplete && !hasEntryDate(line) && isUndatedStart(line, previous, firstLine));
+    if (isStart) entries.push([line]);
+    else entry.push(line);
+  }
+  return entries;
+}

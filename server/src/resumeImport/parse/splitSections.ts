@@ -1,0 +1,97 @@
+import { createLine, type Line } from '../extract/line.ts';
+import { findDateRange } from './dates.ts';
+import { findHeadingKind, guessHeadingKind, type SectionKind } from './headings.ts';
+
+export interface Section {
+  kind: SectionKind;
+  /** Empty for the lines above the first heading. */
+  heading: string;
+  lines: Line[];
+}
+
+const MAX_HEADING_WORD_COUNT = 5;
+
+/** Capitals are the only styling that plain text has. */
+function getAppearance({ style, text }: Line): string {
+  return `${style} ${String(text === text.toUpperCase())}`;
+}
+
+function findLineKind(line: Line): SectionKind | undefined {
+  return line.isBullet && !line.isBold ? undefined : findHeadingKind(line.text);
+}
+
+/** The heading that shows how this resume styles its headings. */
+function findModelHeading(lines: Line[]): Line | undefined {
+  const headings = lines.filter(findLineKind);
+  const mainHeadings = headings.filter(line => /work|education/.test(findLineKind(line) ?? ''));
+  return mainHeadings.toSorted((a, b) => b.fontSize - a.fontSize)[0] ?? headings[0];
+}
+
+/** Short lines that look like `model`, unless the resume styles other text in the same way. */
+function findUncommonHeadings(lines: Line[], model: Line): Set<Line> {
+  const similarLines = lines.filter(line => getAppearance(line) === getAppearance(model));
+  const otherLines = similarLines.filter(line => !findLineKind(line) && /\p{L}/u.test(line.text));
+  if (otherLines.length > similarLines.length / 2) return new Set();
+
+  const firstHeadingIndex = lines.findIndex(findLineKind);
+  const isHeading = (line: Line): boolean => {
+    const index = lines.indexOf(line);
+    const isShort = line.text.split(' ').length <= MAX_HEADING_WORD_COUNT;
+    if (index < Math.min(2, firstHeadingIndex) || !isShort || line.isBullet) return false;
+    if (/[\d\t,|@]/.test(line.text) || findLineKind(lines[index - 1] ?? line)) return false;
+    if (guessHeadingKind(line.text) !== 'other') return true;
+    // An employer in capitals looks like a heading, but it has a date next to it.
+    const isNearDate = lines.slice(index, index + 3).some(({ text }) => findDateRange(text));
+    const isLargerThanNext = line.fontSize > (lines[index + 1]?.fontSize ?? 0);
+    return index > firstHeadingIndex && (isLargerThanNext || (line.hasGapBefore && !isNearDate));
+  };
+  return new Set(otherLines.filter(isHeading));
+}
+
+/** "Languages" in smaller type, or inside Skills in another style, only labels a group. */
+function isSubheading(line: Line, model: Line, section: Section): boolean {
+  if (getAppearance(line) === getAppearance(model)) return false;
+  if (section.kind === 'skills' && !line.hasGapBefore && line.fontSize <= model.fontSize)
+    return true;
+  return section.heading !== '' && line.fontSize < model.fontSize;
+}
+
+/** Splits `Skills: SQL, Excel` or `Education<tab>MIT` where it starts a section. */
+function splitInlineHeading(
+  line: Line,
+  model: Line | undefined,
+  section: Section,
+): Section | undefined {
+  const [, heading = '', text = ''] = /^([^:\t]+)[:\t]\s*(.+)$/.exec(line.text) ?? [];
+  const kind = findHeadingKind(heading);
+  if (!kind || line.isBullet) return undefined;
+  const looksLikeModel =
+    !model || getAppearance({ ...line, text: heading }) === getAppearance(model);
+  const isInsideList = section.kind === 'skills' && line.text.startsWith(`${heading}:`);
+  const isSetApart =
+    line.hasGapBefore || section.heading === '' || heading === heading.toUpperCase();
+  if (!looksLikeModel || isInsideList || !(isSetApart || line.isBold)) return undefined;
+  const fieldText = line.fieldText.slice(heading.length).replace(/^[:\s]+/, '');
+  return { kind, heading, lines: [createLine({ text, fieldText })] };
+}
+
+export function splitSections(lines: Line[]): Section[] {
+  const model = findModelHeading(lines);
+  const uncommonHeadings = model ? findUncommonHeadings(lines, model) : new Set();
+  let section: Section = { kind: 'contact', heading: '', lines: [] };
+  const sections = [section];
+  for (const line of lines) {
+    const kind = uncommonHeadings.has(line) ? guessHeadingKind(line.text) : findLineKind(line);
+    const nextSection: Section | undefined =
+      kind && model && !isSubheading(line, model, section)
+        ? { kind, heading: line.text, lines: [] }
+        : splitInlineHeading(line, model, section);
+    if (nextSection) {
+      section = nextSection;
+      sections.push(section);
+    } else {
+      section.lines.push(line);
+    }
+  }
+  return sections;
+}
