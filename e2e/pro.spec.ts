@@ -27,7 +27,16 @@ import {
 test('a purchase removes ads and unlocks advanced templates @check-11', async ({ page }) => {
   await openSignedInApp(page);
   await expect(findAdBanner(page)).toBeVisible();
-  await buyProFromHome(page);
+  await openTab(page, 'Resumes');
+  await pressButton(page, 'New resume');
+  await page.getByRole('radio', { name: 'Modern, needs Pro' }).click();
+  await pressButton(page, 'Unlock Modern');
+  await pressButton(page, 'Continue with Annual');
+
+  await expect(findButton(page, 'Use Modern')).toBeVisible();
+  await expect(page.getByRole('radio', { name: /needs Pro/ })).toHaveCount(0);
+  await pressButton(page, 'Close');
+  await openTab(page, 'Home');
   await expect(findText(page, 'Run your first estimate')).toBeVisible();
   await expect(findAdBanner(page)).toHaveCount(0);
 });
