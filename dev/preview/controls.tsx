@@ -7,6 +7,7 @@ import { TEST_LOGINS } from '../testLogins';
 import { getBrowserBehavior, setBrowserBehavior } from './browserBehaviors';
 
 const INBOX_POLL_INTERVAL_MS = 1000;
+const AI_BEHAVIORS = ['succeed', 'hang', 'fail', 'invent'];
 
 function Inbox(): ReactNode {
   const [messages, setMessages] = useState<InboxMessage[]>([]);
@@ -26,6 +27,29 @@ function Inbox(): ReactNode {
         </p>
       ))}
     </section>
+  );
+}
+
+/** The AI stand-in runs in the dev server, which holds its setting. */
+function AiControl(): ReactNode {
+  const [behavior, setBehavior] = useState('succeed');
+  useEffect(() => {
+    void axios
+      .get<{ behavior: string }>('/api/dev/ai')
+      .then(({ data }) => setBehavior(data.behavior));
+  }, []);
+  function changeBehavior(newBehavior: string): void {
+    void axios.put('/api/dev/ai', { behavior: newBehavior }).then(() => setBehavior(newBehavior));
+  }
+  return (
+    <label>
+      ai
+      <select value={behavior} onChange={event => changeBehavior(event.target.value)}>
+        {AI_BEHAVIORS.map(option => (
+          <option key={option}>{option}</option>
+        ))}
+      </select>
+    </label>
   );
 }
 
@@ -56,6 +80,7 @@ function ControlPanel(): ReactNode {
             </select>
           </label>
         ))}
+        <AiControl />
       </section>
     </>
   );

@@ -12,6 +12,11 @@ export function describeErrorCode(code: ApiErrorCode | 'unknown', t: TFunction):
     case 'session_expired':
     case 'rate_limited':
       return t(`common.errors.${code}`);
+    case 'ai_timeout':
+    case 'ai_unavailable':
+    case 'ai_reply_invalid':
+    case 'ai_draft_refused':
+      return t(`ai.errors.${code}`);
     case 'unreachable':
     case 'unexpected_response':
     case 'database_unavailable':

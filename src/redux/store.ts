@@ -11,6 +11,7 @@ import { persistReducer } from 'redux-persist';
 import type { ApiClient } from '../api/ApiClient';
 import type { CoreServices } from '../services/types';
 import { accountSlice } from './slice/accountSlice';
+import { aiQuotaSlice } from './slice/aiQuotaSlice';
 import { entitlementSlice } from './slice/entitlementSlice';
 import { preferencesSlice } from './slice/preferencesSlice';
 import { createRecordsState, isRecordsAction, recordsSlice } from './slice/recordsSlice';
@@ -21,6 +22,7 @@ import { PERSIST_CONFIG_KEY } from './storage/storageKeys';
 
 const rootReducer = combineSlices(
   accountSlice,
+  aiQuotaSlice,
   entitlementSlice,
   preferencesSlice,
   recordsSlice,

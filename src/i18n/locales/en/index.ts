@@ -1,3 +1,4 @@
+import ai from './ai.json';
 import auth from './auth.json';
 import common from './common.json';
 import dataset from './dataset.json';
@@ -12,6 +13,7 @@ import settings from './settings.json';
 import status from './status.json';
 
 export const en = {
+  ai,
   auth,
   common,
   dataset,
