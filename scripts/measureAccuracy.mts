@@ -1,24 +1,33 @@
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 import { LEVELS } from '../src/domain/levels';
-import { getHalf, HALVES, summarizeAccuracy, type Observation } from './accuracy/summarizeAccuracy';
-import { estimateRow, SalaryRowSchema, type SalaryRow } from './estimateRow';
+import { parseNumber } from '../src/domain/money/parseNumber';
+import { estimateRow, SalaryRowSchema, type RowResult, type SalaryRow } from './estimateRow';
 import { readCsvRows } from './readCsvRows';
+import { runCommand } from './runCommand';
+import { getHalf, HALVES, summarizeAccuracy, type Observation } from './summarizeAccuracy';
 
 const USAGE = 'Usage: npm run measure:accuracy -- FILE.csv [--half tuning|held-out]';
 const HEADER = ['Rows of', 'Count', 'Answered', 'Median error', 'Within 20%', 'Calibration'];
 
-const PaidRowSchema = v.object({
-  ...SalaryRowSchema.entries,
-  annual_pay: v.pipe(v.string(), v.decimal(), v.toNumber(), v.gtValue(0)),
-});
+const PayCell = v.pipe(
+  v.string(),
+  v.rawTransform(({ dataset: { value: text }, addIssue }) => {
+    const pay = parseNumber(text, { decimalSeparator: '.', groupingSeparator: ',' }).value;
+    if (!pay?.gt(0))
+      addIssue({ message: `expected a number such as 85000, but received "${text}"` });
+    return Number(pay);
+  }),
+);
+const PaidRowSchema = v.object({ ...SalaryRowSchema.entries, annual_pay: PayCell });
 
-type MeasuredRow = SalaryRow & Observation;
+type MeasuredRow = SalaryRow & Observation & Pick<RowResult, 'titleStatus'>;
 
 function measureRow(row: v.InferOutput<typeof PaidRowSchema>): MeasuredRow {
-  const estimate = estimateRow(row);
+  const { titleStatus, estimate } = estimateRow(row);
   return {
     ...row,
+    titleStatus,
     pay: row.annual_pay,
     percentiles: estimate && [+estimate.p25, +estimate.p50, +estimate.p75, +estimate.p90],
   };
@@ -44,29 +53,43 @@ function printSummary(label: string, rows: MeasuredRow[]): void {
   );
 }
 
-const { positionals, values: options } = parseArgs({
-  allowPositionals: true,
-  options: { half: { type: 'string' } },
-});
-const [path] = positionals;
-if (!path || !v.is(v.optional(v.picklist(HALVES)), options.half)) throw new Error(USAGE);
-
-const rows = readCsvRows(path, PaidRowSchema)
-  .filter(
-    ({ title, level, city, region, country, annual_pay }) =>
-      !options.half || getHalf([title, level, city, region, country, annual_pay]) === options.half,
-  )
-  .map(measureRow);
-
-printLine(HEADER, 'Pay below P25/P50/P75/P90');
-printSummary('All', rows);
-for (const country of [...new Set(rows.map(row => row.country))].sort()) {
-  const countryRows = rows.filter(row => row.country === country);
-  printSummary(country, countryRows);
+function printCountry(country: string, rows: MeasuredRow[]): void {
+  printSummary(country, rows);
   for (const level of LEVELS) {
     printSummary(
       `  ${level}`,
-      countryRows.filter(row => row.level === level),
+      rows.filter(row => row.level === level),
     );
   }
+  // The app asks for a choice where this command takes the first, so these rows are also shown apart.
+  printSummary(
+    '  vague title',
+    rows.filter(row => row.titleStatus === 'vague'),
+  );
 }
+
+runCommand(() => {
+  const { positionals, values: options } = parseArgs({
+    allowPositionals: true,
+    options: { half: { type: 'string' } },
+  });
+  const [path] = positionals;
+  if (!path || !v.is(v.optional(v.picklist(HALVES)), options.half)) throw new Error(USAGE);
+
+  const rows = readCsvRows(path, PaidRowSchema)
+    .filter(
+      ({ title, level, city, region, country, annual_pay }) =>
+        !options.half ||
+        getHalf([title, level, city, region, country, annual_pay]) === options.half,
+    )
+    .map(measureRow);
+
+  printLine(HEADER, 'Pay below P25/P50/P75/P90');
+  printSummary('All', rows);
+  for (const country of [...new Set(rows.map(row => row.country))].sort()) {
+    printCountry(
+      country,
+      rows.filter(row => row.country === country),
+    );
+  }
+});
