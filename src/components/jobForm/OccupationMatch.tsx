@@ -12,6 +12,8 @@ import { SearchSheet } from '../modal/SearchSheet';
 import type { JobForm } from './useJobForm';
 
 const MAX_OPTION_COUNT = 30;
+/** The end of an official name such as "Architects, Except Landscape and Naval". */
+const EXCLUSION_CLAUSE = /, Except .*/;
 
 interface OccupationMatchProps {
   form: JobForm;
@@ -31,7 +33,9 @@ export function OccupationMatch({ form, title, hasCompletions }: OccupationMatch
   function describeMatch(): { message: string; actionLabel: string } {
     if (occupation) {
       return {
-        message: t('fields.title.matched', { occupation: occupation.title }),
+        message: t('fields.title.matched', {
+          occupation: occupation.title.replace(EXCLUSION_CLAUSE, ''),
+        }),
         actionLabel: t('fields.title.change'),
       };
     }
@@ -44,17 +48,18 @@ export function OccupationMatch({ form, title, hasCompletions }: OccupationMatch
     };
   }
   const { message, actionLabel } = describeMatch();
+  const unmatchedColor = hasCompletions ? 'secondaryText' : 'warning';
 
   return (
     <View style={styles.row}>
       <Icon
         name={occupation ? 'check-circle' : 'help-circle-outline'}
         size={16}
-        color={occupation ? 'success' : 'warning'}
+        color={occupation ? 'success' : unmatchedColor}
       />
       <AppText
         variant="caption"
-        color={occupation ? 'secondaryText' : 'warning'}
+        color={occupation ? 'secondaryText' : unmatchedColor}
         style={styles.message}
       >
         {message}
@@ -86,5 +91,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.sm },
 });

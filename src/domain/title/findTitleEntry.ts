@@ -124,7 +124,9 @@ export function findTitleEntry(
     best.modifiers.length === 0 &&
     best.evidence !== 'curated' &&
     specificWords.length > 0 &&
-    !specificWords.some(word => isKnownWord(titles.vocabulary, word));
+    !specificWords
+      .flatMap(word => [word, `${word}s`])
+      .some(word => isKnownWord(titles.vocabulary, word));
   return {
     kind: isNonsense ? 'weak' : classifyCandidate(best, phrase, specificWords),
     occupationCodes: best.occupationCodes,

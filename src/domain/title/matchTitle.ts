@@ -8,7 +8,7 @@ import { parseTitle, type TitlePhrase } from './parseTitle';
 
 /** Text beyond this length is ignored, which bounds the work for a pasted paragraph. */
 const MAX_TITLE_LENGTH = 160;
-const MAX_NEAR_MATCH_COUNT = 8;
+const NEAR_MATCH_COMPLETION_COUNT = 3;
 const MIN_NEAR_MATCH_WORD_LENGTH = 4;
 
 export interface TitleMatch {
@@ -39,12 +39,14 @@ export function findRelatedOccupations(dataset: Dataset, code: string): Occupati
   return findOccupations(dataset, findValue(dataset.titles.relatedCodes, code)?.split(' ') ?? []);
 }
 
-/** The best occupation code of each completion of `query`. */
-function findCompletionCodes(dataset: Dataset, query: string): string[] {
-  return suggestTitles(dataset, query).flatMap(title => {
-    const [phrase] = parseTitle(dataset.titles, title).phrases;
-    return findTitleEntry(dataset.titles, phrase)?.occupationCodes[0] ?? [];
-  });
+/** The best occupation code of each of the first `count` completions of `query`. */
+function findCompletionCodes(dataset: Dataset, query: string, count = Infinity): string[] {
+  return suggestTitles(dataset, query)
+    .slice(0, count)
+    .flatMap(title => {
+      const [phrase] = parseTitle(dataset.titles, title).phrases;
+      return findTitleEntry(dataset.titles, phrase)?.occupationCodes[0] ?? [];
+    });
 }
 
 function matchPhrases(
@@ -56,15 +58,15 @@ function matchPhrases(
   if (specificEntries.length > 0) {
     return { status: 'matched', codes: specificEntries.flatMap(entry => entry.occupationCodes) };
   }
-  const vagueEntry = entries.find(entry => entry.kind === 'vague');
-  if (vagueEntry) return { status: 'vague', codes: vagueEntry.occupationCodes };
 
   const word = phrases[0]?.modifiers.find(({ length }) => length >= MIN_NEAR_MATCH_WORD_LENGTH);
-  const nearCodes = [
-    ...entries.flatMap(entry => entry.occupationCodes),
-    ...findCompletionCodes(dataset, word ?? ''),
-  ];
-  return { status: 'unknown', codes: nearCodes.slice(0, MAX_NEAR_MATCH_COUNT) };
+  const wordCodes = findCompletionCodes(dataset, word ?? '', NEAR_MATCH_COMPLETION_COUNT);
+  const vagueEntry = entries.find(entry => entry.kind === 'vague');
+  if (vagueEntry) return { status: 'vague', codes: [...vagueEntry.occupationCodes, ...wordCodes] };
+  return {
+    status: 'unknown',
+    codes: [...entries.flatMap(entry => entry.occupationCodes), ...wordCodes],
+  };
 }
 
 export function matchTitle(dataset: Dataset, title: string): TitleMatch {
