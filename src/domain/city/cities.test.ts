@@ -1,6 +1,6 @@
 import { bundledDataset } from '../../services/bundledDataset';
 import { findCity, resolveCity, searchCities, suggestCities } from './cities';
-import { getNameKeys } from './matchLocation';
+import { getNameKeys } from './locationIndex';
 import { toSearchKey } from './toSearchKey';
 
 const searchIds = (query: string) => searchCities(bundledDataset, query).map(({ city }) => city.id);
