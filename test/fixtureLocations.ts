@@ -9,7 +9,6 @@ export function buildCity(overrides: Partial<City> = {}): City {
     countryIso3: 'USA',
     countryName: 'United States',
     currency: 'USD',
-    wageAreaIds: ['USA-16980', 'USA'],
     priceParity: { value: '1', scope: 'city', sourceName: 'Fixture prices', year: 2024 },
     ...overrides,
   };
@@ -27,10 +26,7 @@ export function buildCurrency(overrides: Partial<Currency> = {}): Currency {
   };
 }
 
-export const fixtureCities = [
-  buildCity(),
-  buildCity({ id: 'usa-il-peoria', name: 'Peoria', wageAreaIds: ['USA-37900', 'USA'] }),
-];
+export const fixtureCities = [buildCity(), buildCity({ id: 'usa-il-peoria', name: 'Peoria' })];
 
 export const fixtureCurrencies = [
   buildCurrency(),

@@ -12,13 +12,14 @@ test('about the data', async ({ page }) => {
   await captureScreen(page, 'about-data-method');
   await findText(page, /^Worthdial has combined/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'about-data-sources');
-  await pressButton(page, /^Skills/);
+  await pressButton(page, /^Pay/);
   await captureScreen(page, 'about-data-licences', { isMain: true });
 });
 
 test('city and currency pickers', async ({ page }) => {
   await openSignedInApp(page);
-  await pressButton(page, /New estimate/);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Profile/);
   await pressButton(page, /^City:/);
   await captureScreen(page, 'city-suggestions');
   await findInput(page, 'Search cities').fill('Springfield');

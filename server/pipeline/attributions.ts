@@ -4,6 +4,7 @@ import { rateAttributions } from './currencies/attributions.ts';
 import { skillAttributions } from './skills/attributions.ts';
 import type { SourceAttribution } from './sourceAttribution.ts';
 import { groupBy } from './statistics.ts';
+import { wageAttributions } from './wages/attributions.ts';
 
 const titleAttributions: SourceAttribution[] = [
   {
@@ -38,6 +39,7 @@ const TOPIC_HEADINGS: Record<Attribution['topic'], string> = {
 
 export function buildAttributions(sourceDirectory: string): Attribution[] {
   const sourcesByTopic: [Attribution['topic'], SourceAttribution[]][] = [
+    ['pay', wageAttributions],
     ['titles', titleAttributions],
     ['skills', skillAttributions],
     ['prices', listPriceAttributions(sourceDirectory)],

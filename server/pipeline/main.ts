@@ -19,7 +19,7 @@ function createBuilders(sourceDirectory: string): { [TName in FileName]: () => D
   const oews = readOews(sourceDirectory);
   return {
     attributions: () => buildAttributions(sourceDirectory),
-    cities: () => buildCities(sourceDirectory, oews),
+    cities: () => buildCities(sourceDirectory),
     currencies: () => buildCurrencies(sourceDirectory),
     occupations: () => buildOccupations(oews),
     skills: () => buildSkills(sourceDirectory),

@@ -1,6 +1,5 @@
 import type { City } from '../../src/dataset/files/cities.ts';
 import { buildCurrencies } from '../currencies/buildCurrencies.ts';
-import type { OewsTables } from '../sources/oews.ts';
 import { readCountryPrices } from '../sources/worldBankPrices.ts';
 import { assignTowns } from './assignTowns.ts';
 import { CITY_ALIASES } from './cityAliases.ts';
@@ -52,7 +51,7 @@ function buildTownKeys(towns: CodedSettlement[]): string {
   );
 }
 
-export function buildCities(sourceDirectory: string, oews: OewsTables): City[] {
+export function buildCities(sourceDirectory: string): City[] {
   const settlements = listSettlements(sourceDirectory);
   const locations = selectLocations(settlements);
   const unknownIds = Object.keys(CITY_ALIASES).filter(
@@ -66,10 +65,6 @@ export function buildCities(sourceDirectory: string, oews: OewsTables): City[] {
   );
   const townsByLocation = assignTowns(settlements, locations);
   const parities = estimateParities(sourceDirectory, locations);
-  const wageAreaCodes = new Set([
-    ...oews.metro.map(row => row.AREA),
-    ...oews.state.map(row => row.PRIM_STATE),
-  ]);
   return locations.map(location => {
     const { id, kind, geonamesId } = location;
     const towns = townsByLocation.get(id);
@@ -84,13 +79,6 @@ export function buildCities(sourceDirectory: string, oews: OewsTables): City[] {
       currency: location.currency,
       nameKeys: buildNameKeys(location, geonamesId ? settlementsById.get(geonamesId) : undefined),
       townKeys: towns && buildTownKeys(towns),
-      wageAreaIds:
-        location.countryIso3 === 'USA'
-          ? [location.cbsaCode ?? '', location.regionCode]
-              .filter(code => wageAreaCodes.has(code))
-              .map(code => `USA-${code}`)
-              .concat('USA')
-          : [],
       priceParity: parities.get(id) ?? null,
     };
   });

@@ -17,8 +17,6 @@ export const City = v.object({
   nameKeys: v.optional(v.string()),
   /** Search keys and region codes of the smaller towns that this location stands for, as `|evanston,IL|`. */
   townKeys: v.optional(v.string()),
-  /** Keys of `wages.areas`, from the city's own area to its country. */
-  wageAreaIds: v.array(v.string()),
   /** Local currency units that buy what USD 1 buys in the United States on average. */
   priceParity: v.nullable(
     v.object({
