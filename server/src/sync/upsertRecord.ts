@@ -9,7 +9,7 @@ import type { SyncRecord } from './schemas.ts';
  * become visible in order and a `since` cursor skips none. The later `updated_at` wins; in a tie,
  * a deletion wins, then the greater JSONB value.
  */
-const UPSERT_STATEMENT = `
+export const UPSERT_STATEMENT = `
   WITH owner AS (UPDATE users SET revision = revision + 1 WHERE id = $userId RETURNING id, revision)
   INSERT INTO records AS stored (user_id, type, id, data, updated_at, revision)
   SELECT owner.id, $type, $id, $data::jsonb, $updatedAt::timestamptz, owner.revision FROM owner
