@@ -25,7 +25,7 @@ export function SwipeToDelete({ itemName, onDelete, children }: SwipeToDeletePro
     <Touchable
       aria-label={t('common.deleteItem', { name: itemName })}
       onPress={() => onDelete()}
-      style={styles.button}
+      style={[styles.button, !isOpen && styles.hidden]}
     >
       <Icon name="trash-can-outline" color="onBrand" />
       <AppText variant="captionStrong" color="onBrand">
@@ -55,6 +55,7 @@ export function SwipeToDelete({ itemName, onDelete, children }: SwipeToDeletePro
 }
 
 const useStyles = createThemedStyles(colors => ({
+  hidden: { opacity: 0 },
   button: {
     minWidth: 84,
     alignItems: 'center',

@@ -31,7 +31,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
 export function SwipeTouchable({
   style,
   ...pressableProps
-}: Omit<ComponentProps<typeof GesturePressable>, 'style'> &
+}: Omit<ComponentProps<typeof GesturePressable>, 'style' | 'role'> &
   Pick<TouchableProps, 'style'>): ReactNode {
   return (
     <GesturePressable

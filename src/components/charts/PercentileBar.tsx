@@ -23,10 +23,17 @@ const MIN_LABEL_WIDTH = 52;
 interface PercentileBarProps {
   percentiles: Percentiles;
   pay: string | null;
+  /** Whose figure `pay` is. */
+  payKind?: 'current' | 'offer';
   currency: Pick<Currency, 'symbol' | 'minorUnitCount'>;
 }
 
-export function PercentileBar({ percentiles, pay, currency }: PercentileBarProps): ReactNode {
+export function PercentileBar({
+  percentiles,
+  pay,
+  payKind = 'current',
+  currency,
+}: PercentileBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -55,7 +62,7 @@ export function PercentileBar({ percentiles, pay, currency }: PercentileBarProps
       p75: formatFull(percentiles.p75),
       p90: formatFull(percentiles.p90),
     }),
-    ...(pay ? [t('estimate.bar.payDescription', { amount: formatFull(pay) })] : []),
+    ...(pay ? [t(`estimate.bar.${payKind}.description`, { amount: formatFull(pay) })] : []),
   ].join(' ');
 
   return (
@@ -106,7 +113,9 @@ export function PercentileBar({ percentiles, pay, currency }: PercentileBarProps
       </View>
       {pay && width > 0 ? (
         <PayMarker
-          label={t('estimate.bar.you', { amount: formatCompactAmount(pay, currency, separators) })}
+          label={t(`estimate.bar.${payKind}.marker`, {
+            amount: formatCompactAmount(pay, currency, separators),
+          })}
           x={getX(pay)}
           barWidth={width}
         />

@@ -49,6 +49,7 @@ export function MarketCard({ offers }: { offers: ComparedOffer[] }): ReactNode {
           <PercentileBar
             percentiles={estimate}
             pay={base}
+            payKind="offer"
             currency={money.getCurrency(estimate.currency)}
           />
         </Fragment>
