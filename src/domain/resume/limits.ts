@@ -40,6 +40,10 @@ export function countCharacters(text: string): number {
   return text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, '_').length;
 }
 
+export function isLongerThan(text: string, maxLength: number): boolean {
+  return text.length > maxLength && countCharacters(text) > maxLength;
+}
+
 /** Removes NUL and lone surrogates, which the server refuses. */
 export function removeUnstorableCharacters(text: string): string {
   return text.replace(/[\0\ud800-\udfff]/gu, '');

@@ -1,17 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { findItem, type ItemAddress } from '../../domain/resume/edits';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 import { DeletedState, ResumeScreen } from './components/ResumeScreen';
-import { BulletList } from './editor/BulletList';
 import { ItemFields } from './editor/ItemFields';
-import { SECTION_FORMS } from './editor/sectionForms';
 import { useListEdits } from './hooks/useListEdits';
 import { useResumeValue } from './hooks/useResume';
 
@@ -39,21 +33,11 @@ function ItemForm({
   address: ItemAddress;
   focusedField?: string;
 }): ReactNode {
-  const { t } = useTranslation();
   const isDeleted = useResumeValue(resume => findItem(resume, address) === undefined);
-  if (isDeleted) return <DeletedState />;
-  return (
-    <>
-      <ItemFields address={address} focusedField={focusedField} />
-      {SECTION_FORMS[address.kind].hasBullets && (
-        <Card style={styles.bullets}>
-          <AppText role="heading" variant="subheading">
-            {t('resume.bullets.title')}
-          </AppText>
-          <BulletList address={address} focusedId={focusedField} hasControls />
-        </Card>
-      )}
-    </>
+  return isDeleted ? (
+    <DeletedState />
+  ) : (
+    <ItemFields address={address} focusedField={focusedField} />
   );
 }
 
@@ -70,5 +54,3 @@ export function ResumeItemScreen({ route }: RootScreenProps<'ResumeItem'>): Reac
     </ResumeScreen>
   );
 }
-
-const styles = StyleSheet.create({ bullets: { paddingBottom: spacing.xs } });

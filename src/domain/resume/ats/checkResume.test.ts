@@ -20,6 +20,8 @@ it.each([
   ['unquantifiedBullet', withBullets('Led team')],
   ['longBullet', withBullets('1'.repeat(201))],
   ['longSummary', { summary: 'x'.repeat(601) }],
+  ['incompleteJob', { experience: [buildJob({ organization: '' })] }],
+  ['incompleteJob', { experience: [buildJob({ start: null })] }],
   ['endBeforeStart', withDates(['2020-05', '2020-04'])],
   ['itemOrder', withDates(['2015', '2017'], ['2021'], ['2018', '2020'])],
   ['nonStandardHeading', withHeading('My journey')],

@@ -1,7 +1,8 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Resume, ResumeContact, ResumeItem, ResumeSectionKind } from '../../../api/generated';
 import { isEndBeforeStart, isNewestFirst, sortNewestFirst } from '../dates';
 import type { ItemAddress, ResumeEdit } from '../edits';
-import { countCharacters, MAX_SUMMARY_LENGTH } from '../limits';
+import { isLongerThan, MAX_SUMMARY_LENGTH } from '../limits';
 import {
   DEFAULT_HEADINGS,
   getHeading,
@@ -21,6 +22,7 @@ export const ATS_RULES = [
   'invalidEmail',
   'missingPhone',
   'placeholder',
+  'incompleteJob',
   'endBeforeStart',
   'itemOrder',
   'nonStandardHeading',
@@ -84,6 +86,13 @@ function checkHeading(section: ResumeSection): Finding[] {
   return [{ rule: 'nonStandardHeading', target, excerpt: heading, fix }];
 }
 
+function findMissingJobField(job: ResumeItem): string | undefined {
+  if (isItemEmpty(job)) return undefined;
+  const hasDates = job.start !== null && (job.end !== null || job.isCurrent);
+  const textField = (['title', 'organization'] as const).find(field => isBlank(job[field]));
+  return textField ?? (hasDates ? undefined : 'dates');
+}
+
 function checkItem(item: ResumeItem, kind: ItemSectionKind): Finding[] {
   const getTarget = (field: string): FindingTarget => ({
     type: 'item',
@@ -95,16 +104,21 @@ function checkItem(item: ResumeItem, kind: ItemSectionKind): Finding[] {
     ...ITEM_TEXT_FIELDS.flatMap(field => checkPlaceholder(item[field], getTarget(field))),
     ...checkPlaceholder(item.keywords.join(', '), getTarget('keywords')),
   ];
-  if (isEndBeforeStart(item)) {
-    const excerpt = item.title || item.organization;
+  const excerpt = item.title || item.organization;
+  const missingField = kind === 'experience' && findMissingJobField(item);
+  if (missingField)
+    findings.push({ rule: 'incompleteJob', target: getTarget(missingField), excerpt });
+  if (isEndBeforeStart(item))
     findings.push({ rule: 'endBeforeStart', target: getTarget('dates'), excerpt });
-  }
   for (const { id, text } of item.bullets) {
     for (const rule of checkBullet(text, kind))
       findings.push({ rule, target: getTarget(id), excerpt: text });
   }
   return findings;
 }
+
+/** An edit replaces only the item that it touches, so a keystroke checks one item. */
+const getItemFindings = weakMapMemoize(checkItem);
 
 function checkRepeatedOpenings(experience: ResumeItem[]): Finding[] {
   const findings: Finding[] = [];
@@ -131,12 +145,12 @@ function checkContent(resume: Resume, section: ResumeSection): Finding[] {
 
   if (kind === 'summary') {
     const findings = checkPlaceholder(resume.summary, target);
-    if (countCharacters(resume.summary) > MAX_SUMMARY_LENGTH)
+    if (isLongerThan(resume.summary, MAX_SUMMARY_LENGTH))
       findings.push({ rule: 'longSummary', target, excerpt: resume.summary });
     return findings;
   }
 
-  const findings = resume[kind].flatMap(item => checkItem(item, kind));
+  const findings = resume[kind].flatMap(item => getItemFindings(item, kind));
   if (CHRONOLOGICAL_KINDS.includes(kind) && !isNewestFirst(resume[kind])) {
     const fix: ResumeEdit = draft => {
       draft[kind] = sortNewestFirst(draft[kind]);

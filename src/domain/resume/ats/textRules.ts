@@ -1,4 +1,4 @@
-import { countCharacters, MAX_BULLET_LENGTH } from '../limits';
+import { isLongerThan, MAX_BULLET_LENGTH } from '../limits';
 import { isBlank, type ItemSectionKind } from '../sections';
 
 export type BulletRule = 'longBullet' | 'placeholder' | 'unquantifiedBullet' | 'weakOpening';
@@ -21,7 +21,7 @@ export function getOpeningWord(text: string): string {
 export function checkBullet(text: string, kind: ItemSectionKind): BulletRule[] {
   if (isBlank(text)) return [];
   const rules: BulletRule[] = [];
-  if (countCharacters(text) > MAX_BULLET_LENGTH) rules.push('longBullet');
+  if (isLongerThan(text, MAX_BULLET_LENGTH)) rules.push('longBullet');
   if (findPlaceholder(text)) rules.push('placeholder');
   if (kind !== 'experience') return rules;
   if (!/\d/.test(text)) rules.push('unquantifiedBullet');

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Card';
+import { Card, Divider } from '../../../components/Card';
 import { findItem, type ItemAddress } from '../../../domain/resume/edits';
 import { STORAGE_LIMITS } from '../../../domain/resume/limits';
+import { spacing } from '../../../theme';
 import { useListEdits } from '../hooks/useListEdits';
 import { BulletField } from './BulletField';
 import { ListControls } from './ListControls';
@@ -31,12 +33,6 @@ export function BulletList({
         return (
           <View key={id}>
             <Divider />
-            <BulletField
-              address={address}
-              bulletId={id}
-              label={label}
-              autoFocus={id === (addedId ?? focusedId)}
-            />
             {hasControls && (
               <ListControls
                 name={label}
@@ -47,6 +43,12 @@ export function BulletList({
                 onRemove={() => remove(id, t('resume.bullets.removed'))}
               />
             )}
+            <BulletField
+              address={address}
+              bulletId={id}
+              label={label}
+              autoFocus={id === (addedId ?? focusedId)}
+            />
           </View>
         );
       })}
@@ -62,4 +64,20 @@ export function BulletList({
   );
 }
 
-const styles = StyleSheet.create({ addButton: { alignSelf: 'flex-start', paddingHorizontal: 0 } });
+/** The bullets of an item's form, with their controls. */
+export function BulletCard(props: Omit<BulletListProps, 'hasControls'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="subheading">
+        {t('resume.fields.highlights')}
+      </AppText>
+      <BulletList {...props} hasControls />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  addButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+});

@@ -3,6 +3,7 @@ import { findItem, type ItemAddress } from '../../../domain/resume/edits';
 import { STORAGE_LIMITS } from '../../../domain/resume/limits';
 import { bindProperty } from '../hooks/useResumeText';
 import { BoundTextField, URL_INPUT_OPTIONS } from './BoundTextField';
+import { BulletCard } from './BulletList';
 import { DateFields } from './DateFields';
 import { KeywordsField } from './KeywordsField';
 import { SECTION_FORMS, type FieldLabel } from './sectionForms';
@@ -25,6 +26,8 @@ export function ItemFields({ address, focusedField }: ItemFieldsProps): ReactNod
   return SECTION_FORMS[address.kind].fields.map(([field, label]) => {
     if (field === 'dateRange' || field === 'date')
       return <DateFields key={field} address={address} isRange={field === 'dateRange'} />;
+    if (field === 'bullets')
+      return <BulletCard key={field} address={address} focusedId={focusedField} />;
     const commonProps = { label, autoFocus: field === focusedField };
     if (field === 'keywords')
       return <KeywordsField key={field} {...commonProps} address={address} />;

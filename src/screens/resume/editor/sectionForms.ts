@@ -7,8 +7,10 @@ export type FieldLabel = keyof typeof en.resume.fields;
 
 interface SectionForm {
   /** In display order. A `dateRange` is a start and an end; a `date` is stored as the end. */
-  fields: [field: ItemTextField | 'dateRange' | 'date' | 'keywords', label: FieldLabel][];
-  hasBullets?: boolean;
+  fields: [
+    field: ItemTextField | 'dateRange' | 'date' | 'keywords' | 'bullets',
+    label: FieldLabel,
+  ][];
   /** True when the items are short enough to edit in the section's list. */
   isInline?: boolean;
 }
@@ -33,10 +35,10 @@ export const SECTION_FORMS: Record<ItemSectionKind, SectionForm> = {
       ['organization', 'employer'],
       ['dateRange', 'dates'],
       ['location', 'location'],
+      ['bullets', 'highlights'],
       ['description', 'description'],
       ['url', 'url'],
     ],
-    hasBullets: true,
   },
   education: {
     fields: [
@@ -46,10 +48,10 @@ export const SECTION_FORMS: Record<ItemSectionKind, SectionForm> = {
       ['dateRange', 'dates'],
       ['location', 'location'],
       ['grade', 'grade'],
+      ['bullets', 'highlights'],
       ['description', 'description'],
       ['url', 'url'],
     ],
-    hasBullets: true,
   },
   skills: {
     fields: [
@@ -73,10 +75,10 @@ export const SECTION_FORMS: Record<ItemSectionKind, SectionForm> = {
       ['organization', 'organization'],
       ['dateRange', 'dates'],
       ['description', 'description'],
+      ['bullets', 'highlights'],
       ['keywords', 'tools'],
       ['url', 'url'],
     ],
-    hasBullets: true,
   },
   languages: {
     fields: [
@@ -90,10 +92,10 @@ export const SECTION_FORMS: Record<ItemSectionKind, SectionForm> = {
       ['title', 'role'],
       ['organization', 'organization'],
       ['dateRange', 'dates'],
+      ['bullets', 'highlights'],
       ['description', 'description'],
       ['url', 'url'],
     ],
-    hasBullets: true,
   },
   awards: {
     fields: [
