@@ -2,6 +2,7 @@ import axios from 'axios';
 import { queuePdfExports } from '../../src/services/queuePdfExports';
 import type { PdfExporter, ResumeServices } from '../../src/services/resumeServices';
 import { getBrowserBehavior } from './browserBehaviors';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { BrowserDocumentView } from './BrowserDocumentView';
 
 const SLOW_EXPORT_DELAY_MS = 5000;
@@ -22,5 +23,6 @@ const chromiumPdfExporter: PdfExporter = {
 
 export const previewResumeServices: ResumeServices = {
   pdfExporter: queuePdfExports(chromiumPdfExporter),
+  documentPicker: browserDocumentPicker,
   DocumentView: BrowserDocumentView,
 };

@@ -13,7 +13,20 @@ export interface DocumentViewProps {
   isThumbnail?: boolean;
 }
 
+export interface PickedDocument {
+  name: string;
+  /** Null when the file's provider does not say. */
+  sizeBytes: number | null;
+  readBase64(): Promise<string>;
+}
+
+export interface DocumentPicker {
+  /** Offers PDF, Word, JSON and text files. Resolves to null when the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+}
+
 export interface ResumeServices {
+  documentPicker: DocumentPicker;
   pdfExporter: PdfExporter;
   /** Fills its parent, and scales the document to the parent's width. */
   DocumentView: ComponentType<DocumentViewProps>;

@@ -16,6 +16,8 @@ export interface Template {
   bodyFont: string;
   /** For the name and the section headings. */
   displayFont: string;
+  /** A PDF reader splits a name at a space of 0.6em or more, which a monospace font has. */
+  displayWordSpacingEm?: number;
   bodySizePt: number;
   nameSizePt: number;
   headingSizePt: number;
@@ -136,6 +138,7 @@ export const TEMPLATES: Record<ResumeTemplateId, Template> = {
     ...clean,
     isAdvanced: true,
     displayFont: FONTS.mono,
+    displayWordSpacingEm: -0.2,
     nameSizePt: 22,
     headingSizePt: 11,
     lineHeight: 1.36,

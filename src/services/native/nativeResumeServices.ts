@@ -1,6 +1,7 @@
 import { generatePDF } from 'react-native-html-to-pdf';
 import { queuePdfExports } from '../queuePdfExports';
 import type { PdfExporter, ResumeServices } from '../resumeServices';
+import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { NativeDocumentView } from './NativeDocumentView';
 
 const htmlToPdfExporter: PdfExporter = {
@@ -26,5 +27,6 @@ const htmlToPdfExporter: PdfExporter = {
 export const nativeResumeServices: ResumeServices = {
   // A concurrent call is rejected on Android, and replaces the pending promise on iOS.
   pdfExporter: queuePdfExports(htmlToPdfExporter),
+  documentPicker: nativeDocumentPicker,
   DocumentView: NativeDocumentView,
 };

@@ -43,7 +43,11 @@ body {
   main { width: ${widthPt}pt; min-height: ${heightPt}pt; padding: ${template.marginPt}pt; background: #fff; }
 }
 a { color: inherit; text-decoration: none; }
-h1, h2 { font-family: ${template.displayFont}; color: var(--accent); }
+h1, h2 {
+  font-family: ${template.displayFont};
+  word-spacing: ${template.displayWordSpacingEm ?? 0}em;
+  color: var(--accent);
+}
 h1 { font-size: ${template.nameSizePt}pt; line-height: 1.2; }
 header { text-align: ${template.headerAlignment}; ${HEADER_DECORATIONS[template.headerDecoration]} }
 .headline { margin: 1pt 0 3pt; font-size: 1.2em; }

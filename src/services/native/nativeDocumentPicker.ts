@@ -1,0 +1,34 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import { Buffer } from 'react-native-quick-crypto';
+import type { DocumentPicker } from '../resumeServices';
+
+/** The local copy also downloads a file that is stored in the cloud. */
+async function readBase64(uri: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked-document' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  const response = await fetch(copy.localUri);
+  return Buffer.from(await response.arrayBuffer()).toString('base64');
+}
+
+export const nativeDocumentPicker: DocumentPicker = {
+  async pickDocument() {
+    try {
+      const [{ uri, name, size }] = await pick({
+        type: [types.pdf, types.docx, types.json, types.plainText],
+      });
+      return { name: name ?? '', sizeBytes: size, readBase64: () => readBase64(uri) };
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+      throw error;
+    }
+  },
+};
