@@ -32,6 +32,8 @@ describe('matchTitle', () => {
     ['a British job name', 'Lorry Driver', '53-3032'],
     ['accents and capitals', ' CAFÉ  MANAGER ', '11-9051'],
     ['a long title', 'Sr. Software Engineer, Payments Platform (Remote)', SOFTWARE_DEVELOPERS],
+    ['a job before its workplace', 'Registered Nurse, Clinic', REGISTERED_NURSES],
+    ['a lecturer to a university subject', 'Chemistry Lecturer', '25-1052'],
     ['the first job of two', 'Receptionist/Admin Assistant', '43-4171'],
     ['the modifier nearest to the head noun', 'Marketing Project Manager', '13-1082'],
     ['a field without a head noun', 'Accounts Payable', '43-3031'],
