@@ -39,7 +39,8 @@ export const wageAttributions: Attribution[] = [
     licence: PUBLIC_DOMAIN,
     url: 'https://www2.census.gov/programs-surveys/acs/data/pums/2024/1-Year/',
     notice: 'Source: US Census Bureau.',
-    usedFor: 'Pay at the entry, mid and senior levels',
+    usedFor:
+      'Pay at the entry, mid and senior levels, and by the job title that people give themselves',
   },
   {
     name: 'Labor Condition Application disclosure data',

@@ -19,7 +19,12 @@ export function buildWages(
   oews: OewsTables,
   occupations: Occupation[],
 ): WagesFile {
-  const { agedTo, context, nationalCountries, payLevels } = loadCountries(sourceDirectory, oews);
+  const workers = readAcsWorkers(sourceDirectory);
+  const { agedTo, context, nationalCountries, payLevels } = loadCountries(
+    sourceDirectory,
+    oews,
+    workers,
+  );
   const { usOccupations, regionalFactors } = context;
   const countries = new Map([
     ...nationalCountries,
@@ -27,7 +32,7 @@ export function buildWages(
   ]);
   const levelModel: LevelModel = {
     getDistribution: code => getUsOccupation(usOccupations, code),
-    getExperienceRanks: fitExperienceRanks(readAcsWorkers(sourceDirectory)),
+    getExperienceRanks: fitExperienceRanks(workers),
     titleShifts: fitTitleShifts(readVisaFilings(sourceDirectory)),
   };
   const occupationCodes = occupations

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { readAcsWorkers } from '../sources/acs.ts';
 import { readOews } from '../sources/oews.ts';
 import { computeWeightedQuantile } from '../statistics.ts';
 import { listReferences, type PayLevels } from './countries/modelledCountries.ts';
@@ -13,6 +14,7 @@ const sourceDirectory = resolve(process.env.INIT_CWD ?? '.', sourceArgument);
 const { context, nationalCountries, payLevels } = loadCountries(
   sourceDirectory,
   readOews(sourceDirectory),
+  readAcsWorkers(sourceDirectory),
 );
 
 function formatPercent(share: number): string {

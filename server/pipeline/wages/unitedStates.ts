@@ -11,12 +11,12 @@ function computeLogWidth({ p10, p25, p75, p90 }: PayDistribution): number {
   return Math.log(p90 / p10) + Math.log(p75 / p25);
 }
 
-/** Builds the table of one OEWS area. Medians stay as published; spreads of small occupations are shrunk. */
+/** Builds the table of one OEWS area. The spread of a small occupation is shrunk toward the area's typical one. */
 function buildTable(
   id: string,
   areaRows: OewsRow[],
   usOccupations: UsOccupations,
-  growthFactor: number,
+  getFactor: (occupationCode: string) => number,
 ): ModelledTable {
   const cells = areaRows.flatMap(row => {
     const national = usOccupations.get(row.OCC_CODE);
@@ -24,7 +24,7 @@ function buildTable(
     const distribution = getPayDistribution(row);
     return {
       code: row.OCC_CODE,
-      median: row.A_MEDIAN * growthFactor,
+      median: row.A_MEDIAN * getFactor(row.OCC_CODE),
       employment: row.TOT_EMP ?? 0,
       ownSpread: distribution && computeLogWidth(distribution) / computeLogWidth(national),
     };
@@ -34,7 +34,7 @@ function buildTable(
     id,
     name: id === 'USA' ? 'United States' : (areaRows[0]?.AREA_TITLE ?? id),
     currency: 'USD',
-    sourceName: 'US Bureau of Labor Statistics',
+    sourceName: 'US Bureau of Labor Statistics and Census Bureau',
     vintage: OEWS_VINTAGE,
     wages: new Map(
       cells.map(({ code, median, employment, ownSpread }) => {
@@ -46,15 +46,16 @@ function buildTable(
   };
 }
 
+/** `getFactor` gives the multiplier of an occupation's published medians. */
 export function buildUsWages(
   oews: OewsTables,
   usOccupations: UsOccupations,
-  growthFactor: number,
+  getFactor: (occupationCode: string) => number,
 ): CountryWages {
-  const national = buildTable('USA', oews.national, usOccupations, growthFactor);
+  const national = buildTable('USA', oews.national, usOccupations, getFactor);
   const tablesByCode = new Map(
     [...groupBy(oews.state, row => row.PRIM_STATE), ...groupBy(oews.metro, row => row.AREA)].map(
-      ([code, rows]) => [code, buildTable(`USA-${code}`, rows, usOccupations, growthFactor)],
+      ([code, rows]) => [code, buildTable(`USA-${code}`, rows, usOccupations, getFactor)],
     ),
   );
   return {

@@ -1,19 +1,11 @@
 import type { Crosswalks, Link } from '../../sources/occupationCrosswalks.ts';
 import { groupBy } from '../../statistics.ts';
+import { getOewsCode } from '../../titles/oewsCodes.ts';
 import type { UsOccupations } from '../payDistribution.ts';
 import { LINK_CORRECTIONS, type Classification } from './linkCorrections.ts';
 
 /** Links from OEWS occupations to each national classification. An occupation's weights sum to 1. */
 export type OccupationLinks = Record<Classification, Link[]>;
-
-/** The OEWS codes that combine SOC codes, other than those that end in 0. */
-const COMBINED_OEWS_CODES: Record<string, string> = {
-  '21-101': '21-1018',
-  '25-205': '25-2052',
-  '25-904': '25-9045',
-  '51-202': '51-2028',
-  '53-104': '53-1047',
-};
 
 /** Merges duplicate links and scales the weights from each code to a sum of 1. */
 function normalizeLinks(links: Link[]): Link[] {
@@ -60,13 +52,9 @@ export function linkOccupations(
   usOccupations: UsOccupations,
 ): OccupationLinks {
   const convertToOews = (links: Link[]): Link[] =>
-    links.flatMap(link => {
-      const prefix = link.from.slice(0, 6);
-      const from = [link.from, COMBINED_OEWS_CODES[prefix] ?? `${prefix}0`].find(code =>
-        usOccupations.has(code),
-      );
-      return from ? { ...link, from } : [];
-    });
+    links
+      .map(link => ({ ...link, from: getOewsCode(link.from) }))
+      .filter(link => usOccupations.has(link.from));
 
   const isco = correctLinks(
     'isco',

@@ -1,7 +1,7 @@
 import type { LevelFactors, PercentileFactors } from '../../../src/dataset/files/wages.ts';
 import type { PayDistribution } from '../payDistribution.ts';
 import type { ExperienceRanks, PercentileRanks } from './experienceRanks.ts';
-import { isManagement } from './managementOccupations.ts';
+import { includesDirectors } from './managementOccupations.ts';
 import { computeLogit } from './payRanks.ts';
 import type { RankShifts } from './titleShifts.ts';
 
@@ -34,7 +34,7 @@ function mapPercentiles(
 function computePayByLevel(occupationCode: string, model: LevelModel): LevelFactors {
   const distribution = model.getDistribution(occupationCode);
   const ranks = model.getExperienceRanks(occupationCode);
-  const shifts = model.titleShifts[isManagement(occupationCode) ? 'management' : 'other'];
+  const shifts = model.titleShifts[includesDirectors(occupationCode) ? 'management' : 'other'];
   const computePay = (levelRanks: PercentileRanks, shift = 0): PercentileFactors =>
     mapPercentiles(levelRanks, rank => computePayAtRank(distribution, rank + shift));
   return {

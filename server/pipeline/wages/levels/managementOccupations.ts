@@ -29,6 +29,14 @@ export function isManagement(occupationCode: string): boolean {
   return occupationCode.startsWith('11-');
 }
 
+/** Religious, art, film and music directors are classified outside management. */
+const DIRECTOR_CODES = ['21-2021', '27-1011', '27-2012', '27-2041'];
+
+/** True where the occupation's published pay already includes people with a director's title. */
+export function includesDirectors(occupationCode: string): boolean {
+  return isManagement(occupationCode) || DIRECTOR_CODES.includes(occupationCode);
+}
+
 export function indexManagementCodes(occupationCodes: string[]): Record<string, string> {
   return Object.fromEntries(
     Object.entries(MANAGEMENT_CODE_BY_PREFIX).flatMap(([prefix, managementCode]) =>

@@ -19,7 +19,7 @@ function classifyTitle(jobTitle: string): keyof RankShifts | 'unmodified' {
 /**
  * A management occupation already includes its directors, so its three levels divide the experienced
  * workers between them, and the senior level falls below their median. In other occupations the
- * experienced workers are the senior level.
+ * experienced workers are the senior level, which holds both unmodified and senior titles.
  */
 export function fitTitleShifts(filings: VisaFiling[]): Record<'management' | 'other', RankShifts> {
   const ranked = addPayRanks(filings.map(filing => ({ ...filing, weight: 1 })));
@@ -31,7 +31,7 @@ export function fitTitleShifts(filings: VisaFiling[]): Record<'management' | 'ot
         .filter(filing => classes.includes(classifyTitle(filing.jobTitle)))
         .map(({ rank }) => rank),
     );
-  const seniorRank = computeRank(others, 'senior');
+  const seniorRank = computeRank(others, 'unmodified', 'senior');
   return {
     management: {
       senior: computeRank(managers, 'unmodified', 'senior'),
