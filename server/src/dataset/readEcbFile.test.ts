@@ -12,6 +12,7 @@ test.each([
     'Date,USD,JPY,HRK,\n2027-01-08,1.1,170,N/A,\n2022-12-30,1.0666,140.66,7.5365,\n',
   ],
   ['a spreadsheet export', '\ufeff"Date","USD","JPY"\r\n"2027-01-08","1.1","170"\r\n,,\r\n'],
+  ['semicolons and another column order', 'JPY;Date;USD\n170;2027-01-08;1.1\n'],
 ])('reads %s', (_name, text) => {
   const { date, unitsPerEuro } = readText(text);
   expect({ date, unitsPerEuro }).toEqual({
@@ -29,7 +30,7 @@ test.each([
   ['Date,USD\n2027-02-31,1.1', 'row 2, column Date: expected a date'],
   ['Date,USD,JPY\n\n2027-01-08,1.1,abc', 'row 3, column JPY: expected a positive number'],
   ['Date,USD,JPY\n2027-01-08,1.1,0', 'row 2, column JPY: expected a positive number'],
-  ['Date,USD,JPY\n2027-01-08,1.1', 'row 2, column JPY: expected 2 rates'],
+  ['Date,USD,JPY\n2027-01-08,1.1', 'row 2, column JPY: expected 3 cells'],
   ['Date,JPY\n2027-01-08,170', 'row 2, column USD: the rate is missing'],
 ])('refuses %j', (text, message) => {
   expect(() => readText(text)).toThrow(`rates.csv, ${message}`);
