@@ -41,7 +41,7 @@ export function createEstimate(dataset: Dataset, input: EstimateInput, now: Date
     cityName: city.name,
     currency: row.currency,
     medianBeforeSkills: row.p50,
-    ...applySkillPremiums(row, input.skills),
+    ...applySkillPremiums(dataset, row, input.skills),
     currentBase: null,
     convertedFrom: null,
     score: null,

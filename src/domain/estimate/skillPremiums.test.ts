@@ -10,17 +10,17 @@ const row = {
 };
 
 it('gives an alias the premium of its skill', () => {
-  expect(applySkillPremiums(row, ['Golang', 'k8s'], bundledDataset).p50).toBe('107000');
+  expect(applySkillPremiums(bundledDataset, row, ['Golang', 'k8s']).p50).toBe('107000');
 });
 
 it('counts a skill and its alias once', () => {
-  expect(applySkillPremiums(row, ['Golang', 'Go'], bundledDataset).skills).toEqual([
+  expect(applySkillPremiums(bundledDataset, row, ['Golang', 'Go']).skills).toEqual([
     { name: 'Go', premiumPercent: 3 },
   ]);
 });
 
 it('marks a skill without a measured premium and adds nothing for it', () => {
-  expect(applySkillPremiums(row, ['Beekeeping'], bundledDataset)).toMatchObject({
+  expect(applySkillPremiums(bundledDataset, row, ['Beekeeping'])).toMatchObject({
     skills: [{ name: 'Beekeeping', premiumPercent: null }],
     p50: '100000',
   });

@@ -6,14 +6,14 @@ import type { Percentiles } from './score';
 
 export const MAX_PREMIUM_PERCENT = 15;
 
-/** With `dataset`, an alias ("Golang") counts as its skill. */
+/** An alias ("Golang") counts as its skill. */
 export function applySkillPremiums(
+  dataset: Dataset,
   row: BenchmarkRow,
   skillNames: string[],
-  dataset?: Dataset,
 ): Percentiles & Pick<Estimate, 'skills' | 'appliedPremiumPercent'> {
   const premiums = Object.entries(row.skillPremiums);
-  const names = dataset ? skillNames.map(name => resolveSkillName(dataset, name)) : skillNames;
+  const names = skillNames.map(name => resolveSkillName(dataset, name));
   const skills = deduplicateSkills(names).map(name => ({
     name,
     premiumPercent: premiums.find(([skill]) => isSameSkill(skill, name))?.[1] ?? null,
