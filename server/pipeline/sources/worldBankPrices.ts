@@ -22,8 +22,8 @@ function readIndicator(directory: string, indicator: string): Map<string, Annual
   const Row = v.pipe(
     v.looseObject({ geo: v.string(), time: NumberCell, [indicator]: ValueCell }),
     v.transform(row => ({
-      geo: String(row.geo),
-      year: Number(row.time),
+      geo: row.geo,
+      year: row.time,
       value: Number(row[indicator]),
     })),
   );
