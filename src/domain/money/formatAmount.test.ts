@@ -8,6 +8,7 @@ it.each([
   ['72500.5', '$72,500.50'],
   ['0.999', '$1'],
   ['-1200', '−$1,200'],
+  ['-0.001', '$0'],
 ])('formats %s as %s', (amount, expected) => {
   expect(formatAmount(amount, dollar, separators)).toBe(expected);
 });

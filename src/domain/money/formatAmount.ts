@@ -16,7 +16,9 @@ export function formatNumber(
   fractionDigitCount: number,
   separators: NumberSeparators,
 ): string {
-  const [integer = '', fraction = ''] = new Big(value).toFixed(fractionDigitCount).split('.');
+  // `toFixed` alone keeps the sign of a negative value that rounds to zero.
+  const rounded = new Big(value).round(fractionDigitCount);
+  const [integer = '', fraction = ''] = rounded.toFixed(fractionDigitCount).split('.');
   const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, separators.groupingSeparator);
   return Number(fraction) === 0
     ? groupedInteger

@@ -53,3 +53,29 @@ it('reads three fraction digits in a currency that has them', () => {
   const currency = buildCurrency({ code: 'KWD', minorUnitCount: 3 });
   expect(parseText('250.500', { currency })).toEqual({ amount: '250.5' });
 });
+
+it.each([
+  ['CNY', 'CN¥', 'CN¥85,000'],
+  ['XOF', 'F\u202fCFA', 'F\u202fCFA\u00a085,000'],
+])('reads an amount in %s as the app displays it', (code, symbol, text) => {
+  expect(parseText(text, { currency: buildCurrency({ code, symbol }) })).toEqual({
+    amount: '85000',
+  });
+});
+
+it.each([
+  ['72٬500٫50', '72500.5'],
+  ['٧٢٥٠٠٫٥', '72500.5'],
+  ['۷۲۵۰۰', '72500'],
+])('reads %s as %s in an Arabic or Persian locale', (text, expected) => {
+  const separators = { decimalSeparator: '٫', groupingSeparator: '٬' };
+  expect(parseText(text, { separators })).toEqual({ amount: expected });
+});
+
+it('accepts the maximum amount', () => {
+  expect(parseText('100000000')).toEqual({ amount: '100000000' });
+});
+
+it('applies the maximum to the annual amount', () => {
+  expect(parseText('85000', { period: 'hour' })).toEqual({ error: 'tooLarge' });
+});

@@ -15,12 +15,26 @@ interface NumberOptions {
   hasThreeFractionDigits?: boolean;
 }
 
-const CURRENCY_SYMBOL = /^[a-z]{0,2}\$|[$¢£¥₠-₿]/g;
+const CURRENCY_SYMBOL = /^[a-z]{0,2}[$¥]|[$¢£¥₠-₿]/g;
 const SPACE_OR_APOSTROPHE = /[\s'’]/g;
+const ARABIC_OR_PERSIAN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const MULTIPLIER_BY_SUFFIX: Record<string, number> = { k: 1_000, m: 1_000_000 };
 
 /** Groups of three digits, or the Indian groups of two before the last. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:([.,])\d{3}(?:\1\d{3})*|([.,])(?:\d{2}\2)+\d{3})$/;
+
+function normalizeText(text: string): string {
+  return (
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(SPACE_OR_APOSTROPHE, '')
+      // Both digit ranges start at a multiple of 16.
+      .replace(ARABIC_OR_PERSIAN_DIGIT, digit => String(digit.charCodeAt(0) % 16))
+      .replace(/٫/g, '.')
+      .replace(/٬/g, ',')
+  );
+}
 
 /**
  * Parses a non-negative number as people type or paste it. The locale decides only the case of one
@@ -31,10 +45,9 @@ export function parseNumber(
   { decimalSeparator }: NumberSeparators,
   { units = [], hasThreeFractionDigits = false }: NumberOptions = {},
 ): ParsedNumber {
-  const compactText = text.normalize('NFKC').toLowerCase().replace(SPACE_OR_APOSTROPHE, '');
   const bareText = units.reduce(
-    (rest, unit) => rest.replace(unit.toLowerCase(), ''),
-    compactText.replace(CURRENCY_SYMBOL, ''),
+    (rest, unit) => rest.replace(normalizeText(unit), ''),
+    normalizeText(text).replace(CURRENCY_SYMBOL, ''),
   );
   const [, digits = '', suffix = ''] = /^([\d.,]{1,30})([km]?)$/.exec(bareText) ?? [];
   const createResult = (integer: string, fraction = ''): ParsedNumber => ({
@@ -46,7 +59,7 @@ export function parseNumber(
   if (!/\d/.test(digits)) return { error: 'invalid' };
   if (/^\d+$/.test(digits)) return createResult(digits);
 
-  const hasOneDecimalSeparator = digits.split(decimalSeparator).length === 2;
+  const hasOneDecimalSeparator = digits.split(normalizeText(decimalSeparator)).length === 2;
   if (GROUPED_INTEGER.test(digits)) {
     if (!hasOneDecimalSeparator) return createResult(digits);
     if (!suffix && !hasThreeFractionDigits) return { error: 'ambiguous' };
