@@ -1,5 +1,6 @@
 import { createSignedInDevice } from '../../test/createTestDevice';
 import { buildErrorResponse, buildPage } from '../../test/httpStub';
+import { createRuntime } from '../redux/createRuntime';
 import { pullRecords } from './syncApi';
 
 async function createDeviceWithExpiredToken() {
@@ -40,4 +41,12 @@ it('erases the account when the server reports its deletion', async () => {
   handlers['POST /auth/refresh'] = () => buildErrorResponse(401, 'account_deleted');
   await expect(pullRecords(api, 0)).rejects.toThrow();
   expect(store.getState().account).toBeNull();
+});
+
+it('asks for a new sign-in when the keychain entry cannot be read', async () => {
+  const { services } = await createSignedInDevice();
+  services.tokenStore.loadTokens = () => Promise.reject(new Error('Decryption failed'));
+  const { store, sync } = await createRuntime(services);
+  await sync.syncNow();
+  expect(store.getState().status.isSessionExpired).toBe(true);
 });

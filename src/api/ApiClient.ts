@@ -83,10 +83,11 @@ export class ApiClient {
     session: Session,
     request: ApiRequest<TResult>,
   ): Promise<TResult> {
-    session.tokens ??= await this.services.tokenStore.loadTokens();
+    // A new sign-in replaces a keychain entry that cannot be read, and keeps the local records.
+    session.tokens ??= await this.services.tokenStore.loadTokens().catch(() => null);
     const { tokens } = session;
     this.assertCurrent(session);
-    if (!tokens) throw new ApiError('session_expired', 'The token store is empty');
+    if (!tokens) throw new ApiError('session_expired', 'The token store is empty or unreadable');
     try {
       return await this.sendPublic(request, tokens.accessToken);
     } catch (error) {

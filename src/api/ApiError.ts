@@ -32,6 +32,8 @@ export function convertHttpError(error: unknown): unknown {
     const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
     return new ApiError(isTimeout ? 'timeout' : 'unreachable', error.message);
   }
+  // A reverse proxy sends this status with its own body.
+  if (error.response.status === 413) return new ApiError('body_too_large', error.message);
   const body = v.safeParse(vErrorResponse, error.response.data);
   if (!body.success)
     return new ApiError(

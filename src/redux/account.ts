@@ -4,7 +4,7 @@ import { submitPendingReceipts } from './entitlement';
 import { signedIn } from './slice/accountSlice';
 import { appearanceChanged } from './slice/preferencesSlice';
 import type { AppThunk } from './store';
-import { computeClockOffset } from './sync/syncRecords';
+import { computeClockOffset, resetSync } from './sync/syncRecords';
 
 /** Removes the account, its records and its tokens from this device. */
 export function eraseLocalAccount(): AppThunk<Promise<void>> {
@@ -14,12 +14,16 @@ export function eraseLocalAccount(): AppThunk<Promise<void>> {
   };
 }
 
-/** The same account keeps its local records and queue; any other account starts from an erased device. */
+/**
+ * Any other account starts from an erased device. The same account keeps its local records and syncs all
+ * of them again, because its session also expires when the database is restored from a backup.
+ */
 export function signIn(email: string, code: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, services }) => {
     const { user, tokens, serverTime } = await verifyCode(api, { email, code });
     const clockOffsetMs = computeClockOffset(serverTime, services);
-    if (getState().account?.user.id !== user.id) await dispatch(eraseLocalAccount());
+    const isSameAccount = getState().account?.user.id === user.id;
+    await dispatch(isSameAccount ? resetSync() : eraseLocalAccount());
     await api.startSession(tokens);
     dispatch(signedIn({ user, clockOffsetMs }));
   };

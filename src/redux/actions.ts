@@ -8,6 +8,7 @@ export interface RecordsPayload {
 
 export const accountCleared = createAction('account/cleared');
 export const recordsEdited = createAction<RecordsPayload>('records/edited');
+export const syncReset = createAction<RecordsPayload>('records/syncReset');
 export const pushRefused = createAction<RecordsPayload>('records/pushRefused');
 export const pushAcknowledged = createAction<RecordsPayload & { clockOffsetMs: number }>(
   'records/pushAcknowledged',

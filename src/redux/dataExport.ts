@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 import type { SharedFile } from '../services/fileSharer';
+import { selectAllStoredRecords } from './records/selectors';
 import type { RootState } from './store';
 
 const EXPORT_FORMAT_VERSION = 1;
 
 /** Every record on the device, including unsynced ones and types that this version does not know. */
 export function buildDataExport(state: RootState, now: Date): SharedFile {
-  const records = Object.values(state.records.byType)
-    .flatMap(recordsById => Object.values(recordsById ?? {}))
+  const records = selectAllStoredRecords(state)
     .filter(record => record.data !== null)
     .map(({ type, id, updatedAt, data }) => ({ type, id, updatedAt, data }));
   const dataExport = {

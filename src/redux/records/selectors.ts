@@ -34,6 +34,13 @@ export function selectStoredRecord(
   return state.records.byType[type]?.[id];
 }
 
+/** Includes tombstones and the types that this version does not know. */
+export function selectAllStoredRecords(state: RootState): StoredRecord[] {
+  return Object.values(state.records.byType).flatMap(recordsById =>
+    Object.values(recordsById ?? {}),
+  );
+}
+
 export function selectRecord<TType extends RecordType>(
   state: RootState,
   type: TType,

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { vUser } from '../../api/generated/valibot.gen';
-import { accountCleared, pageReceived, pushAcknowledged } from '../actions';
+import { accountCleared, pageReceived, pushAcknowledged, syncReset } from '../actions';
 
 export const AccountSchema = v.object({
   /** The owner of the records on this device. */
@@ -25,6 +25,7 @@ export const accountSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(accountCleared, () => null)
+      .addCase(syncReset, state => state && { ...state, cursor: state.cursor === null ? null : 0 })
       .addCase(
         pushAcknowledged,
         (state, { payload }) => state && { ...state, clockOffsetMs: payload.clockOffsetMs },

@@ -5,6 +5,7 @@ import {
   pushAcknowledged,
   pushRefused,
   recordsEdited,
+  syncReset,
 } from '../actions';
 import { getRecordKey, type StoredRecord } from '../records/recordTypes';
 
@@ -14,7 +15,13 @@ export interface RecordsState {
   unsynced: Record<string, StoredRecord>;
 }
 
-export const isRecordsAction = isAnyOf(recordsEdited, pushRefused, pushAcknowledged, pageReceived);
+export const isRecordsAction = isAnyOf(
+  recordsEdited,
+  pushRefused,
+  pushAcknowledged,
+  pageReceived,
+  syncReset,
+);
 
 export function putRecords(state: RecordsState, records: StoredRecord[]): void {
   for (const record of records) {

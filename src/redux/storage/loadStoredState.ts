@@ -1,11 +1,20 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../services/storage';
+import { PROFILE_ID } from '../profile';
 import { StoredRecordSchema, type StoredRecord } from '../records/recordTypes';
 import { AccountSchema, type Account } from '../slice/accountSlice';
 import { EntitlementStateSchema } from '../slice/entitlementSlice';
 import { PreferencesSchema } from '../slice/preferencesSlice';
 import { splitIntoBatches } from './splitIntoBatches';
-import { ACCOUNT_KEY, QUARANTINE_KEY_PREFIX, RECORD_KEY_PREFIX, SETTINGS_KEY } from './storageKeys';
+import {
+  ACCOUNT_KEY,
+  getRecordStorageKey,
+  QUARANTINE_KEY_PREFIX,
+  RECORD_KEY_PREFIX,
+  SETTINGS_KEY,
+} from './storageKeys';
+
+const PROFILE_KEY = getRecordStorageKey({ type: 'profile', id: PROFILE_ID });
 
 function fromJson<TOutput>(
   schema: v.GenericSchema<unknown, TOutput>,
@@ -75,7 +84,11 @@ export async function quarantineInvalidValues(
     Object.entries(invalidEntries).map(([key, value]) => [`${QUARANTINE_KEY_PREFIX}${key}`, value]),
   );
   const account = v.safeParse(StoredAccount, await storage.getItem(ACCOUNT_KEY));
-  if (account.success) entries[ACCOUNT_KEY] = JSON.stringify({ ...account.output, cursor: 0 });
+  if (account.success) {
+    // A null cursor defers profile setup, which would overwrite the server's profile, until after the pull.
+    const isPullRequired = account.output.cursor === null || PROFILE_KEY in invalidEntries;
+    entries[ACCOUNT_KEY] = JSON.stringify({ ...account.output, cursor: isPullRequired ? null : 0 });
+  }
   await storage.setMany(entries);
   await storage.removeMany(Object.keys(invalidEntries));
 }

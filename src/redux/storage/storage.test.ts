@@ -49,6 +49,16 @@ it('opens after an invalid value is quarantined, and keeps that value', async ()
   expect(memory.values.get('quarantine:record:estimate/1')).toBe('{"truncated');
 });
 
+it('waits for the first pull again after the profile is quarantined', async () => {
+  const { services, memory } = await createDeviceWithEdit();
+  memory.values.set('record:profile/me', '{"truncated');
+  await quarantineInvalidValues(
+    services.storage,
+    await createRuntime(services).catch(error => error),
+  );
+  expect((await createRuntime(services)).store.getState().account.cursor).toBeNull();
+});
+
 it('reports a failed write', async () => {
   const { store, behaviors, flushStorage } = await createSignedInDevice();
   behaviors.storage = 'full';

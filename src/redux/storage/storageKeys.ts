@@ -8,7 +8,7 @@ export const QUARANTINE_KEY_PREFIX = 'quarantine:';
 export const PERSIST_CONFIG_KEY = 'settings';
 export const SETTINGS_KEY = `persist:${PERSIST_CONFIG_KEY}`;
 
-export function getRecordStorageKey(record: StoredRecord): string {
+export function getRecordStorageKey(record: Pick<StoredRecord, 'type' | 'id'>): string {
   return `${RECORD_KEY_PREFIX}${getRecordKey(record)}`;
 }
 

@@ -1,6 +1,6 @@
 import { createSignedInDevice } from '../../../test/createTestDevice';
 import { buildProfile } from '../../../test/factories';
-import { buildErrorResponse } from '../../../test/httpStub';
+import { buildErrorResponse, buildPage } from '../../../test/httpStub';
 import { saveProfile } from '../profile';
 
 let stopSync;
@@ -49,4 +49,13 @@ it('retries a failed push with growing delays', async () => {
     .map((time, index) => time - requestTimes[index]);
   expect(second).toBeGreaterThan(first);
   expect(third).toBeGreaterThan(second);
+});
+
+it('retries a failed pull', async () => {
+  const { store, sync, handlers } = await startSyncedDevice();
+  handlers['GET /sync'] = () => buildErrorResponse(503, 'database_unavailable');
+  await sync.syncNow();
+  handlers['GET /sync'] = () => buildPage([], 7);
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(store.getState().account.cursor).toBe(7);
 });

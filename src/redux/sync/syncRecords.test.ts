@@ -127,3 +127,69 @@ it('stores a record type from a newer app version', async () => {
   await flushStorage();
   expect(JSON.parse(memory.values.get('record:coverLetter/me')).data).toEqual({ text: 'Hello' });
 });
+
+it('marks a record as refused when a proxy answers 413 without JSON', async () => {
+  const { store, sync, handlers } = await createSignedInDevice();
+  handlers['PUT /sync'] = () => ({ status: 413, data: '<h1>Request Entity Too Large</h1>' });
+  store.dispatch(saveProfile(buildProfile()));
+  await sync.syncNow();
+  expect(selectStoredRecord(store.getState(), 'profile', 'me').syncStatus).toBe('refused');
+});
+
+it('keeps a record pending when a proxy answers 502 without JSON', async () => {
+  const { store, sync, handlers } = await createSignedInDevice();
+  handlers['PUT /sync'] = () => ({ status: 502, data: '<h1>Bad Gateway</h1>' });
+  store.dispatch(saveProfile(buildProfile()));
+  await sync.syncNow();
+  expect(selectStoredRecord(store.getState(), 'profile', 'me').syncStatus).toBe('pending');
+});
+
+describe('a new sign-in after the database was restored from a backup', () => {
+  it('pushes the synced records that the backup may lack', async () => {
+    const { store, sync, requests } = await createDeviceWithProfile();
+    await store.dispatch(signIn('a@example.com', '123456'));
+    await sync.syncNow();
+    expect(requests.find(request => request.route === 'PUT /sync/profile/me')?.body).toEqual({
+      data: buildProfile(),
+      updatedAt: '2027-01-10T11:00:00.000Z',
+    });
+  });
+
+  it('rewinds the cursor, which may exceed the restored revisions', async () => {
+    const { store } = await createDeviceWithProfile();
+    await store.dispatch(signIn('a@example.com', '123456'));
+    expect(store.getState().account.cursor).toBe(0);
+  });
+});
+
+it('replaces a synced record with a later revision', async () => {
+  const { store, sync, handlers } = await createDeviceWithProfile();
+  handlers['GET /sync'] = () =>
+    buildPage([{ ...buildRemoteProfile(buildProfile({ title: 'Remote' })), revision: 6 }], 6);
+  await sync.syncNow();
+  expect(selectProfile(store.getState()).title).toBe('Remote');
+});
+
+it('keeps an edit that is made while an older version is being pulled', async () => {
+  const { store, sync, handlers } = await createSignedInDevice();
+  const pull = holdResponse(handlers, 'GET /sync', () =>
+    buildPage([buildRemoteProfile(buildProfile())], 5),
+  );
+  const syncRun = sync.syncNow();
+  await pull.received;
+  store.dispatch(saveProfile(buildProfile({ title: 'Local' })));
+  pull.release();
+  await syncRun;
+  expect(selectProfile(store.getState()).title).toBe('Local');
+});
+
+it('keeps the cursor null until the last page of the first pull', async () => {
+  const { store, sync, handlers } = await createSignedInDevice();
+  await store.dispatch(signIn('b@example.com', '123456'));
+  handlers['GET /sync'] = () => {
+    handlers['GET /sync'] = () => buildErrorResponse(503, 'database_unavailable');
+    return { data: { ...buildPage([], 200).data, hasMore: true } };
+  };
+  await sync.syncNow();
+  expect(store.getState().account.cursor).toBeNull();
+});

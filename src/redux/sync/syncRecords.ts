@@ -2,9 +2,13 @@ import { hasErrorCode } from '../../api/ApiError';
 import type { SyncRecord } from '../../api/generated';
 import { pullRecords, pushRecord } from '../../api/syncApi';
 import type { CoreServices } from '../../services/types';
-import { pageReceived, pushAcknowledged, pushRefused } from '../actions';
+import { pageReceived, pushAcknowledged, pushRefused, syncReset } from '../actions';
 import type { StoredRecord } from '../records/recordTypes';
-import { selectStoredRecord, selectUnsyncedRecords } from '../records/selectors';
+import {
+  selectAllStoredRecords,
+  selectStoredRecord,
+  selectUnsyncedRecords,
+} from '../records/selectors';
 import type { AppThunk } from '../store';
 
 const MAX_CLOCK_SAMPLE_LATENCY_MS = 5000;
@@ -92,5 +96,16 @@ export function pullChanges(): AppThunk<Promise<void>> {
         }),
       );
     }
+  };
+}
+
+/** Queues every synced record with its `updatedAt` unchanged, and rewinds the cursor. */
+export function resetSync(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { accountStorage }) => {
+    const records = selectAllStoredRecords(getState())
+      .filter(record => record.syncStatus === 'synced')
+      .map((record): StoredRecord => ({ ...record, syncStatus: 'pending' }));
+    dispatch(syncReset({ records }));
+    return accountStorage.flush();
   };
 }

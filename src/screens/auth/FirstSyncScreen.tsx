@@ -6,16 +6,22 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useServices } from '../../context/ServicesContext';
 import { describeErrorCode } from '../../i18n/describeError';
+import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme';
 import { SignOutLink } from './components/SignOutLink';
 
 /** Shown after sign-in until the account's records have been pulled once. */
-export function FirstSyncScreen(): ReactNode {
+export function FirstSyncScreen({ navigation }: RootScreenProps<'FirstSync'>): ReactNode {
   const { t } = useTranslation();
   const { sync } = useServices();
-  const { isOnline, isSyncing, syncErrorCode } = useAppSelector(state => state.status);
+  const { isOnline, isSyncing, isSessionExpired, syncErrorCode } = useAppSelector(
+    state => state.status,
+  );
   const errorCode = isOnline ? syncErrorCode : 'offline';
+  const action = isSessionExpired
+    ? { label: t('status.signInAgain'), onPress: () => navigation.navigate('SignIn') }
+    : { label: t('common.retry'), onPress: () => void sync.syncNow() };
   return (
     <Screen
       header={<TabHeader title={t('common.appName')} />}
@@ -27,7 +33,7 @@ export function FirstSyncScreen(): ReactNode {
           tone="warning"
           title={t('status.firstSync.failedTitle')}
           text={describeErrorCode(errorCode, t)}
-          action={{ label: t('common.retry'), onPress: () => void sync.syncNow() }}
+          action={action}
         >
           <SignOutLink />
         </EmptyState>
