@@ -36,15 +36,32 @@ it('resets at local midnight on the 1st', async () => {
   ).toEqual([2, 3]);
 });
 
-it('sets no limit for Pro', async () => {
-  const { store, clock } = await createSignedInDevice();
-  store.dispatch(
+it('saves an already counted estimate again when the quota is used up', async () => {
+  const { store } = await createSignedInDevice();
+  saveEstimates(store, ['a', 'b', 'c']);
+  expect(saveEstimates(store, ['a'])).toEqual([true]);
+});
+
+async function createProDevice() {
+  const device = await createSignedInDevice();
+  device.store.dispatch(
     entitlementReceived({
       tier: 'pro',
       plan: 'annual',
-      expiresAt: '2028-01-01T00:00:00.000Z',
-      lastVerifiedAt: clock.now.toISOString(),
+      expiresAt: '2027-01-11T00:00:00.000Z',
+      lastVerifiedAt: device.clock.now.toISOString(),
     }),
   );
+  return device;
+}
+
+it('sets no limit for Pro', async () => {
+  const { store } = await createProDevice();
   expect(saveEstimates(store, ['a', 'b', 'c', 'd'])).not.toContain(false);
+});
+
+it('does not count an estimate saved with Pro after a downgrade', async () => {
+  const { store } = await createProDevice();
+  saveEstimates(store, ['a']);
+  expect(getRemainingCount(store, new Date('2027-01-20T12:00:00.000Z'))).toBe(3);
 });

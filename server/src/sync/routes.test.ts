@@ -44,6 +44,29 @@ it.each([
   expect(body.record.data.title).toBe('Beta');
 });
 
+it('prefers a deletion in a tie', async () => {
+  const { client } = await server.signIn();
+  await pushProfile(client, buildProfile());
+  expect((await pushProfile(client, null)).body.record.data).toBeNull();
+});
+
+it('returns an edited record after the cursor of its previous version', async () => {
+  const { client } = await server.signIn();
+  await pushProfile(client, buildProfile());
+  const { cursor } = await pullRecords(client);
+  await pushProfile(client, buildProfile({ title: 'Edited' }), LATER);
+  expect((await pullRecords(client, cursor)).records).toMatchObject([
+    { data: { title: 'Edited' } },
+  ]);
+});
+
+it('keeps the cursor when nothing changed', async () => {
+  const { client } = await server.signIn();
+  await pushProfile(client, buildProfile());
+  const { cursor } = await pullRecords(client);
+  expect(await pullRecords(client, cursor)).toMatchObject({ records: [], cursor });
+});
+
 it('bounds a future timestamp', async () => {
   const { client } = await server.signIn();
   const { body } = await pushProfile(client, buildProfile(), '2999-01-01T00:00:00.000Z');

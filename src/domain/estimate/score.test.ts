@@ -41,3 +41,7 @@ it.each([
 ])('bands %d as %s', (score, expected) => {
   expect(getBand(score)).toBe(expected);
 });
+
+it('starts at 90 above a tie of P75 and P90', () => {
+  expect(computeScore(127, { p25: '75', p50: '100', p75: '125', p90: '125' })).toBe(92);
+});
