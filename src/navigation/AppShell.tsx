@@ -1,43 +1,32 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
-import { AppState, StatusBar, useColorScheme } from 'react-native';
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
 import { ToastHost } from '../components/ToastHost';
 import { useServices } from '../context/ServicesContext';
 import { ColorSchemeContext } from '../context/ThemeContext';
+import { useNativeAppearance } from '../hooks/useNativeAppearance';
+import { useRunWhenActive } from '../hooks/useRunWhenActive';
 import { useAppSelector } from '../redux/hooks';
 import { colorsByScheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 
-function useAutomaticSync(): void {
-  const { sync } = useServices();
-  useEffect(() => {
-    const stopSync = sync.start();
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') void sync.syncNow();
-    });
-    return () => {
-      subscription.remove();
-      stopSync();
-    };
-  }, [sync]);
-}
-
-/** Runs as an effect, so the first screen is drawn before any stored file is read. */
-function useDatasetUpdates(): void {
-  const { datasetStore } = useServices();
-  useEffect(() => {
-    void datasetStore.refresh();
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') void datasetStore.refresh();
-    });
-    return () => subscription.remove();
-  }, [datasetStore]);
+/** Starts from effects, so the first screen is drawn before any request or dataset read. */
+function useBackgroundUpdates(): void {
+  const { sync, datasetStore } = useServices();
+  useEffect(() => sync.start(), [sync]);
+  useEffect(() => void datasetStore.refresh(), [datasetStore]);
+  useRunWhenActive(
+    useCallback(() => {
+      void sync.syncNow();
+      void datasetStore.refresh();
+    }, [sync, datasetStore]),
+  );
 }
 
 /** The app once its stored state is loaded. */
 export function AppShell(): ReactNode {
-  useAutomaticSync();
-  useDatasetUpdates();
+  useBackgroundUpdates();
+  useNativeAppearance();
   const systemScheme = useColorScheme();
   const appearance = useAppSelector(state => state.preferences.appearance);
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
