@@ -28,9 +28,12 @@ function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+function createNestingError(): ApiError {
+  return new ApiError('file_too_complex', `The JSON is nested over ${MAX_NESTING_DEPTH} levels`);
+}
+
 function listTexts(value: unknown, depth = 0): string[] {
-  if (depth > MAX_NESTING_DEPTH)
-    throw new ApiError('file_too_complex', `The JSON is nested over ${MAX_NESTING_DEPTH} levels`);
+  if (depth > MAX_NESTING_DEPTH) throw createNestingError();
   if (typeof value === 'string') return value.trim() ? [value] : [];
   if (typeof value === 'number' || typeof value === 'boolean') return [String(value)];
   return Object.values(value ?? {}).flatMap(child => listTexts(child, depth + 1));
@@ -107,6 +110,7 @@ function parseJson(text: string): unknown {
       typeof value === 'string' ? removeUnstorableCharacters(value).normalize() : value,
     );
   } catch (error) {
+    if (error instanceof RangeError) throw createNestingError();
     const position = /position \d+/.exec(String(error))?.[0] ?? 'an unknown position';
     throw new ApiError('file_corrupt', `The JSON has a syntax error at ${position}`);
   }

@@ -1,6 +1,8 @@
+import { findDateRange } from '../parse/dates.ts';
 import { findHeadingKind } from '../parse/headings.ts';
-import { createLine, hasListMarker, type Line } from './line.ts';
+import { cleanText, createLine, hasListMarker, type Line } from './line.ts';
 import type { PdfPage, Point, TextRun } from './readPdfPages.ts';
+import { splitColumns } from './splitColumns.ts';
 
 /** One printed line. */
 export interface PdfRow {
@@ -13,6 +15,7 @@ export interface PdfRow {
   /** The right edge of the column that holds the row. */
   columnRight: number;
   lastRun: TextRun;
+  startsWithIcon: boolean;
 }
 
 // Distances, as multiples of the font size.
@@ -48,12 +51,30 @@ function isDotBefore({ x, y }: Point, run: TextRun): boolean {
   return isOnRow && x < run.left && x >= run.left - MAX_MARKER_DISTANCE * run.fontSize;
 }
 
-/** Separates a heading in the left margin from the text beside it. */
-function splitMarginHeading(runs: TextRun[]): TextRun[][] {
-  const tabIndex = runs.findIndex((run, index) => getSeparator(runs[index - 1], run) === '\t');
-  const firstCell = runs.slice(0, Math.max(tabIndex, 0));
-  const isHeading = findHeadingKind(firstCell.map(run => run.text).join(' '));
-  return isHeading ? [firstCell, runs.slice(tabIndex)] : [runs];
+function isMarker({ text }: TextRun): boolean {
+  return (
+    text.length <= 2 && (hasListMarker(text) || !/[^\s\p{Private_Use}]/u.test(cleanText(text)))
+  );
+}
+
+/** Separates a heading in the left margin from the text beside it, and a date from a list item. */
+function splitMarginLabel(runs: TextRun[], dots: Point[]): TextRun[][] {
+  const tabIndex = runs.findIndex(
+    (run, index) =>
+      getSeparator(runs[index - 1], run) === '\t' && !runs.slice(0, index).every(isMarker),
+  );
+  const nextRun = runs[tabIndex];
+  if (!nextRun) return [runs];
+  const label = joinRuns(runs.slice(0, tabIndex), []).text;
+  const isListItemNext = hasListMarker(nextRun.text) || dots.some(dot => isDotBefore(dot, nextRun));
+  const isLabel = findHeadingKind(label) ?? (isListItemNext && findDateRange(label));
+  return isLabel ? [runs.slice(0, tabIndex), runs.slice(tabIndex)] : [runs];
+}
+
+/** Small capitals change the size inside one field. */
+function isFontChange(previous: TextRun, run: TextRun): boolean {
+  const hasLowerCase = /\p{Ll}/u.test(previous.text + run.text);
+  return previous.fontName !== run.fontName || (hasLowerCase && previous.fontSize !== run.fontSize);
 }
 
 function joinRuns(runs: TextRun[], dots: Point[]): { text: string; fieldText: string } {
@@ -63,7 +84,8 @@ function joinRuns(runs: TextRun[], dots: Point[]): { text: string; fieldText: st
     const previous = runs[index - 1];
     const hasDot = previous && dots.some(dot => dot.x > previous.right && isDotBefore(dot, run));
     const separator = hasDot ? '\t' : getSeparator(previous, run);
-    const isNewField = separator && previous && getRunStyle(previous) !== getRunStyle(run);
+    const isWordBoundary = separator !== '' || /^[,:] /.test(run.text);
+    const isNewField = isWordBoundary && previous && isFontChange(previous, run);
     text += separator + run.text;
     fieldText += (isNewField ? '\t' : separator) + run.text;
   }
@@ -71,8 +93,6 @@ function joinRuns(runs: TextRun[], dots: Point[]): { text: string; fieldText: st
 }
 
 function createRow(runs: TextRun[], dots: Point[]): Omit<PdfRow, 'pageIndex' | 'columnRight'>[] {
-  const isMarker = ({ text }: TextRun): boolean =>
-    text.length <= 2 && (hasListMarker(text) || /\p{Private_Use}/u.test(text));
   const firstRun = runs.find(run => !isMarker(run));
   const lastRun = runs.at(-1);
   if (!firstRun || !lastRun) return [];
@@ -84,42 +104,22 @@ function createRow(runs: TextRun[], dots: Point[]): Omit<PdfRow, 'pageIndex' | '
     isBullet: dots.some(dot => isDotBefore(dot, firstRun)),
   });
   return [
-    { line, left: firstRun.left, right: lastRun.right, baseline: firstRun.baseline, lastRun },
+    {
+      line,
+      left: firstRun.left,
+      right: lastRun.right,
+      baseline: firstRun.baseline,
+      lastRun,
+      startsWithIcon: firstRun !== runs[0],
+    },
   ];
-}
-
-/**
- * A second column starts at a section heading away from the left margin, when no text below that
- * heading crosses its left edge. Text above the columns, such as a wide name, is read first.
- */
-function splitColumns({ runs, width }: PdfPage): TextRun[][] {
-  const headings = runs.filter(run => findHeadingKind(run.text));
-  for (const heading of headings) {
-    const gutter = heading.left - heading.fontSize;
-    if (gutter < width * 0.2 || !headings.some(other => other.right < gutter)) continue;
-    const crossingRuns = runs.filter(run => run.left < gutter && run.right > gutter);
-    const top = Math.max(0, ...crossingRuns.map(run => run.baseline));
-    const columnRuns = runs.filter(run => run.baseline > top);
-    const leftRuns = columnRuns.filter(run => run.left < gutter);
-    const hasLeftContent = leftRuns.length > 2 * headings.length;
-    if (top >= heading.baseline || !hasLeftContent) continue;
-    const rightRuns = columnRuns.filter(run => run.left >= gutter);
-    const columns = [leftRuns, rightRuns].sort((a, b) => getTitleSize(b) - getTitleSize(a));
-    return [runs.filter(run => run.baseline <= top), ...columns];
-  }
-  return [runs];
-}
-
-/** The column with the largest text has the name, so it is read first. */
-function getTitleSize(runs: TextRun[]): number {
-  return runs.reduce((size, run) => Math.max(size, run.fontSize), 0);
 }
 
 export function buildPdfRows(page: PdfPage, pageIndex: number): PdfRow[] {
   return splitColumns(page).flatMap(columnRuns => {
     const columnRight = columnRuns.reduce((right, run) => Math.max(right, run.right), 0);
     return groupByBaseline(columnRuns)
-      .flatMap(splitMarginHeading)
+      .flatMap(runs => splitMarginLabel(runs, page.dots))
       .flatMap(runs => createRow(runs, page.dots))
       .filter(row => row.line.text !== '')
       .map(row => ({ ...row, pageIndex, columnRight }));

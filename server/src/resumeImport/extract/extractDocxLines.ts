@@ -1,12 +1,15 @@
 import { ApiError } from '../../http/errors.ts';
-import { createLine, DEFAULT_FONT_SIZE, type Line } from './line.ts';
+import { findHeadingKind } from '../parse/headings.ts';
+import { splitFields } from '../parse/vocabulary.ts';
+import { createLine, DEFAULT_FONT_SIZE, isPageNumber, type Line } from './line.ts';
+import { readDocxMargins } from './readDocxMargins.ts';
 
 /** A node of the tree that mammoth passes to `transformDocument`. */
 interface DocxNode {
   type: string;
   children?: DocxNode[];
   value?: string;
-  href?: string;
+
   styleName?: string | null;
   numbering?: object | null;
   isBold?: boolean;
@@ -97,11 +100,29 @@ async function readBodyLines(file: Buffer): Promise<Line[]> {
   return lines;
 }
 
+/** Puts header and footer text that the body lacks above the first heading, with the contact details. */
+function insertMarginTexts(bodyLines: Line[], marginTexts: string[]): Line[] {
+  const bodyFields = new Set(bodyLines.flatMap(line => splitFields(line.text.toLowerCase())));
+  const marginLines = [...new Set(marginTexts)].map(text => {
+    const fields = splitFields(text).filter(
+      field => !isPageNumber(field) && !bodyFields.has(field.toLowerCase()),
+    );
+    return createLine({ text: fields.join('\t') });
+  });
+  const headingIndex = bodyLines.findIndex(line => findHeadingKind(line.text));
+  return bodyLines.toSpliced(Math.max(headingIndex, 0), 0, ...marginLines);
+}
+
 export async function extractDocxLines(file: Buffer): Promise<Line[]> {
-  const lines = await readBodyLines(file).catch(() => {
+  const [bodyLines, marginTexts] = await Promise.all([
+    readBodyLines(file),
+    readDocxMargins(file),
+  ]).catch(() => {
     throw new ApiError('file_corrupt', 'The Word file cannot be read');
   });
-  return lines
-    .map((line, index) => ({ ...line, hasGapBefore: lines[index - 1]?.text === '' }))
-    .filter(line => line.text !== '');
+  const spacedLines = bodyLines.map((line, index) => ({
+    ...line,
+    hasGapBefore: bodyLines[index - 1]?.text === '',
+  }));
+  return insertMarginTexts(spacedLines, marginTexts).filter(line => line.text !== '');
 }

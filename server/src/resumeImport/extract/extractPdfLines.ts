@@ -1,35 +1,17 @@
 import { findDateRange } from '../parse/dates.ts';
 import { findHeadingKind } from '../parse/headings.ts';
+import { EMAIL, WEB_ADDRESS } from '../parse/vocabulary.ts';
 import { buildPdfRows, getRunStyle, type PdfRow } from './buildPdfRows.ts';
-import { appendContinuation, isPageNumber, type Line } from './line.ts';
-import { readPdfPages, type PdfPage } from './readPdfPages.ts';
+import { appendContinuation, type Line } from './line.ts';
+import { readPdfPages } from './readPdfPages.ts';
+import { removeHeadersAndFooters } from './removeHeadersAndFooters.ts';
 
-/** The share of the page height, at the top and at the bottom, that can hold a header or footer. */
-const MARGIN_SHARE = 0.09;
-
-/** Removes page numbers, and margin text that repeats an earlier page's or the first line. */
-function removeHeadersAndFooters(rows: PdfRow[], pages: PdfPage[]): PdfRow[] {
-  const marginRows = rows.filter(({ baseline, pageIndex }) => {
-    const position = baseline / (pages[pageIndex]?.height ?? 1);
-    return position < MARGIN_SHARE || position > 1 - MARGIN_SHARE;
-  });
-  const maskNumbers = (row: PdfRow): string => row.line.text.replace(/\b\d{1,2}\b/g, '#');
-  const isRepeated = (row: PdfRow): boolean =>
-    marginRows.some(
-      other =>
-        other.pageIndex !== row.pageIndex &&
-        Math.abs(other.baseline - row.baseline) < 1 &&
-        maskNumbers(other) === maskNumbers(row),
-    );
-  const isRunningText = (row: PdfRow): boolean => {
-    const { text, isBullet } = row.line;
-    if (text.split(/\t| [|·•–—-] /).some(isPageNumber) || /\bpage \d+\b/i.test(text)) return true;
-    const isLetterhead = row.pageIndex === 0 && rows.indexOf(row) < 3;
-    return !isBullet && !isLetterhead && isRepeated(row);
-  };
-  const removedRows = new Set(marginRows.filter(isRunningText));
-  return rows.filter(row => !removedRows.has(row));
-}
+// Distances between baselines, as multiples of the font size.
+const DEFAULT_LINE_SPACING = 1.3;
+const MAX_LINE_SPACING = 2.1;
+const MIN_EXTRA_GAP = 0.45;
+/** A shorter row that fills its column is a list item in a sidebar, not wrapped text. */
+const MIN_WRAPPED_LENGTH = 35;
 
 /** The distance between two baselines as a multiple of the font size; 0 across pages or columns. */
 function getSpacing(previous: PdfRow, row: PdfRow): number {
@@ -46,7 +28,8 @@ function findLineSpacing(rows: PdfRow[]): number {
       ? [getSpacing(previous, row)]
       : [];
   });
-  return Math.min(1.8, ...spacings.filter(spacing => spacing >= 1));
+  const usableSpacings = spacings.filter(spacing => spacing >= 1 && spacing <= MAX_LINE_SPACING);
+  return usableSpacings.length > 0 ? Math.min(...usableSpacings) : DEFAULT_LINE_SPACING;
 }
 
 /** True when the first word of `row` would not have fitted at the end of `previous`. */
@@ -56,25 +39,45 @@ function isRowFull(previous: PdfRow, row: PdfRow): boolean {
   return previous.right + wordWidth > previous.columnRight;
 }
 
+function startsInLowerCase({ line }: PdfRow): boolean {
+  return /^\p{Ll}+(?![\p{L}\d]|[.@:]\S)/u.test(line.text);
+}
+
+/** A list item's later rows are aligned with its text, or start in the middle of a sentence. */
+function continuesListItem(row: PdfRow, previous: PdfRow): boolean {
+  if (row.line.text.includes('\t') && findDateRange(row.line.text)) return false;
+  const indentation = row.left - previous.left;
+  const isAligned = indentation > -1 && indentation < row.line.fontSize * 2;
+  if (isRowFull(previous, row)) return isAligned || startsInLowerCase(row);
+  // The list may be narrower than its column.
+  const filledShare = (previous.right - previous.left) / (previous.columnRight - previous.left);
+  const isInsideSentence = filledShare > 0.5 && !previous.line.text.endsWith('.');
+  return isAligned && (startsInLowerCase(row) || isInsideSentence);
+}
+
+function continuesParagraph(row: PdfRow, previous: PdfRow, paragraph: Line): boolean {
+  const [firstWord = ''] = row.line.text.split(' ');
+  if (/\t| \|/.test(previous.line.text + row.line.text)) return false;
+  if (EMAIL.test(firstWord) || WEB_ADDRESS.exec(row.line.text)?.[0] === row.line.text) return false;
+  if (previous.pageIndex !== row.pageIndex && /[.!?]$/.test(paragraph.text)) return false;
+  if (paragraph.text.length < MIN_WRAPPED_LENGTH && !startsInLowerCase(row)) return false;
+  const isAligned = Math.abs(row.left - previous.left) < 1;
+  const isMidSentence = startsInLowerCase(row) && paragraph.text.length >= MIN_WRAPPED_LENGTH;
+  return isRowFull(previous, row) || (isAligned && isMidSentence);
+}
+
 function isContinuation(row: PdfRow, previous: PdfRow, paragraph: Line, spacing: number): boolean {
   const { line } = row;
-  if (line.isBullet || findHeadingKind(previous.line.text)) return false;
-  if (line.fontSize !== previous.lastRun.fontSize) return false;
-  const startsInLowerCase = /^\p{Ll}+\b(?![.@:]\S)/u.test(line.text);
-  const maxSpacing = startsInLowerCase ? Math.max(1.8, spacing * 1.1) : spacing * 1.08;
+  if (line.isBullet || row.startsWithIcon || findHeadingKind(previous.line.text)) return false;
+  const isNextColumn = row.pageIndex === previous.pageIndex && row.baseline <= previous.baseline;
+  if (isNextColumn || line.fontSize !== previous.lastRun.fontSize) return false;
+  if (line.style !== getRunStyle(previous.lastRun) && !startsInLowerCase(row)) return false;
+  const maxSpacing =
+    paragraph.isBullet || startsInLowerCase(row) ? MAX_LINE_SPACING : spacing * 1.08;
   if (getSpacing(previous, row) > maxSpacing) return false;
-
-  const isFull = isRowFull(previous, row);
-  if (line.style !== getRunStyle(previous.lastRun) && !(isFull && startsInLowerCase)) return false;
-  const indentation = row.left - previous.left;
-  if (paragraph.isBullet) {
-    const isHanging = indentation > -1 && indentation < line.fontSize * 2;
-    const isDated = line.text.includes('\t') && findDateRange(line.text);
-    return !isDated && (isFull ? isHanging || startsInLowerCase : isHanging && startsInLowerCase);
-  }
-  if (/\t/.test(previous.line.text + line.text)) return false;
-  if (previous.pageIndex !== row.pageIndex && /[.!?]$/.test(paragraph.text)) return false;
-  return isFull || (startsInLowerCase && Math.abs(indentation) < 1 && paragraph.text.length > 40);
+  return paragraph.isBullet
+    ? continuesListItem(row, previous)
+    : continuesParagraph(row, previous, paragraph);
 }
 
 function joinWrappedRows(rows: PdfRow[]): Line[] {
@@ -86,7 +89,7 @@ function joinWrappedRows(rows: PdfRow[]): Line[] {
     if (previous && paragraph && isContinuation(row, previous, paragraph, lineSpacing)) {
       lines[lines.length - 1] = appendContinuation(paragraph, row.line);
     } else {
-      const hasGapBefore = !previous || getSpacing(previous, row) > lineSpacing + 0.45;
+      const hasGapBefore = !previous || getSpacing(previous, row) > lineSpacing + MIN_EXTRA_GAP;
       lines.push({ ...row.line, hasGapBefore });
     }
   }

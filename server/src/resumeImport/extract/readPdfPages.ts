@@ -1,6 +1,7 @@
 import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 import { ApiError } from '../../http/errors.ts';
 import { MAX_PAGE_COUNT } from '../limits.ts';
+import './polyfillArrayBuffer.ts';
 
 /** Text in one font. Coordinates are points from the top left corner of the page. */
 export interface TextRun {
@@ -62,6 +63,11 @@ function getFontName({ commonObjs }: PageProxy, fontId: string): string {
   return font.name?.replace(/^[A-Z]{6}\+/, '') ?? fontId;
 }
 
+/** pdf.js reads wide letter-spacing as spaces: `P R E S E N T`. */
+function removeLetterSpacing(text: string): string {
+  return /^[\p{L}\d]( [\p{L}\d])+$/u.test(text) ? text.replaceAll(' ', '') : text;
+}
+
 async function readPage(page: PageProxy, pdfJs: PdfJs): Promise<PdfPage> {
   const { width, height, transform } = page.getViewport({ scale: 1 });
   const dots = await findDots(page, transform as Matrix, pdfJs);
@@ -75,7 +81,7 @@ async function readPage(page: PageProxy, pdfJs: PdfJs): Promise<PdfPage> {
     ) as Matrix;
     const fontName = getFontName(page, item.fontName);
     runs.push({
-      text: item.str,
+      text: removeLetterSpacing(item.str),
       left,
       right: left + item.width,
       baseline,

@@ -28,8 +28,9 @@ const DATE = [
   `(?:(?:spring|summer|fall|autumn|winter)\\s)?${YEAR}`,
 ].join('|');
 const SHORT_DATE = `(?:0[1-9]|1[0-2])/\\d{2}|${MONTH} \\d{2}`;
-const ONGOING = '(?:present|current(?:ly)?|now|today|ongoing|(?:to |till )?date)';
-const DASH = '\\s*(?:[-‐‑‒–—−~→]+|\\b(?:to|until|till|through)\\b)\\s*';
+// Letter-spacing in a PDF puts spaces inside "present" and "to".
+const ONGOING = '(?:p ?r ?e ?s ?e ?n ?t|current(?:ly)?|now|today|ongoing|(?:to |till )?date)';
+const DASH = '\\s*(?:[-‐‑‒–—−~→]+|\\b(?:t ?o|until|till|through)\\b)\\s*';
 const PREFIX = '(?:(?<prefix>since|from|expected|graduated|issued|class of):?\\s+)?';
 const DURATION = '(?:\\s*[·(]?\\s*(?:\\d+\\s?(?:yrs?|years?|mos?|months?)\\b,?\\s*){1,2}\\)?)?';
 

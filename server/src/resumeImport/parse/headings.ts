@@ -22,7 +22,7 @@ const MODIFIERS =
 const NOUNS_BY_KIND: [SectionKind, string][] = [
   [
     'contact',
-    'contacts?(me|info|information|details)?|personal(details|information)|profiles|links',
+    'contacts?(me|info|information|details)?|personal(details|information)|profiles|links|location',
   ],
   ['summary', 'summary|profile|objectives?|statement|overview|about(me)?|qualificationssummary'],
   ['summary', 'summaryofqualifications|introduction'],
@@ -36,13 +36,13 @@ const NOUNS_BY_KIND: [SectionKind, string][] = [
   ['certificates', 'certifica(tions?|tes?)|licen[cs](es?|ure)|credentials|training|registrations?'],
   ['projects', 'projects?(experience)?|portfolio'],
   ['languages', 'languages?(skills)?'],
-  ['awards', 'awards?|honou?rs|recognitions?'],
+  ['awards', 'awards?|honou?rs|recognitions?|achievements|accomplishments'],
   ['publications', 'publications?|papers|presentations'],
   ['other', 'interests|hobbies|references|referees|affiliations|memberships|activities|patents'],
   ['other', 'additionalinformation|declaration|development|extracurricular(s|activities)?'],
 ];
 
-const ANY_NOUN = `${NOUNS_BY_KIND.map(([, nouns]) => nouns).join('|')}|achievements|courses`;
+const ANY_NOUN = `${NOUNS_BY_KIND.map(([, nouns]) => nouns).join('|')}|courses`;
 const PATTERNS = NOUNS_BY_KIND.map(([kind, nouns]): [SectionKind, RegExp] => [
   kind,
   new RegExp(`^((${MODIFIERS})(and)?){0,2}(${nouns})(and(${MODIFIERS})?(${ANY_NOUN}))?$`),

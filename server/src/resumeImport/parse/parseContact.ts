@@ -15,6 +15,11 @@ type Basics = NonNullable<JsonResume['basics']>;
 const PHONE = /(?<![\w/])\(?\+?\d[\d ().‑–/-]{5,}\d(?: ?(?:x|ext\.?) ?\d+)?(?!\w)/;
 const FIELD_LABEL =
   /^(?:e-?mail|(?:tele|cell |mobile )?phone|tel|mobile|cell|address|location|website|web|name)\b\.?(?::\s*|$)|^[empt]:\s*/i;
+const SOCIAL_PROFILE =
+  /^(linkedin|github|gitlab|twitter|x|instagram|behance|dribbble): (@?[\w.-]+)$/i;
+const NON_ADDRESS =
+  /[:@]|^\P{L}*$|^(linkedin|github|portfolio)$|\b(citizen|visa|years?|available|relocat\w+)\b/iu;
+const MAX_HEADLINE_LENGTH = 60;
 const DOCUMENT_TITLE = /^(r[eé]sum[eé]|curriculum vitae|cv)$/i;
 
 function findPhone(text: string): string | undefined {
@@ -66,44 +71,57 @@ function takeContactDetails(field: string, basics: Basics): string {
   return remainder;
 }
 
+/** True for a line that has only an email address or a phone number, wherever it stands. */
+export function isContactLine({ text }: Line): boolean {
+  const value = text.replace(FIELD_LABEL, '');
+  return EMAIL.exec(value)?.[0] === value || findPhone(value) === value;
+}
+
+function endsWithLocation(field: string): boolean {
+  return isLocation(field.split(', ').slice(-2).join(', '));
+}
+
+function removeName(text: string, name = ''): string {
+  return text.replace(FIELD_LABEL, '').startsWith(name) ? text.replace(name, '') : text;
+}
+
+/** Returns false when `basics` has no place for `field`. */
+function placeField(field: string, basics: Basics, mayBeAddress: boolean): boolean {
+  const [, network, username] = SOCIAL_PROFILE.exec(field) ?? [];
+  if (network) (basics.profiles ??= []).push({ network, username });
+  else if (!basics.label && JOB_TITLE_WORD.test(field)) basics.label = field;
+  else if (!basics.location && mayBeAddress && !NON_ADDRESS.test(field))
+    basics.location = { address: field };
+  else return false;
+  return true;
+}
+
+/** Adds the line's fields to `basics`, and returns those that have no place. */
+function addContactLine(text: string, basics: Basics): string[] {
+  const hasDetails = EMAIL.test(text) || findPhone(text) !== undefined;
+  if (!hasDetails && isProse(text) && text.length > MAX_HEADLINE_LENGTH) {
+    basics.summary = [basics.summary, replaceTabs(text)].filter(Boolean).join('\n');
+    return [];
+  }
+  const fields = splitFields(text)
+    .flatMap(field => splitFields(takeContactDetails(field, basics)))
+    .filter(field => !DOCUMENT_TITLE.test(field) && field.replace(FIELD_LABEL, '') !== '');
+  const location = fields.find(endsWithLocation);
+  const isDetailsLine = hasDetails || FIELD_LABEL.test(text) || !!(basics.email ?? basics.label);
+  if (!isDetailsLine && !location && fields.length > 0 && !WEB_ADDRESS.test(text)) {
+    basics.label = replaceTabs(text).replace(/^[\s,|–—-]+/, '');
+    return [];
+  }
+  return fields.filter(
+    field => !placeField(field, basics, location ? field === location : isDetailsLine),
+  );
+}
+
 /** Reads the lines above the first heading and those of a Contact section. */
 export function parseContact(lines: Line[]): { basics: Basics; unplacedTexts: string[] } {
   const basics: Basics = { name: findName(lines) };
-  const unplacedTexts: string[] = [];
-  for (const line of lines) {
-    const hasDetails = EMAIL.test(line.text) || findPhone(line.text) !== undefined;
-    if (isProse(line.text) && !hasDetails && line.text.length > 60) {
-      basics.summary = [basics.summary, replaceTabs(line.text)].filter(Boolean).join('\n');
-      continue;
-    }
-    const text =
-      basics.name && line.text.replace(FIELD_LABEL, '').startsWith(basics.name)
-        ? line.text.replace(basics.name, '\t')
-        : line.text;
-    const fields = splitFields(text)
-      .flatMap(field => splitFields(takeContactDetails(field, basics)))
-      .filter(field => !DOCUMENT_TITLE.test(field) && field.replace(FIELD_LABEL, '') !== '');
-    const hasLocation = fields.some(isLocation);
-    const isHeadline = !hasDetails && !hasLocation && !basics.email && !WEB_ADDRESS.test(text);
-    if (isHeadline && !basics.label && fields.length > 0 && !FIELD_LABEL.test(text)) {
-      basics.label = replaceTabs(text).replace(/^[\s,|–—-]+/, '');
-      continue;
-    }
-    for (const field of fields) {
-      const [, network, username] = /^([^:]+): (@?[\w.-]+)$/.exec(field) ?? [];
-      const isAddress = hasLocation ? isLocation(field) : hasDetails || FIELD_LABEL.test(text);
-      if (network && /linked|git|twitter|^x$|gram|skype|behance|dribbble/i.test(network))
-        (basics.profiles ??= []).push({ network, username });
-      else if (!basics.label && JOB_TITLE_WORD.test(field)) basics.label = field;
-      else if (
-        !basics.location &&
-        isAddress &&
-        /^[^:@]*\p{L}[^:@]*$/u.test(field) &&
-        !/^(linkedin|github|portfolio)$/i.test(field)
-      )
-        basics.location = { address: field };
-      else unplacedTexts.push(field);
-    }
-  }
+  const unplacedTexts = lines.flatMap(({ text }) =>
+    addContactLine(removeName(text, basics.name), basics),
+  );
   return { basics, unplacedTexts };
 }

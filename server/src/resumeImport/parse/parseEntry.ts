@@ -32,11 +32,15 @@ function addHeaderLine(entry: Entry, line: Line): void {
   const dates = !entry.dates && hasEntryDate(line) ? findDateRange(line.fieldText) : undefined;
   entry.dates ??= dates;
   for (const field of splitFields(dates?.remainder ?? line.fieldText)) {
-    const [name, location] = entry.location ? [field] : splitLocation(field);
+    // After both names, `Pune, Maharashtra, India` cannot be an employer with its location.
+    const isWholeLocation = entry.names.length >= 2 && isLocation(field);
+    const parts = isWholeLocation ? ['', field] : splitLocation(field);
+    const [name = '', location] = entry.location ? [field] : parts;
     entry.location ??= location;
     const isUrl = WEB_ADDRESS.exec(name)?.[0] === name && /^(http|www)|\//.test(name);
     if (isUrl && !entry.url) entry.url = name;
-    else if (name && !/^(at|@|in|by)$/i.test(name)) entry.names.push(name);
+    else if (name && !/^(at|@|in|((issued|awarded|published) )?by)$/i.test(name))
+      entry.names.push(name);
   }
 }
 

@@ -6,6 +6,10 @@ import { isProse, WEB_ADDRESS } from './vocabulary.ts';
 const LIST_LABEL =
   /^(key |main |relevant )?(highlights|responsibilities|achievements|accomplishments|duties|courses|coursework):?$/i;
 
+export function isListLabel({ text }: Line): boolean {
+  return LIST_LABEL.test(text);
+}
+
 export function isHeaderLine({ text, isBullet, isBold }: Line): boolean {
   return !isBullet && (isBold || !isProse(findDateRange(text)?.remainder.trim() ?? text));
 }
@@ -54,9 +58,19 @@ function isUndatedStart(line: Line, previous: Line, first: Line): boolean {
   return previous.isBullet || (line.hasGapBefore && !isHeaderLine(previous));
 }
 
+/** A marker before a dated line, or before larger type than other list items, decorates a header. */
+function unmarkHeaders(lines: Line[]): Line[] {
+  const bulletSizes = lines.filter(line => line.isBullet).map(line => line.fontSize);
+  const medianSize = bulletSizes.sort((a, b) => a - b)[Math.floor(bulletSizes.length / 2)] ?? 0;
+  return lines.map(line => {
+    const isDated = line.text.split('\t').some(cell => findDateRange(cell)?.text === cell);
+    return line.fontSize > medianSize || isDated ? { ...line, isBullet: false } : line;
+  });
+}
+
 /** Splits a section into its jobs, degrees or other entries. */
 export function splitEntries(sectionLines: Line[]): Line[][] {
-  const contentLines = sectionLines.filter(line => !LIST_LABEL.test(line.text));
+  const contentLines = unmarkHeaders(sectionLines.filter(line => !isListLabel(line)));
   const [firstLine] = contentLines;
   if (!firstLine) return [];
   // In a section that starts with a list item, the items of that style are the entries.

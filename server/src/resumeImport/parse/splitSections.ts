@@ -1,6 +1,7 @@
 import { createLine, type Line } from '../extract/line.ts';
 import { findDateRange } from './dates.ts';
 import { findHeadingKind, guessHeadingKind, type SectionKind } from './headings.ts';
+import { isListLabel } from './splitEntries.ts';
 
 export interface Section {
   kind: SectionKind;
@@ -48,9 +49,12 @@ function findUncommonHeadings(lines: Line[], model: Line): Set<Line> {
   return new Set(otherLines.filter(isHeading));
 }
 
-/** "Languages" in smaller type, or inside Skills in another style, only labels a group. */
+/** True for a heading word that labels a group: "Achievements" in a job, "Languages" in Skills. */
 function isSubheading(line: Line, model: Line, section: Section): boolean {
-  if (getAppearance(line) === getAppearance(model)) return false;
+  const isLikeModel = getAppearance(line) === getAppearance(model);
+  if (section.kind === 'work' && isListLabel(line))
+    return !isLikeModel || !line.hasGapBefore || line.text.endsWith(':');
+  if (isLikeModel) return false;
   if (section.kind === 'skills' && !line.hasGapBefore && line.fontSize <= model.fontSize)
     return true;
   return section.heading !== '' && line.fontSize < model.fontSize;

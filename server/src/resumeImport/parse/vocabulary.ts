@@ -9,7 +9,7 @@ export const JOB_TITLE_WORD = createWordPattern(`
   developer director dispatcher driver editor educator engineer estimator executive fellow foreman
   founder freelancer generalist head inspector instructor intern journalist lawyer lead leader
   lecturer librarian machinist manager marketer mechanic member mentor midwife nurse officer
-  operator organi[sz]er owner paralegal paramedic photographer pilot planner plumber practitioner
+  operator organi[sz]er owner paralegal (?:para)?medic partner photographer pilot planner plumber practitioner
   president principal producer professor programmer recruiter representative researcher rn server
   solicitor supervisor surgeon surveyor teacher teller tester trainee trainer treasurer tutor
   underwriter volunteer vp waiter waitress welder worker writer senior junior sr jr
@@ -40,8 +40,12 @@ export const PROFICIENCY_WORD = createWordPattern(`
 `);
 
 export const EMAIL = /[\p{L}\d][\p{L}\d._%+'’-]*@[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/u;
-export const WEB_ADDRESS =
-  /(?:https?:\/\/|www\.)[^\s|,;)]+|(?<![\w@.])(?:[a-z\d-]+\.)+(?:(?:com|org|net|io|dev|me|co|app|ai|edu|design)\b(?:\/[^\s|,;)]*)?|[a-z]{2,}\/[^\s|,;)]+)/;
+const URL_TAIL = /(?:[^\s|,;()]|\([^\s()]*\))/.source;
+/** Without a scheme or a path, only common top-level domains count, so that `Node.js` does not. */
+export const WEB_ADDRESS = new RegExp(
+  `(?:https?://|www\\.)${URL_TAIL}+|(?<![\\w@.-])(?:[a-z\\d-]+\\.)+` +
+    `(?:[a-z]{2,}/${URL_TAIL}*|(?:com|org|net|io|dev|me|co|app|ai|edu|design)(?:\\.[a-z]{2})?\\b)`,
+);
 
 const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 const LETTERS = Array.from({ length: 26 }, (_, index) => String.fromCharCode(65 + index));
