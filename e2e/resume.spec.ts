@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
-import { buildJob, buildResume } from '../test/resumeFactories';
+import { buildJob } from '../test/resumeFactories';
 import {
   enterLatestCode,
   expect,
@@ -13,15 +13,7 @@ import {
   setBehavior,
   test,
 } from './support/app';
-
-async function openResume(page, overrides = {}) {
-  const data = buildResume(overrides);
-  const account = await openSignedInApp(page, { records: [{ type: 'resume', id: 'a', data }] });
-  await openTab(page, 'Resumes');
-  await findText(page, data.name).click();
-  const readServerResume = async () => (await account.listServerRecords('resume'))[0]?.data;
-  return { ...account, readServerResume };
-}
+import { openResume } from './support/resume';
 
 async function downloadFile(page, buttonName) {
   const downloadEvent = page.waitForEvent('download');

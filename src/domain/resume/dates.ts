@@ -54,3 +54,20 @@ export function sortNewestFirst<TRange extends DateRange>(ranges: TRange[]): TRa
     return Number(leftKey < rightKey) - Number(leftKey > rightKey);
   });
 }
+
+function getMonthIndex(date: ResumeDate, defaultMonth: number): number {
+  return Number(date.slice(0, 4)) * 12 + (Number(date.slice(5)) || defaultMonth);
+}
+
+/** Whole years, without gaps or overlaps. A date without a month counts as the shortest it can mean. */
+export function countYearsWorked(ranges: DateRange[], now: Date): number {
+  const currentMonth = getMonthIndex(dayjs(now).format('YYYY-MM'), 1);
+  const months = new Set<number>();
+  for (const { start, end, isCurrent } of ranges) {
+    if (start === null) continue;
+    const lastMonth = isCurrent ? currentMonth : getMonthIndex(end ?? start, 1);
+    for (let month = getMonthIndex(start, 12); month <= Math.min(lastMonth, currentMonth); month++)
+      months.add(month);
+  }
+  return Math.floor(months.size / 12);
+}

@@ -9,6 +9,7 @@ export interface ResumeParams {
   ResumeEditor: { resumeId: string };
   ResumePreview: { resumeId: string };
   ResumeCheck: { resumeId: string };
+  JobMatch: { resumeId: string };
   ResumeSections: { resumeId: string };
   ResumeContact: { resumeId: string; focusedField?: ContactField };
   ResumeSection: {

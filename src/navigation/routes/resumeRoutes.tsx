@@ -1,3 +1,4 @@
+import { JobMatchScreen } from '../../screens/resume/jobMatch/JobMatchScreen';
 import { ResumeCheckScreen } from '../../screens/resume/ResumeCheckScreen';
 import { ResumeContactScreen } from '../../screens/resume/ResumeContactScreen';
 import { ResumeEditorScreen } from '../../screens/resume/ResumeEditorScreen';
@@ -24,5 +25,6 @@ export const resumeRoutes = (
     <RootStack.Screen name="ResumeSections" component={ResumeSectionsScreen} />
     <RootStack.Screen name="ResumeSection" component={ResumeSectionScreen} />
     <RootStack.Screen name="ResumeItem" component={ResumeItemScreen} />
+    <RootStack.Screen name="JobMatch" component={JobMatchScreen} />
   </>
 );

@@ -12,6 +12,7 @@ import { CheckCard } from './editor/CheckCard';
 import { LayoutCard } from './editor/LayoutCard';
 import { SectionCard } from './editor/SectionCard';
 import { useResumeValue } from './hooks/useResume';
+import { JobMatchCard } from './jobMatch/JobMatchCard';
 
 function SectionCards(): ReactNode {
   const kinds = useResumeValue(resume => resume.sections.map(section => section.kind));
@@ -37,6 +38,7 @@ export function ResumeEditorScreen({
       footer={<ExportFooter secondaryAction={previewAction} />}
     >
       <CheckCard />
+      <JobMatchCard />
       <Card isList>
         <ListRow
           icon="account-outline"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,20 +10,18 @@ import { usePermissions } from '../../hooks/usePermissions';
 import { selectResumes } from '../../redux/resumes';
 import { ResumeRow } from './components/ResumeRow';
 import { useFocusedSelector } from './hooks/useFocusedSelector';
+import { useStartResume } from './hooks/useStartResume';
 
 export function ResumeListScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const startResume = useStartResume();
   const resumes = useFocusedSelector(selectResumes);
   const { maxResumeCount, tier } = usePermissions();
   const deleteResume = useDeleteWithUndo('resume', t('resume.list.deleted'));
   const count = resumes.length;
   const newResumeAction = {
     label: t('resume.list.new'),
-    onPress: () =>
-      count < maxResumeCount
-        ? navigation.navigate('TemplatePicker')
-        : navigation.navigate('Paywall', { reason: 'resumes' }),
+    onPress: startResume,
   };
   const countText =
     tier === 'free'

@@ -17,6 +17,10 @@ export function getOpeningWord(text: string): string {
   return /^\s*([A-Za-zÀ-ž-]*)/.exec(text)?.[1] ?? '';
 }
 
+export function hasNumber(text: string): boolean {
+  return /\d/.test(text);
+}
+
 /** The rules that `text` breaks by itself, most serious first. */
 export function checkBullet(text: string, kind: ItemSectionKind): BulletRule[] {
   if (isBlank(text)) return [];
@@ -24,7 +28,7 @@ export function checkBullet(text: string, kind: ItemSectionKind): BulletRule[] {
   if (isLongerThan(text, MAX_BULLET_LENGTH)) rules.push('longBullet');
   if (findPlaceholder(text)) rules.push('placeholder');
   if (kind !== 'experience') return rules;
-  if (!/\d/.test(text)) rules.push('unquantifiedBullet');
+  if (!hasNumber(text)) rules.push('unquantifiedBullet');
   if (WEAK_OPENING.test(text)) rules.push('weakOpening');
   return rules;
 }

@@ -7,10 +7,12 @@ import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme';
+import { useStartResume } from '../../resume/hooks/useStartResume';
 
 export function QuickActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const startResume = useStartResume();
   const actions = [
     {
       name: 'estimate',
@@ -22,7 +24,7 @@ export function QuickActions(): ReactNode {
       name: 'resume',
       icon: 'file-document-edit-outline',
       tone: 'ai',
-      onPress: () => navigation.navigate('Tabs', { screen: 'Resumes' }),
+      onPress: startResume,
     },
     {
       name: 'compare',

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { Notice } from '../../../components/Notice';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectResume } from '../../../redux/resumes';
+import { DraftSheetProvider } from '../ai/DraftSheetProvider';
 import { ResumeIdContext } from '../hooks/useResume';
 import { useResumeAccess } from '../hooks/useResumeAccess';
 
@@ -75,18 +76,21 @@ export function ResumeScreen({
   }
   return (
     <ResumeIdContext value={resumeId}>
-      <Screen
-        header={<ScreenHeader title={title} action={headerAction} />}
-        isScrollable={!isViewer}
-        footer={
-          <>
-            {hasStorageError && <Notice tone="error" message={t('resume.saveErrors.storage')} />}
-            {footer ?? <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
-          </>
-        }
-      >
-        {children}
-      </Screen>
+      <DraftSheetProvider>
+        {' '}
+        <Screen
+          header={<ScreenHeader title={title} action={headerAction} />}
+          isScrollable={!isViewer}
+          footer={
+            <>
+              {hasStorageError && <Notice tone="error" message={t('resume.saveErrors.storage')} />}
+              {footer ?? <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+            </>
+          }
+        >
+          {children}
+        </Screen>
+      </DraftSheetProvider>
     </ResumeIdContext>
   );
 }

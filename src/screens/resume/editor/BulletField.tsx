@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
 import { checkBullet } from '../../../domain/resume/ats/textRules';
-import {
-  findBullet,
-  findItem,
-  setBulletText,
-  type ItemAddress,
-} from '../../../domain/resume/edits';
-import { MAX_BULLET_LENGTH, STORAGE_LIMITS } from '../../../domain/resume/limits';
+import type { ItemAddress } from '../../../domain/resume/edits';
+import { MAX_BULLET_LENGTH } from '../../../domain/resume/limits';
+import { isBlank } from '../../../domain/resume/sections';
+import { spacing } from '../../../theme';
+import { ImproveButton } from '../ai/DraftButtons';
 import { useResumeText } from '../hooks/useResumeText';
+import { bindBullet } from './bindings';
 import { CountedInput } from './CountedInput';
 
 interface BulletFieldProps {
@@ -22,32 +22,46 @@ interface BulletFieldProps {
 export function BulletField({ address, bulletId, label, autoFocus }: BulletFieldProps): ReactNode {
   const { t } = useTranslation();
   const { createId } = useServices();
-  const { discardPrompt, ...text } = useResumeText({
-    read: resume => findBullet(resume, address, bulletId)?.text,
-    write(draft, newText) {
-      const item = findItem(draft, address);
-      if (item) setBulletText(item, bulletId, newText, createId);
-    },
-    maxLength: STORAGE_LIMITS.textLength,
-  });
+  const { discardPrompt, ...text } = useResumeText(bindBullet(address, bulletId, createId));
   const [rule] = checkBullet(text.value, address.kind);
   return (
-    <>
-      <CountedInput
-        {...text}
-        aria-label={label}
-        placeholder={t(
-          address.kind === 'education'
-            ? 'resume.bullets.coursePlaceholder'
-            : 'resume.bullets.placeholder',
-        )}
-        recommendedLength={MAX_BULLET_LENGTH}
-        warning={rule && t(`resume.check.rules.${rule}.title`)}
-        autoFocus={autoFocus}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-      />
+    <View style={styles.row}>
+      <View style={styles.input}>
+        <CountedInput
+          {...text}
+          aria-label={label}
+          placeholder={t(
+            address.kind === 'education'
+              ? 'resume.bullets.coursePlaceholder'
+              : 'resume.bullets.placeholder',
+          )}
+          recommendedLength={MAX_BULLET_LENGTH}
+          warning={rule && t(`resume.check.rules.${rule}.title`)}
+          autoFocus={autoFocus}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+        />
+      </View>
+      {address.kind !== 'education' && (
+        <ImproveButton
+          target={{ ...address, bulletId }}
+          bulletLabel={label}
+          isDisabled={isBlank(text.value) || text.error !== undefined}
+        />
+      )}
       {discardPrompt}
-    </>
+    </View>
   );
 }
+
+// The button wraps below the text on a narrow screen or with large text.
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.gap,
+  },
+  input: { flexGrow: 1, flexBasis: 180 },
+});

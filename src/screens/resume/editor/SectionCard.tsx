@@ -16,6 +16,7 @@ import {
   type ItemSectionKind,
 } from '../../../domain/resume/sections';
 import { sizes, spacing } from '../../../theme';
+import { WriteSummaryButton } from '../ai/DraftButtons';
 import { useResumeId, useResumeValue } from '../hooks/useResume';
 import { useSectionItems } from '../hooks/useSectionItems';
 import { BulletList } from './BulletList';
@@ -115,7 +116,7 @@ export function SectionCard({ kind }: { kind: ResumeSectionKind }): ReactNode {
   if (kind === 'experience') return <ExperienceCard />;
   if (kind !== 'summary') return <CollapsedCard kind={kind} />;
   return (
-    <ExpandedCard kind="summary">
+    <ExpandedCard kind="summary" action={<WriteSummaryButton />}>
       <SummaryField />
     </ExpandedCard>
   );
@@ -123,7 +124,12 @@ export function SectionCard({ kind }: { kind: ResumeSectionKind }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   headingButton: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_SUMMARY_LENGTH, STORAGE_LIMITS } from '../../../domain/resume/limits';
-import { bindProperty, useResumeText } from '../hooks/useResumeText';
+import { MAX_SUMMARY_LENGTH } from '../../../domain/resume/limits';
+import { useResumeText } from '../hooks/useResumeText';
+import { summaryBinding } from './bindings';
 import { CountedInput } from './CountedInput';
-
-const summaryBinding = bindProperty(resume => resume, 'summary', STORAGE_LIMITS.textLength);
 
 export function SummaryField({ autoFocus = false }: { autoFocus?: boolean }): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,102 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { draftBullet } from '../../../api/aiApi';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/form/TextField';
+import { Notice } from '../../../components/Notice';
+import { useServices } from '../../../context/ServicesContext';
+import { buildBulletFacts, FACT_LIMITS } from '../../../domain/resume/ai/facts';
+import { hasNumber } from '../../../domain/resume/ats/textRules';
+import { findItem, type ItemAddress } from '../../../domain/resume/edits';
+import { isBlank } from '../../../domain/resume/sections';
+import { useAiDraft } from '../../../hooks/useAiDraft';
+import { useAppSelector } from '../../../redux/hooks';
+import { ButtonRow, buttonRowStyles } from '../components/ButtonRow';
+import { bindBullet } from '../editor/bindings';
+import { useResumeValue } from '../hooks/useResume';
+import { DraftSheet } from './DraftSheet';
+
+export interface BulletAddress extends ItemAddress {
+  bulletId: string;
+}
+
+interface BulletDraftSheetProps {
+  target: BulletAddress;
+  onDismissed: () => void;
+}
+
+export function BulletDraftSheet({ target, onDismissed }: BulletDraftSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const { state, requestDraft, resetDraft } = useAiDraft(draftBullet);
+  const isOnline = useAppSelector(({ status }) => status.isOnline);
+  const binding = bindBullet(target, target.bulletId, createId);
+  const item = useResumeValue(resume => findItem(resume, target));
+  const [original] = useState(useResumeValue(binding.read) ?? '');
+  const [suppliedNumber, setSuppliedNumber] = useState('');
+  const isTooLong = original.length > FACT_LIMITS.improvedBulletLength;
+  const needsNumber = !isTooLong && !hasNumber(original);
+  const isAskingForNumber = needsNumber && state.status === 'idle';
+
+  function sendRequest(number: string): void {
+    setSuppliedNumber(number);
+    if (item) void requestDraft(buildBulletFacts(item, original, number));
+  }
+
+  const handleOpen = useEffectEvent(() => {
+    if (!isTooLong && !needsNumber) sendRequest('');
+  });
+  useEffect(() => handleOpen(), []);
+
+  const numberButtons = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('resume.ai.number.skip')}
+        isDisabled={!isOnline}
+        onPress={() => sendRequest('')}
+        style={buttonRowStyles.primary}
+      />
+      <Button
+        icon="creation"
+        label={t('resume.ai.number.submit')}
+        isDisabled={!isOnline || isBlank(suppliedNumber)}
+        onPress={() => sendRequest(suppliedNumber)}
+        style={buttonRowStyles.primary}
+      />
+    </ButtonRow>
+  );
+  return (
+    <DraftSheet
+      title={t('resume.ai.bulletTitle')}
+      binding={binding}
+      original={original}
+      state={state}
+      footer={isAskingForNumber && numberButtons}
+      onRetry={() => sendRequest(suppliedNumber)}
+      onAbort={resetDraft}
+      onDismissed={onDismissed}
+    >
+      {isTooLong && (
+        <Notice
+          tone="warning"
+          message={t('resume.ai.bulletTooLong', { max: FACT_LIMITS.improvedBulletLength })}
+        />
+      )}
+      {isAskingForNumber && (
+        <TextField
+          label={t('resume.ai.number.label')}
+          hint={t('resume.ai.number.hint')}
+          placeholder={t('resume.ai.number.placeholder')}
+          value={suppliedNumber}
+          onChangeText={setSuppliedNumber}
+          maxLength={FACT_LIMITS.numberLength}
+          returnKeyType="done"
+        />
+      )}
+      {isAskingForNumber && !isOnline && (
+        <Notice tone="warning" icon="cloud-off-outline" message={t('common.errors.offline')} />
+      )}
+    </DraftSheet>
+  );
+}

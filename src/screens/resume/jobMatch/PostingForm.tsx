@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { PageIntro } from '../../../components/layout/PageIntro';
+import { MAX_POSTING_LENGTH } from '../../../domain/jobMatch/matchJob';
+import { isBlank } from '../../../domain/resume/sections';
+import { PasteField } from '../components/PasteField';
+import { ResumeScreen } from '../components/ResumeScreen';
+import { useResumeId } from '../hooks/useResume';
+import { useResumeText, type TextBinding } from '../hooks/useResumeText';
+
+const postingBinding: TextBinding = {
+  read: resume => resume.jobPosting ?? '',
+  write(draft, text) {
+    draft.jobPosting = text || null;
+  },
+  maxLength: MAX_POSTING_LENGTH,
+};
+
+export function PostingForm({ onSubmit }: { onSubmit: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const resumeId = useResumeId();
+  const { discardPrompt, ...text } = useResumeText(postingBinding);
+  return (
+    <ResumeScreen
+      resumeId={resumeId}
+      title={t('resume.match.title')}
+      footer={
+        <Button
+          label={t('resume.match.submit')}
+          isDisabled={isBlank(text.value) || text.error !== undefined}
+          onPress={onSubmit}
+        />
+      }
+    >
+      <PageIntro title={t('resume.match.introTitle')} text={t('resume.match.introText')} />
+      <PasteField
+        {...text}
+        label={t('resume.match.posting')}
+        placeholder={t('resume.match.placeholder')}
+        hint={t('resume.match.postingHint')}
+      />
+      {text.value !== '' && (
+        <Button
+          variant="link"
+          icon="close"
+          label={t('resume.match.clear')}
+          onPress={() => text.onChangeText('')}
+        />
+      )}
+      {discardPrompt}
+    </ResumeScreen>
+  );
+}
