@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../redux/hooks';
-import { selectProfile } from '../redux/profile';
+import { PROFILE_ID, selectProfile } from '../redux/profile';
+import { selectStoredRecord } from '../redux/records/selectors';
 import type { RootState } from '../redux/store';
 import { FirstSyncScreen } from '../screens/auth/FirstSyncScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+import { UpdateRequiredScreen } from '../screens/startup/UpdateRequiredScreen';
 import { RootStack } from './RootStack';
 import { estimateRoutes } from './routes/estimateRoutes';
 import { negotiationRoutes } from './routes/negotiationRoutes';
@@ -15,11 +17,14 @@ import { resumeRoutes } from './routes/resumeRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { TabNavigator } from './TabNavigator';
 
-function selectStage(state: RootState): 'signedOut' | 'firstSync' | 'profileSetup' | 'ready' {
+function selectStage(
+  state: RootState,
+): 'signedOut' | 'firstSync' | 'profileSetup' | 'updateRequired' | 'ready' {
   if (!state.account) return 'signedOut';
   // Profile setup before the first pull would overwrite a profile that the server holds.
   if (state.account.cursor === null) return 'firstSync';
-  return selectProfile(state) ? 'ready' : 'profileSetup';
+  if (selectProfile(state)) return 'ready';
+  return selectStoredRecord(state, 'profile', PROFILE_ID)?.data ? 'updateRequired' : 'profileSetup';
 }
 
 export function RootNavigator(): ReactNode {
@@ -33,6 +38,9 @@ export function RootNavigator(): ReactNode {
       {stage === 'firstSync' && <RootStack.Screen name="FirstSync" component={FirstSyncScreen} />}
       {stage === 'profileSetup' && (
         <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      )}
+      {stage === 'updateRequired' && (
+        <RootStack.Screen name="UpdateRequired" component={UpdateRequiredScreen} />
       )}
       {stage === 'ready' && (
         <>

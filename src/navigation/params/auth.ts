@@ -4,4 +4,5 @@ export interface AuthParams {
   SignInCode: { email: string };
   FirstSync: undefined;
   ProfileSetup: undefined;
+  UpdateRequired: undefined;
 }
