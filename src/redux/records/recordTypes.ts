@@ -1,11 +1,21 @@
 import * as v from 'valibot';
-import type { Estimate, EstimateUsage, Offer, Profile, Resume } from '../../api/generated';
+import type {
+  Estimate,
+  EstimateUsage,
+  Guidance,
+  Offer,
+  Profile,
+  Resume,
+  Script,
+} from '../../api/generated';
 import {
   vEstimate,
   vEstimateUsage,
+  vGuidance,
   vOffer,
   vProfile,
   vResume,
+  vScript,
   vSyncRecord,
 } from '../../api/generated/valibot.gen';
 
@@ -15,6 +25,8 @@ export interface DataByRecordType {
   estimateUsage: EstimateUsage;
   offer: Offer;
   resume: Resume;
+  script: Script;
+  guidance: Guidance;
 }
 
 export type RecordType = keyof DataByRecordType;
@@ -25,6 +37,8 @@ export const schemaByRecordType: Record<RecordType, v.GenericSchema> = {
   estimateUsage: vEstimateUsage,
   offer: vOffer,
   resume: vResume,
+  script: vScript,
+  guidance: vGuidance,
 };
 
 /**

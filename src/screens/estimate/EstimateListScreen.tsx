@@ -1,56 +1,92 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { HeaderPill } from '../../components/layout/HeaderPill';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { TabListScreen } from '../../components/layout/TabScreen';
-import { SwipeToDelete } from '../../components/SwipeToDelete';
-import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { selectEstimates } from '../../redux/estimates';
 import { useAppSelector } from '../../redux/hooks';
-import { EstimateRow } from './components/EstimateRow';
+import { selectPlans, selectScripts } from '../../redux/negotiation';
+import { SavedEstimateRow, SavedPlanRow, SavedScriptRow } from './components/savedRows';
 
+const LIST_NAMES = ['estimate', 'negotiation', 'guidance'] as const;
+type ListName = (typeof LIST_NAMES)[number];
+
+const EMPTY_ICONS = {
+  estimate: 'chart-box-outline',
+  negotiation: 'message-text-outline',
+  guidance: 'trending-up',
+} as const;
+
+/** Saved estimates, and the scripts and plans made from them. */
 export function EstimateListScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const estimates = useAppSelector(selectEstimates);
-  const deleteEstimate = useDeleteWithUndo('estimate', t('estimate.list.deleted'));
+  const scripts = useAppSelector(selectScripts);
+  const plans = useAppSelector(selectPlans);
+  const [listName, setListName] = useState<ListName>('estimate');
+
+  const rowsByListName: Record<ListName, { id: string; element: ReactElement }[]> = {
+    estimate: estimates.map(record => ({
+      id: record.id,
+      element: <SavedEstimateRow key={record.id} record={record} />,
+    })),
+    negotiation: scripts.map(record => ({
+      id: record.id,
+      element: <SavedScriptRow key={record.id} record={record} />,
+    })),
+    guidance: plans.map(record => ({
+      id: record.id,
+      element: <SavedPlanRow key={record.id} record={record} />,
+    })),
+  };
+  const rows = rowsByListName[listName];
+  const isEstimateList = listName === 'estimate';
+  const hasOtherLists = scripts.length > 0 || plans.length > 0 || !isEstimateList;
   const newEstimateAction = {
     label: t('estimate.list.new'),
     onPress: () => navigation.navigate('EstimateForm'),
   };
-  const hasEstimates = estimates.length > 0;
+  const showEstimatesAction = {
+    label: t('negotiation.list.chooseEstimate'),
+    onPress: () => setListName('estimate'),
+  };
+
   return (
     <TabListScreen
       header={
         <TabHeader
           title={t('estimate.list.title')}
           subtitle={
-            hasEstimates
-              ? t('estimate.list.count', { count: estimates.length })
+            rows.length > 0
+              ? t(`${listName}.list.count`, { count: rows.length })
               : t('estimate.list.subtitle')
           }
-          action={hasEstimates && <HeaderPill icon="plus" {...newEstimateAction} />}
+          action={estimates.length > 0 && <HeaderPill icon="plus" {...newEstimateAction} />}
         />
       }
-      data={estimates}
-      renderItem={({ item: { id, data } }) => (
-        <SwipeToDelete key={id} itemName={data.title} onDelete={() => deleteEstimate(id)}>
-          <EstimateRow
-            estimate={data}
-            onPress={() =>
-              navigation.navigate('EstimateResult', { estimateId: id, estimate: data })
-            }
+      intro={
+        hasOtherLists && (
+          <SegmentedControl
+            accessibilityLabel={t('negotiation.list.selector')}
+            values={LIST_NAMES}
+            selectedValue={listName}
+            getLabel={name => t(`${name}.list.title`)}
+            onSelect={setListName}
           />
-        </SwipeToDelete>
-      )}
+        )
+      }
+      data={rows}
+      renderItem={({ item }) => item.element}
       emptyState={
         <EmptyState
-          icon="chart-box-outline"
-          title={t('estimate.list.emptyTitle')}
-          text={t('estimate.list.emptyText')}
-          action={newEstimateAction}
+          icon={EMPTY_ICONS[listName]}
+          title={t(`${listName}.list.emptyTitle`)}
+          text={t(`${listName}.list.emptyText`)}
+          action={isEstimateList ? newEstimateAction : showEstimatesAction}
         />
       }
     />

@@ -11,6 +11,7 @@ import { saveEstimate } from '../../redux/estimates';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectRecord } from '../../redux/records/selectors';
 import { MethodCard } from './components/MethodCard';
+import { NextStepsCard } from './components/NextStepsCard';
 import { ResultCard } from './components/ResultCard';
 import { SalaryByCityCard } from './components/SalaryByCityCard';
 import { SalaryByLevelCard } from './components/SalaryByLevelCard';
@@ -28,9 +29,16 @@ export function EstimateResultScreen({
   const deleteEstimate = useDeleteWithUndo('estimate', t('estimate.list.deleted'));
   const returnToTabs = (): void => navigation.popTo('Tabs');
 
-  function saveOrOpenPaywall(): void {
-    if (dispatch(saveEstimate(estimateId, estimate))) showToast(t('estimate.result.saved'));
+  /** Returns whether the estimate is saved. */
+  function saveOrOpenPaywall(): boolean {
+    const wasAccepted = dispatch(saveEstimate(estimateId, estimate));
+    if (wasAccepted) showToast(t('estimate.result.saved'));
     else navigation.navigate('Paywall', { reason: 'estimates' });
+    return wasAccepted;
+  }
+
+  function saveAndOpen(routeName: 'ScriptForm' | 'Guidance'): void {
+    if (isSaved || saveOrOpenPaywall()) navigation.navigate(routeName, { estimateId });
   }
 
   const deleteButton = (
@@ -71,6 +79,7 @@ export function EstimateResultScreen({
       }
     >
       <ResultCard estimate={estimate} />
+      <NextStepsCard isSaved={isSaved} onOpen={saveAndOpen} />
       <MethodCard estimate={estimate} />
       <SalaryByLevelCard estimate={estimate} />
       <SalaryByCityCard estimate={estimate} />

@@ -6,6 +6,7 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { selectEstimates } from '../../redux/estimates';
 import { useAppSelector } from '../../redux/hooks';
 import { AdBanner } from './components/AdBanner';
+import { ExploreCard } from './components/ExploreCard';
 import { HomeHeader } from './components/HomeHeader';
 import { QuickActions } from './components/QuickActions';
 import { ScoreCard } from './components/ScoreCard';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactNode {
         />
       )}
       <QuickActions />
+      <ExploreCard estimateRecord={latest} />
       <AdBanner />
     </TabScreen>
   );

@@ -8,7 +8,7 @@ import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useAppDispatch } from '../../redux/hooks';
 import { createOffer } from '../../redux/offers';
 
-export type OfferAction = 'edit' | 'duplicate' | 'delete';
+export type OfferAction = 'negotiate' | 'edit' | 'duplicate' | 'delete';
 
 export function useOfferActions(): Record<OfferAction, (record: OfferRecord) => void> {
   const { t } = useTranslation();
@@ -16,6 +16,7 @@ export function useOfferActions(): Record<OfferAction, (record: OfferRecord) => 
   const dispatch = useAppDispatch();
   const deleteOffer = useDeleteWithUndo('offer', t('offer.list.deleted'));
   return {
+    negotiate: ({ id }) => navigation.navigate('ScriptForm', { offerId: id }),
     edit: ({ id }) => navigation.navigate('OfferForm', { offerId: id }),
     duplicate: ({ data }) => {
       const copyName = t('offer.list.copyName', { company: data.company });

@@ -1,7 +1,9 @@
 import { Estimate, EstimateUsage } from './estimate.ts';
+import { Guidance, namedGuidanceSchemas } from './guidance.ts';
 import { namedOfferSchemas, Offer } from './offer.ts';
 import { Profile } from './profile.ts';
 import { namedResumeSchemas, Resume } from './resume.ts';
+import { namedScriptSchemas, Script } from './script.ts';
 
 export const schemaByRecordType = {
   profile: Profile,
@@ -9,6 +11,8 @@ export const schemaByRecordType = {
   estimateUsage: EstimateUsage,
   offer: Offer,
   resume: Resume,
+  script: Script,
+  guidance: Guidance,
 };
 
 export type RecordType = keyof typeof schemaByRecordType;
@@ -19,4 +23,6 @@ export const namedRecordSchemas = {
   EstimateUsage,
   ...namedOfferSchemas,
   ...namedResumeSchemas,
+  ...namedScriptSchemas,
+  ...namedGuidanceSchemas,
 };

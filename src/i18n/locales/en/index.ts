@@ -4,7 +4,9 @@ import common from './common.json';
 import dataset from './dataset.json';
 import estimate from './estimate.json';
 import fields from './fields.json';
+import guidance from './guidance.json';
 import home from './home.json';
+import negotiation from './negotiation.json';
 import offer from './offer.json';
 import paywall from './paywall.json';
 import profile from './profile.json';
@@ -19,7 +21,9 @@ export const en = {
   dataset,
   estimate,
   fields,
+  guidance,
   home,
+  negotiation,
   offer,
   paywall,
   profile,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { City } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
+import { HeadlineAmount } from '../../../components/HeadlineAmount';
 import { Notice } from '../../../components/Notice';
 import {
   computePriceIndex,
@@ -12,8 +13,6 @@ import { convertAmount } from '../../../domain/money/currency';
 import { useDataset } from '../../../hooks/useDataset';
 import { useMoney } from '../../../hooks/useMoney';
 import { ResultPanel } from './ResultPanel';
-
-const MAX_LARGE_AMOUNT_LENGTH = 11;
 
 interface EquivalentAmountCardProps {
   /** In the currency of `from`. */
@@ -57,12 +56,7 @@ export function EquivalentAmountCard({ amount, from, to }: EquivalentAmountCardP
     <>
       <ResultPanel>
         <AppText color="onBrand">{t('offer.costOfLiving.resultLabel', { city: to.name })}</AppText>
-        <AppText
-          variant={amountText.length > MAX_LARGE_AMOUNT_LENGTH ? 'headline' : 'amount'}
-          color="onBrand"
-        >
-          {amountText}
-        </AppText>
+        <HeadlineAmount text={amountText} color="onBrand" />
         {converted?.rateDate ? (
           <AppText variant="label" color="onBrand">
             {t('offer.costOfLiving.converted', {

@@ -1,0 +1,87 @@
+import { buildFreeDemoRecords } from '../../dev/demo';
+import { buildOfferRecord } from '../../test/offerFactories';
+import { exhaustAiQuota, setAiBehavior } from '../support/ai';
+import {
+  findButton,
+  findInput,
+  findText,
+  openSignedInApp,
+  openTab,
+  pressButton,
+  setBehavior,
+  test,
+} from '../support/app';
+import { captureScreen, emulateSafeArea } from '../support/capture';
+import { buildEstimateRecord, chooseFromSheet, openEstimate } from '../support/negotiation';
+import { chooseOption } from '../support/offers';
+
+test.beforeEach(({ page }) => emulateSafeArea(page));
+
+test('script form', async ({ page }) => {
+  const { email } = await openEstimate(page, { records: buildFreeDemoRecords() });
+  await captureScreen(page, 'negotiation-estimate');
+  await pressButton(page, /^Negotiation script/);
+  await captureScreen(page, 'script-form', { isMain: true });
+  await pressButton(page, /^Achievements:/);
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'script-achievements');
+  await pressButton(page, 'Close');
+  await setAiBehavior(email, { behavior: 'hang' });
+  await pressButton(page, 'Write my script');
+  await captureScreen(page, 'script-drafting');
+  await pressButton(page, 'Cancel');
+  await chooseFromSheet(page, 'I’m negotiating', 'Bayview');
+  await captureScreen(page, 'script-no-estimate');
+});
+
+test('script', async ({ page }) => {
+  await openEstimate(page, { records: [buildEstimateRecord(), buildOfferRecord('Acme')] });
+  await pressButton(page, /^Negotiation script/);
+  await pressButton(page, 'Write my script');
+  await findButton(page, 'Save script').waitFor();
+  await captureScreen(page, 'script', { isMain: true });
+  await pressButton(page, 'Edit “Opener”');
+  await captureScreen(page, 'script-editing');
+});
+
+test('saved scripts and plans', async ({ page }) => {
+  await openSignedInApp(page, { records: buildFreeDemoRecords() });
+  await captureScreen(page, 'negotiation-home');
+  await openTab(page, 'Estimates');
+  await chooseOption(page, 'Scripts');
+  await captureScreen(page, 'scripts');
+  await pressButton(page, /^Raise as/);
+  await pressButton(page, 'Edit the amount to ask for');
+  await findInput(page, 'Raise').fill('12');
+  await captureScreen(page, 'script-anchor');
+  await pressButton(page, 'Use this number');
+  await pressButton(page, 'Back');
+  await chooseOption(page, 'Plans');
+  await pressButton(page, /^Senior Registered Nurse/);
+  await captureScreen(page, 'guidance-saved', { isMain: true });
+});
+
+test('guidance states', async ({ page }) => {
+  const account = await openEstimate(page);
+  await pressButton(page, /^Career guidance/);
+  await setAiBehavior(account.email, { behavior: 'fail' });
+  await pressButton(page, 'Suggest my steps');
+  await findButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'guidance-failed');
+  await exhaustAiQuota(account);
+  await pressButton(page, 'Retry');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'guidance-quota');
+  await setBehavior(page, 'network', 'offline');
+  await findText(page, 'Related jobs that pay more').evaluate(element => element.scrollIntoView());
+  await captureScreen(page, 'guidance-offline');
+});
+
+test('long names and IDR amounts', async ({ page }) => {
+  const company = 'PT Teknologi Nusantara Digital Internasional Sejahtera Abadi Tbk';
+  const offer = buildOfferRecord('offer-1', { company, currency: 'IDR', base: '2950400000' });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openEstimate(page, { records: [buildEstimateRecord(), offer] });
+  await pressButton(page, /^Negotiation script/);
+  await captureScreen(page, 'script-long');
+});

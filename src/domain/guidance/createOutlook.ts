@@ -1,0 +1,71 @@
+import Big from 'big.js';
+import type { CareerOutlook, Dataset, Estimate, GuidanceFacts, Level } from '../../api/generated';
+import { findBenchmark } from '../estimate/findBenchmark';
+import { isSameSkill, MAX_SKILL_COUNT, suggestSkills } from '../skill/skills';
+import { findRelatedOccupations } from '../title/matchTitle';
+import { findNextTier, removeSeniority } from './nextTier';
+
+const MAX_RELATED_COUNT = 4;
+
+/** The most closely related occupations whose median, at the same level and city, is higher. Best paid first. */
+function listBetterPaidOccupations(
+  dataset: Dataset,
+  estimate: Estimate,
+): CareerOutlook['relatedOccupations'] {
+  const { level, cityId } = estimate;
+  return findRelatedOccupations(dataset, estimate.occupationCode)
+    .flatMap(({ code, title }) => {
+      const row = findBenchmark(dataset, { titleKey: code, level, cityId });
+      if (row?.currency !== estimate.currency) return [];
+      const increase = new Big(row.p50).minus(estimate.p50).round();
+      return increase.gt(0)
+        ? { title, median: row.p50, increase: increase.toFixed(), isApproximate: row.isApproximate }
+        : [];
+    })
+    .slice(0, MAX_RELATED_COUNT)
+    .sort((left, right) => Number(right.median) - Number(left.median));
+}
+
+/** Uses the dataset only, so it works offline. Returns null when the dataset lacks the next level. */
+export function createOutlook(
+  dataset: Dataset,
+  estimate: Estimate,
+  formatNextTitle: (currentLevel: Level, title: string) => string,
+): CareerOutlook | null {
+  const nextTier = findNextTier(dataset, estimate);
+  if (!nextTier) return null;
+  const { title, level } = estimate;
+  return {
+    ...nextTier,
+    title,
+    nextTitle: formatNextTitle(level, level === 'executive' ? title : removeSeniority(title)),
+    cityName: estimate.cityName,
+    isApproximate: estimate.isApproximate,
+    currentPay: estimate.currentBase,
+    rateDate: estimate.convertedFrom?.rateDate ?? null,
+    relatedOccupations: listBetterPaidOccupations(dataset, estimate),
+  };
+}
+
+export function buildGuidanceFacts(
+  dataset: Dataset,
+  estimate: Estimate,
+  { title, level, cityName, nextTitle, nextLevel, targetPay, gap, currency }: CareerOutlook,
+  formatAmount: (amount: string, currency: string) => string,
+): GuidanceFacts {
+  const skills = estimate.skills.map(skill => skill.name);
+  const suggestedSkills = suggestSkills(dataset, estimate.occupationCode)
+    .filter(suggestion => !skills.some(skill => isSameSkill(skill, suggestion)))
+    .slice(0, MAX_SKILL_COUNT);
+  return {
+    title,
+    level,
+    city: cityName,
+    skills,
+    suggestedSkills,
+    nextTitle,
+    nextLevel,
+    targetPay: formatAmount(targetPay, currency),
+    gap: gap && formatAmount(gap, currency),
+  };
+}

@@ -1,0 +1,109 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { draftGuidance } from '../../api/aiApi';
+import { AiDraftFooter } from '../../components/ai/AiDraftFooter';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { DiscardPrompt } from '../../components/modal/DiscardPrompt';
+import { showToast } from '../../components/ToastHost';
+import { useServices } from '../../context/ServicesContext';
+import { buildGuidanceFacts, createOutlook } from '../../domain/guidance/createOutlook';
+import { useAiDraft } from '../../hooks/useAiDraft';
+import { useDataset } from '../../hooks/useDataset';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useDraftRecord } from '../../hooks/useDraftRecord';
+import { useMoney } from '../../hooks/useMoney';
+import type { RootScreenProps } from '../../navigation/types';
+import { useAppSelector } from '../../redux/hooks';
+import { selectRecord } from '../../redux/records/selectors';
+import { NextTierCard } from './components/NextTierCard';
+import { RelatedOccupationsCard } from './components/RelatedOccupationsCard';
+import { StepsSection } from './components/StepsSection';
+
+export function GuidanceScreen({ navigation, route }: RootScreenProps<'Guidance'>): ReactNode {
+  const { estimateId } = route.params;
+  const { t } = useTranslation();
+  const { getCurrentTime } = useServices();
+  const dataset = useDataset();
+  const money = useMoney();
+  const estimate = useAppSelector(state => selectRecord(state, 'estimate', estimateId)?.data);
+  const { data: plan, isDraft, setData, saveDraft } = useDraftRecord('guidance', estimateId);
+  const { state, requestDraft, resetDraft } = useAiDraft(draftGuidance);
+  const deletePlan = useDeleteWithUndo('guidance', t('guidance.deleted'));
+  const currentOutlook = useMemo(
+    () =>
+      estimate &&
+      createOutlook(dataset, estimate, (level, title) =>
+        t(`guidance.nextTitle.${level}`, { title }),
+      ),
+    [dataset, estimate, t],
+  );
+  const outlook = plan ?? currentOutlook;
+
+  if (!outlook) {
+    const cause = estimate ? 'noData' : 'missing';
+    return (
+      <Screen header={<ScreenHeader title={t('guidance.title')} />}>
+        <EmptyState
+          icon="stairs"
+          title={t(`guidance.${cause}.title`)}
+          text={t(`guidance.${cause}.text`)}
+        />
+      </Screen>
+    );
+  }
+
+  async function draftSteps(): Promise<void> {
+    if (!estimate || !currentOutlook) return;
+    const draft = await requestDraft(
+      buildGuidanceFacts(dataset, estimate, currentOutlook, money.formatWholeAmount),
+    );
+    if (!draft) return;
+    const steps = draft.steps.map(text => ({ text, isDone: false }));
+    setData({ ...currentOutlook, steps, createdAt: getCurrentTime().toISOString() });
+  }
+
+  function savePlan(): void {
+    saveDraft();
+    showToast(t('guidance.saved'));
+  }
+
+  const deleteButton = (
+    <IconButton
+      icon="trash-can-outline"
+      accessibilityLabel={t('common.delete')}
+      onPress={() => {
+        navigation.goBack();
+        deletePlan(estimateId);
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('guidance.title')} action={plan && !isDraft && deleteButton} />
+      }
+      footer={
+        plan ? (
+          isDraft && <Button label={t('guidance.save')} onPress={savePlan} />
+        ) : (
+          <AiDraftFooter
+            label={t('guidance.steps.request')}
+            state={state}
+            onRequest={() => void draftSteps()}
+            onCancel={resetDraft}
+          />
+        )
+      }
+    >
+      <NextTierCard outlook={outlook} />
+      <StepsSection plan={plan} isDrafting={state.status === 'drafting'} onChange={setData} />
+      <RelatedOccupationsCard outlook={outlook} />
+      <DiscardPrompt isDirty={isDraft} />
+    </Screen>
+  );
+}
