@@ -34,7 +34,7 @@ function createNestingError(): ApiError {
 
 function listTexts(value: unknown, depth = 0): string[] {
   if (depth > MAX_NESTING_DEPTH) throw createNestingError();
-  if (typeof value === 'string') return value.trim() ? [value] : [];
+  if (typeof value === 'string') return value.trim() ? [value.trim()] : [];
   if (typeof value === 'number' || typeof value === 'boolean') return [String(value)];
   return Object.values(value ?? {}).flatMap(child => listTexts(child, depth + 1));
 }

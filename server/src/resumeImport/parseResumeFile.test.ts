@@ -53,6 +53,12 @@ describe('PDF', () => {
     expect(skills).toEqual([{ keywords: ['Triage', 'EMR', 'ACLS', 'Audits'] }]);
   });
 
+  it('puts a letter from a fallback font into its gap', async () => {
+    const content =
+      drawText('Ren e Ruiz', { y: 200 }) + drawText('e', { x: 68, y: 200, isBold: true });
+    expect((await parseResume(buildPdf([content]))).basics.name).toBe('Renee Ruiz');
+  });
+
   it('accepts 20 pages', async () => {
     const { basics } = await parseResume(buildPdf([heading, ...Array(19).fill('')]));
     expect(basics.name).toBe('Ana Ruiz');
@@ -84,6 +90,7 @@ describe.each([
   it.each([
     ['a byte order mark', `\ufeff${text}`],
     ['CRLF line ends', text.replaceAll('\n', '\r\n')],
+    ['a code fence', `\`\`\`\n${text}\`\`\`\n`],
     ['decomposed accents', text.normalize('NFD')],
   ])('gives the same result with %s', async (_change, variant) => {
     expect(await parseResume(variant)).toEqual(await parseResume(text));

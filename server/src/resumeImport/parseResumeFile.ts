@@ -9,6 +9,10 @@ import { normalizeJsonResume } from './normalizeJsonResume.ts';
 import { parseLines } from './parse/parseLines.ts';
 import type { ParsedResume, ResumeImportResult } from './schemas.ts';
 
+/** JSON that is copied from a chat or an editor comes with these lines. */
+const FENCE_OR_COMMENT_LINE = /(?<=^|\n)[ \t]*(```|\/\/).*/g;
+const JSON_START = /^\s*(\{|\[\s*[{\]])/;
+
 function assertLength(length: number, maxLength: number): void {
   if (length <= maxLength) return;
   const message = `${length} characters exceed the limit of ${maxLength} (${MAX_PAGE_COUNT} pages)`;
@@ -38,10 +42,9 @@ export async function parseResumeFile(file: Buffer): Promise<ResumeImportResult>
   if (format === 'docx') return { format, ...parseDocument(await extractDocxLines(file)) };
 
   const text = decodeText(file);
-  if (/^\s*(\{|\[\s*[{\]])/.test(text)) {
-    assertLength(text.length, MAX_JSON_LENGTH);
-    return { format: 'json', ...normalizeJsonResume(text) };
-  }
+  assertLength(text.length, MAX_JSON_LENGTH);
+  const json = text.replace(FENCE_OR_COMMENT_LINE, '');
+  if (JSON_START.test(json)) return { format: 'json', ...normalizeJsonResume(json) };
   assertLength(text.length, MAX_TEXT_LENGTH);
   return { format, ...parseDocument(extractTextLines(text)) };
 }

@@ -1,6 +1,7 @@
 import { findDateRange } from '../parse/dates.ts';
 import { findHeadingKind } from '../parse/headings.ts';
 import { cleanText, createLine, hasListMarker, type Line } from './line.ts';
+import { mergeFallbackLetters } from './mergeFallbackLetters.ts';
 import type { PdfPage, Point, TextRun } from './readPdfPages.ts';
 import { splitColumns } from './splitColumns.ts';
 
@@ -35,7 +36,7 @@ function groupByBaseline(runs: TextRun[]): TextRun[][] {
     if (first && run.baseline - first.baseline <= maxOffset) group.push(run);
     else groups.push([run]);
   }
-  return groups.map(group => group.sort((a, b) => a.left - b.left));
+  return groups.map(group => mergeFallbackLetters(group.sort((a, b) => a.left - b.left)));
 }
 
 function getSeparator(previous: TextRun | undefined, run: TextRun): string {
@@ -59,20 +60,19 @@ function isMarker({ text }: TextRun): boolean {
 
 /** Separates a heading in the left margin from the text beside it, and a date from a list item. */
 function splitMarginLabel(runs: TextRun[], dots: Point[]): TextRun[][] {
-  const tabIndex = runs.findIndex(
-    (run, index) =>
-      getSeparator(runs[index - 1], run) === '\t' && !runs.slice(0, index).every(isMarker),
-  );
-  const nextRun = runs[tabIndex];
-  if (!nextRun) return [runs];
-  const label = joinRuns(runs.slice(0, tabIndex), []).text;
-  const isListItemNext = hasListMarker(nextRun.text) || dots.some(dot => isDotBefore(dot, nextRun));
-  const isLabel = findHeadingKind(label) ?? (isListItemNext && findDateRange(label));
-  return isLabel ? [runs.slice(0, tabIndex), runs.slice(tabIndex)] : [runs];
+  const labelEndIndex = runs.findIndex((run, index) => {
+    if (getSeparator(runs[index - 1], run) !== '\t') return false;
+    const label = joinRuns(runs.slice(0, index), []).text;
+    const isListItem = hasListMarker(run.text) || dots.some(dot => isDotBefore(dot, run));
+    return findHeadingKind(label) ?? (isListItem && findDateRange(label));
+  });
+  return labelEndIndex > 0 ? [runs.slice(0, labelEndIndex), runs.slice(labelEndIndex)] : [runs];
 }
 
-/** Small capitals change the size inside one field. */
+/** Inside one field, small capitals change the size, and an accented letter can change the font. */
 function isFontChange(previous: TextRun, run: TextRun): boolean {
+  if ([previous, run].some(({ text }) => /^\P{ASCII}{1,3}$/u.test(text) && /\p{L}/u.test(text)))
+    return false;
   const hasLowerCase = /\p{Ll}/u.test(previous.text + run.text);
   return previous.fontName !== run.fontName || (hasLowerCase && previous.fontSize !== run.fontSize);
 }

@@ -63,7 +63,7 @@ export function createLine(properties: Partial<Line> & { text: string }): Line {
 }
 
 function joinWrappedText(text: string, continuation: string): string {
-  const isBrokenInsideWord = /\S[-–—/]$/.test(text);
+  const isBrokenInsideWord = /\S[-–—/]/.test(text.slice(-2));
   return `${text}${isBrokenInsideWord ? '' : ' '}${continuation}`;
 }
 

@@ -13,7 +13,7 @@ export interface NameVocabulary {
 
 /** Above an organization word's 1, because titles such as "Clinic Manager" have both. */
 const TITLE_WORD_SCORE = 1.5;
-const NAME_SEPARATOR = /, (?![^(]*\)|(?:inc|llc|llp|ltd|plc|co|corp|gmbh|s\.a|p\.c)\b)/i;
+const NAME_SEPARATOR = /, (?![^(]{0,200}\)|(?:inc|llc|llp|ltd|plc|co|corp|gmbh|s\.a|p\.c)\b)/i;
 
 /** Positive for text that reads as a title, negative for an organization. */
 function scoreName(name: string, { titleWord, organizationWord }: NameVocabulary): number {

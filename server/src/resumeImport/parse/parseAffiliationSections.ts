@@ -16,6 +16,8 @@ import {
 import { splitEntries } from './splitEntries.ts';
 import { DEGREE_WORD, JOB_TITLE_WORD, ORGANIZATION_WORD, SCHOOL_WORD } from './vocabulary.ts';
 
+/** A title and an organization. */
+const NAME_COUNT = 2;
 const JOB_VOCABULARY = { titleWord: JOB_TITLE_WORD, organizationWord: ORGANIZATION_WORD };
 const DEGREE_VOCABULARY = { titleWord: DEGREE_WORD, organizationWord: SCHOOL_WORD };
 const GRADE_LABEL = /^(?:c?gpa|grade|score)\b:?\s*/i;
@@ -35,7 +37,7 @@ function parseAffiliations(
   vocabulary: NameVocabulary,
   context: SectionContext,
 ): NamedEntry[] {
-  const entries = parseEntries(splitEntries(lines), context);
+  const entries = parseEntries(splitEntries(lines, NAME_COUNT), context);
   return assignNames(entries, vocabulary, context.resumeOrderScore).map(takeLocation);
 }
 
@@ -113,7 +115,7 @@ export function parseEducation(lines: Line[], context: SectionContext): Items<'e
 /** Positive when the jobs and degrees mostly put the title before the organization. */
 export function scoreResumeOrder(workLines: Line[], educationLines: Line[]): number {
   return (
-    scoreSectionOrder(splitEntries(workLines).map(parseEntry), JOB_VOCABULARY) +
-    scoreSectionOrder(splitEntries(educationLines).map(parseEntry), DEGREE_VOCABULARY)
+    scoreSectionOrder(splitEntries(workLines, NAME_COUNT).map(parseEntry), JOB_VOCABULARY) +
+    scoreSectionOrder(splitEntries(educationLines, NAME_COUNT).map(parseEntry), DEGREE_VOCABULARY)
   );
 }

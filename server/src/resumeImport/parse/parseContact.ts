@@ -20,6 +20,7 @@ const SOCIAL_PROFILE =
 const NON_ADDRESS =
   /[:@]|^\P{L}*$|^(linkedin|github|portfolio)$|\b(citizen|visa|years?|available|relocat\w+)\b/iu;
 const MAX_HEADLINE_LENGTH = 60;
+const MAX_DETAILS_LENGTH = 1000;
 const DOCUMENT_TITLE = /^(r[eé]sum[eé]|curriculum vitae|cv)$/i;
 
 function findPhone(text: string): string | undefined {
@@ -103,6 +104,7 @@ function addContactLine(text: string, basics: Basics): string[] {
     basics.summary = [basics.summary, replaceTabs(text)].filter(Boolean).join('\n');
     return [];
   }
+  if (text.length > MAX_DETAILS_LENGTH) return [text];
   const fields = splitFields(text)
     .flatMap(field => splitFields(takeContactDetails(field, basics)))
     .filter(field => !DOCUMENT_TITLE.test(field) && field.replace(FIELD_LABEL, '') !== '');

@@ -1,6 +1,6 @@
 import { replaceTabs, type Line } from '../extract/line.ts';
 import { findDateRange, type DateRange } from './dates.ts';
-import { hasEntryDate, isHeaderLine, isLinkLine } from './splitEntries.ts';
+import { hasEntryDate, isHeaderLine, isLinkLine, MAX_HEADER_LINE_COUNT } from './splitEntries.ts';
 import { isLocation, splitFields, WEB_ADDRESS } from './vocabulary.ts';
 
 /** The parts of a job, degree or other entry, before its names are told apart. */
@@ -13,8 +13,6 @@ export interface Entry {
   paragraphs: string[];
   bullets: string[];
 }
-
-const MAX_HEADER_LINE_COUNT = 5;
 
 /** Splits `Acme, Austin, TX` and `Acme (Remote)` into the name and the location. */
 function splitLocation(field: string): [name: string, location?: string] {

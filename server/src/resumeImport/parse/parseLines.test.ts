@@ -116,6 +116,11 @@ describe('jobs', () => {
     expect(parseJobs(`${JOB_HEADER}\nAchievements:\n• Led 4`)[0].highlights).toEqual(['Led 4']);
   });
 
+  it('reads a title that is emphasized below its date', () => {
+    const text = '**Acme**\n2019 - 2021\n\n**Nurse**\n• Led 4';
+    expect(parseJobs(text)).toMatchObject([{ name: 'Acme', position: 'Nurse', startDate: '2019' }]);
+  });
+
   it('orders an unknown title like the other jobs', () => {
     const text = 'Acme | Nurse | 2021\n• Led 4\nGlobex | Sommelier | 2019\n• Led 2';
     expect(parseJobs(text)[1]).toMatchObject({ name: 'Globex', position: 'Sommelier' });

@@ -45,7 +45,10 @@ export function parseLines(lines: Line[]): ParsedResume {
     .map(line => replaceTabs(line.text));
   const summary = [contact.basics.summary, ...summaryTexts].filter(Boolean).join('\n');
   const resume: JsonResume = { basics: { ...contact.basics, summary: summary || undefined } };
-  const unplacedTexts: UnplacedText[] = contact.unplacedTexts.map(text => ({ heading: '', text }));
+  const unplacedTexts: UnplacedText[] = contact.unplacedTexts.map(text => ({
+    heading: '',
+    text: replaceTabs(text),
+  }));
 
   const resumeOrderScore = scoreResumeOrder(
     listLines(sections, 'work'),

@@ -8,7 +8,7 @@ type Languages = NonNullable<JsonResume['languages']>;
 /** Keeps `Excel (pivot tables, macros)` in one piece. */
 function splitList(text: string): string[] {
   return text
-    .split(/(?:[,;|·•●▪]|\t)(?![^(]*\))/)
+    .split(/(?:[,;|·•●▪]|\t)(?![^(]{0,200}\))/)
     .map(item => item.trim())
     .filter(item => /[\p{L}\d]/u.test(item));
 }

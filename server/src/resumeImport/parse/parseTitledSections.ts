@@ -26,7 +26,7 @@ function isFlatList([first, ...otherLines]: Line[]): boolean {
 function parseTitledEntries(lines: Line[], context: SectionContext): Entry[] {
   const lineGroups = isFlatList(lines)
     ? lines.map(line => [{ ...line, isBullet: false }])
-    : splitEntries(lines);
+    : splitEntries(lines, 1);
   return parseEntries(lineGroups, context).map(entry =>
     entry.names.length > 0
       ? entry

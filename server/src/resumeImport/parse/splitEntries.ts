@@ -1,6 +1,8 @@
 import type { Line } from '../extract/line.ts';
 import { findDateRange } from './dates.ts';
-import { isProse, WEB_ADDRESS } from './vocabulary.ts';
+import { isLocation, isProse, splitFields, WEB_ADDRESS } from './vocabulary.ts';
+
+export const MAX_HEADER_LINE_COUNT = 5;
 
 /** "Highlights" and the like, which label the list below them. */
 const LIST_LABEL =
@@ -68,8 +70,20 @@ function unmarkHeaders(lines: Line[]): Line[] {
   });
 }
 
-/** Splits a section into its jobs, degrees or other entries. */
-export function splitEntries(sectionLines: Line[]): Line[][] {
+/** True while an entry has only header lines, with fewer than `nameCount` names among them. */
+function lacksNames(entry: Line[], nameCount: number): boolean {
+  if (entry.length >= MAX_HEADER_LINE_COUNT || !entry.every(isHeaderLine)) return false;
+  const fields = entry.flatMap(({ fieldText }) =>
+    splitFields(findDateRange(fieldText)?.remainder ?? fieldText),
+  );
+  return (
+    fields.filter(field => !isLocation(field)).flatMap(field => field.split(/, | at /)).length <
+    nameCount
+  );
+}
+
+/** Splits a section into entries that usually have `nameCount` names, such as a title and an employer. */
+export function splitEntries(sectionLines: Line[], nameCount: number): Line[][] {
   const contentLines = unmarkHeaders(sectionLines.filter(line => !isListLabel(line)));
   const [firstLine] = contentLines;
   if (!firstLine) return [];
@@ -85,7 +99,8 @@ export function splitEntries(sectionLines: Line[]): Line[][] {
   for (const [index, line] of lines.entries()) {
     const entry = entries.at(-1) ?? [];
     const previous = entry.at(-1);
-    const isHeaderComplete = entry.length > 1 || !datedStarts.has(index - 1);
+    const isHeaderComplete =
+      (entry.length > 1 || !datedStarts.has(index - 1)) && !lacksNames(entry, nameCount);
     const isStart =
       !previous ||
       datedStarts.has(index) ||

@@ -35,8 +35,9 @@ function findUncommonHeadings(lines: Line[], model: Line): Set<Line> {
   if (otherLines.length > similarLines.length / 2) return new Set();
 
   const firstHeadingIndex = lines.findIndex(findLineKind);
-  const isHeading = (line: Line): boolean => {
-    const index = lines.indexOf(line);
+  const candidates = new Set(otherLines);
+  const isHeading = (line: Line, index: number): boolean => {
+    if (!candidates.has(line)) return false;
     const isShort = line.text.split(' ').length <= MAX_HEADING_WORD_COUNT;
     if (index < Math.min(2, firstHeadingIndex) || !isShort || line.isBullet) return false;
     if (/[\d\t,|@]/.test(line.text) || findLineKind(lines[index - 1] ?? line)) return false;
@@ -46,7 +47,7 @@ function findUncommonHeadings(lines: Line[], model: Line): Set<Line> {
     const isLargerThanNext = line.fontSize > (lines[index + 1]?.fontSize ?? 0);
     return index > firstHeadingIndex && (isLargerThanNext || (line.hasGapBefore && !isNearDate));
   };
-  return new Set(otherLines.filter(isHeading));
+  return new Set(lines.filter(isHeading));
 }
 
 /** True for a heading word that labels a group: "Achievements" in a job, "Languages" in Skills. */

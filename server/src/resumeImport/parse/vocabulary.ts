@@ -39,7 +39,7 @@ export const PROFICIENCY_WORD = createWordPattern(`
   master proficient proficiency professional working mother [abc][12]
 `);
 
-export const EMAIL = /[\p{L}\d][\p{L}\d._%+'’-]*@[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/u;
+export const EMAIL = /[\p{L}\d][\p{L}\d._%+'’-]{0,63}@[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/u;
 const URL_TAIL = /(?:[^\s|,;()]|\([^\s()]*\))/.source;
 /** Without a scheme or a path, only common top-level domains count, so that `Node.js` does not. */
 export const WEB_ADDRESS = new RegExp(
