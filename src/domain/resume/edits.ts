@@ -51,6 +51,14 @@ export function setBulletText(
     item.bullets.splice(index + 1, 0, ...otherTexts.map(part => ({ id: createId(), text: part })));
 }
 
+/** The lines of `text` that are not blank, without their list markers. */
+export function splitLines(text: string): string[] {
+  return text
+    .split('\n')
+    .map(line => line.replace(LIST_MARKER, '').trim())
+    .filter(Boolean);
+}
+
 /** Splits at commas, semicolons and line breaks outside parentheses. */
 export function parseKeywords(text: string): string[] {
   return (text.match(KEYWORD) ?? []).map(keyword => keyword.trim()).filter(Boolean);

@@ -6,6 +6,7 @@ export interface ResumeParams {
   /** Changes the template of `resumeId`, or creates a resume without it. */
   TemplatePicker: { resumeId: string } | undefined;
   TemplatePreview: { templateId: ResumeTemplateId; resumeId: string | undefined };
+  ResumeImport: { templateId: ResumeTemplateId };
   ResumeEditor: { resumeId: string };
   ResumePreview: { resumeId: string };
   ResumeCheck: { resumeId: string };

@@ -1,3 +1,4 @@
+import { ResumeImportScreen } from '../../screens/resume/import/ResumeImportScreen';
 import { JobMatchScreen } from '../../screens/resume/jobMatch/JobMatchScreen';
 import { ResumeCheckScreen } from '../../screens/resume/ResumeCheckScreen';
 import { ResumeContactScreen } from '../../screens/resume/ResumeContactScreen';
@@ -18,6 +19,7 @@ export const resumeRoutes = (
       options={slideUpOptions}
     />
     <RootStack.Screen name="TemplatePreview" component={TemplatePreviewScreen} />
+    <RootStack.Screen name="ResumeImport" component={ResumeImportScreen} />
     <RootStack.Screen name="ResumeEditor" component={ResumeEditorScreen} />
     <RootStack.Screen name="ResumePreview" component={ResumePreviewScreen} />
     <RootStack.Screen name="ResumeCheck" component={ResumeCheckScreen} />

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSignedInDevice } from '../../../test/createTestDevice';
 import { buildPage } from '../../../test/httpStub';
 import { renderApp } from '../../../test/renderApp';
@@ -6,6 +6,7 @@ import { buildLongResume, buildResume } from '../../../test/resumeFactories';
 import { resumeRoutes } from '../../navigation/routes/resumeRoutes';
 import { deleteRecord, saveRecord } from '../../redux/records/writeRecords';
 import { selectResume } from '../../redux/resumes';
+import { DraftSheet } from './ai/DraftSheet';
 import { BulletField } from './editor/BulletField';
 
 async function openEditor(resume = buildResume(), name = 'ResumeEditor', params = {}) {
@@ -70,6 +71,27 @@ it('keeps an edit pulled from another device while the editor is open', async ()
   await act(() => sync.syncNow());
   await typeText(screen.getByLabelText('Bullet 1'), 'Led 4 nurses');
   expect(getResume().summary).toBe('Edited elsewhere');
+});
+
+it('keeps a summary that changed while its draft was being written', async () => {
+  const { handlers, store, getResume } = await openEditor();
+  const quota = { period: 'month', limit: 5, remaining: 4, resetsAt: '2027-02-01T00:00:00.000Z' };
+  handlers['POST /ai/summary'] = () => {
+    store.dispatch(saveRecord('resume', 'a', buildResume({ summary: 'Newer text' })));
+    return { data: { draft: { text: 'Late draft' }, quota } };
+  };
+  await act(async () => fireEvent.press(screen.getByLabelText('Write summary')));
+  fireEvent.press(await screen.findByLabelText('Use draft'));
+  await waitFor(() => expect(screen.UNSAFE_queryByType(DraftSheet) === null).toBe(true), {
+    timeout: 10_000,
+  });
+  expect(getResume().summary).toBe('Newer text');
+});
+
+it('shows no AI button on a read-only resume', async () => {
+  await openEditor(buildResume({ templateId: 'modern' }));
+  expect(screen.getByText('This resume is read-only')).toBeTruthy();
+  expect(screen.queryByLabelText(/Write summary|Improve/)).toBeNull();
 });
 
 it('says so when the open resume is deleted', async () => {

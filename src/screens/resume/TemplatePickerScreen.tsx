@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ListRow } from '../../components/ListRow';
 import { TEMPLATE_IDS } from '../../domain/resume/templates';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
@@ -44,6 +46,17 @@ export function TemplatePickerScreen({
         </>
       }
     >
+      {resumeId === undefined && (
+        <Card isList>
+          <ListRow
+            icon="file-import-outline"
+            tone="ai"
+            title={t('resume.import.entryTitle')}
+            subtitle={t('resume.import.entrySubtitle')}
+            onPress={() => navigation.navigate('ResumeImport', { templateId })}
+          />
+        </Card>
+      )}
       <View role="radiogroup" aria-label={t('resume.picker.title')} style={styles.grid}>
         {TEMPLATE_IDS.map(id => (
           <TemplateCard

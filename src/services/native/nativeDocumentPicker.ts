@@ -25,7 +25,13 @@ export const nativeDocumentPicker: DocumentPicker = {
       const [{ uri, name, size }] = await pick({
         type: [types.pdf, types.docx, types.json, types.plainText],
       });
-      return { name: name ?? '', sizeBytes: size, readBase64: () => readBase64(uri) };
+      // On iOS, keepLocalCopy moves the file, so a second read of `uri` would fail.
+      let content: string | undefined;
+      return {
+        name: name ?? '',
+        sizeBytes: size,
+        readBase64: async () => (content ??= await readBase64(uri)),
+      };
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
       throw error;

@@ -79,15 +79,18 @@ function groupSingleSkills(items: ResumeItem[], createId: CreateId): ResumeItem[
 function readItems(
   reader: ObjectReader,
   kind: ItemSectionKind,
-  { createId, isOwnExport }: { createId: CreateId; isOwnExport: boolean },
+  {
+    createId,
+    isOwnExport,
+    maxCount,
+  }: { createId: CreateId; isOwnExport: boolean; maxCount: number },
 ): ResumeItem[] {
   const mapping = SECTION_MAPPINGS[kind];
   const shorthandKey = mapping.textKeys.title?.[0] ?? 'name';
-  const readEntries = (maxCount: number): ResumeItem[] =>
-    reader.readObjects(mapping.key, { maxCount, shorthandKey }, entry =>
+  const readEntries = (maxEntryCount: number): ResumeItem[] =>
+    reader.readObjects(mapping.key, { maxCount: maxEntryCount, shorthandKey }, entry =>
       readItem(entry, mapping, createId),
     );
-  const maxCount = getMaxItemCount(kind);
   if (kind !== 'skills' || isOwnExport) return readEntries(maxCount);
 
   const groups = groupSingleSkills(readEntries(keywordCount), createId);
@@ -135,10 +138,15 @@ function readContact(reader: ObjectReader, createId: CreateId): ResumeContact {
 /**
  * Converts a parsed JSON Resume. Each value with content ends up in `resume` or in `omittedValues`.
  * Only the app's own export sets the name, template and paper size; they default otherwise.
+ * With a `maxJobCount` above the stored limit, the caller must drop the excess before saving.
  *
  * @throws TypeError when `source` is not an object.
  */
-export function readJsonResume(source: unknown, createId: CreateId): JsonResumeResult {
+export function readJsonResume(
+  source: unknown,
+  createId: CreateId,
+  { maxJobCount = getMaxItemCount('experience') } = {},
+): JsonResumeResult {
   if (!isObject(source)) throw new TypeError('source must be a JSON Resume object');
   const omittedValues: OmittedValue[] = [];
   const reader = new ObjectReader(source, omittedValues);
@@ -153,7 +161,8 @@ export function readJsonResume(source: unknown, createId: CreateId): JsonResumeR
     })),
   };
   for (const kind of ITEM_SECTION_KINDS) {
-    resume[kind] = readItems(reader, kind, { createId, isOwnExport: meta.success });
+    const maxCount = kind === 'experience' ? maxJobCount : getMaxItemCount(kind);
+    resume[kind] = readItems(reader, kind, { createId, maxCount, isOwnExport: meta.success });
     if (resume[kind].length > 0) insertSection(resume, createSection(kind));
   }
   reader.reportUnreadValues();

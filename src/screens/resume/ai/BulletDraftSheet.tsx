@@ -39,8 +39,12 @@ export function BulletDraftSheet({ target, onDismissed }: BulletDraftSheetProps)
   const isAskingForNumber = needsNumber && state.status === 'idle';
 
   function sendRequest(number: string): void {
-    setSuppliedNumber(number);
     if (item) void requestDraft(buildBulletFacts(item, original, number));
+  }
+
+  function skipNumber(): void {
+    setSuppliedNumber('');
+    sendRequest('');
   }
 
   const handleOpen = useEffectEvent(() => {
@@ -54,7 +58,7 @@ export function BulletDraftSheet({ target, onDismissed }: BulletDraftSheetProps)
         variant="secondary"
         label={t('resume.ai.number.skip')}
         isDisabled={!isOnline}
-        onPress={() => sendRequest('')}
+        onPress={skipNumber}
         style={buttonRowStyles.primary}
       />
       <Button

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { PageIntro } from '../../../components/layout/PageIntro';
+import { Screen } from '../../../components/layout/Screen';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { ListRow } from '../../../components/ListRow';
+import { DiscardPrompt } from '../../../components/modal/DiscardPrompt';
+import { listLongBullets } from '../../../domain/resume/import/longBullets';
+import { listDestinations } from '../../../domain/resume/import/placeText';
+import {
+  excludeJobs,
+  listExcessJobIds,
+  MAX_JOB_COUNT,
+  type ImportReview,
+} from '../../../domain/resume/import/review';
+import { ImportedContent } from './ImportedContent';
+import { JobChoiceCard } from './JobChoiceCard';
+import { LongBulletCard } from './LongBulletCard';
+import { PendingTextCard } from './PendingTextCard';
+import { SaveImportFooter } from './SaveImportFooter';
+import { useReviewEdits } from './useReviewEdits';
+
+export function ReviewStep({ initialReview }: { initialReview: ImportReview }): ReactNode {
+  const { t } = useTranslation();
+  const [review, editReview] = useReviewEdits(initialReview);
+  const [excludedJobIds, setExcludedJobIds] = useState(listExcessJobIds(initialReview.resume));
+  const { pendingTexts, acceptedBulletIds } = review;
+  const jobs = review.resume.experience;
+  const resume = excludeJobs(review.resume, excludedJobIds);
+  const excludedJobCount = jobs.length - resume.experience.length;
+  const longBullets = listLongBullets(resume).filter(({ id }) => !acceptedBulletIds.includes(id));
+  const hasJobChoice = jobs.length > MAX_JOB_COUNT || excludedJobCount > 0;
+  const issueCount = pendingTexts.length + longBullets.length + Number(hasJobChoice);
+  return (
+    <Screen
+      header={<ScreenHeader title={t('resume.review.title')} />}
+      footer={
+        <SaveImportFooter
+          resume={resume}
+          pendingTextCount={pendingTexts.length}
+          excludedJobCount={excludedJobCount}
+        />
+      }
+    >
+      <Card isList>
+        <ListRow
+          icon={issueCount > 0 ? 'file-alert-outline' : 'file-check-outline'}
+          tone={issueCount > 0 ? 'warning' : 'success'}
+          title={
+            issueCount > 0
+              ? t('resume.review.issues', { count: issueCount })
+              : t('resume.review.noIssues')
+          }
+          subtitle={t('resume.review.unsaved')}
+        />
+      </Card>
+      <PendingTextCard
+        pendingTexts={pendingTexts}
+        destinations={listDestinations(resume)}
+        editReview={editReview}
+      />
+      <LongBulletCard bullets={longBullets} editReview={editReview} />
+      {hasJobChoice && (
+        <JobChoiceCard jobs={jobs} excludedIds={excludedJobIds} onChange={setExcludedJobIds} />
+      )}
+      <PageIntro title={t('resume.review.contentTitle')} text={t('resume.review.contentText')} />
+      <ImportedContent resume={resume} />
+      <DiscardPrompt isDirty />
+    </Screen>
+  );
+}
