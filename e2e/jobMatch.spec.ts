@@ -32,7 +32,7 @@ test('a missing skill is added only after the user confirms having it', async ({
   await pressButton(page, 'Add Telemetry');
   await pressButton(page, 'No, leave it out');
   await pressButton(page, 'Add Phlebotomy');
-  await pressButton(page, 'Yes, add it');
+  await pressButton(page, 'Yes, I have it');
 
   await expect.poll(() => readScore(page)).toBeGreaterThan(firstScore);
   await expect
