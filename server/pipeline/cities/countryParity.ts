@@ -1,6 +1,7 @@
 import type { City } from '../../src/dataset/files/cities.ts';
 import type { Currency } from '../../src/dataset/files/currencies.ts';
 import type { AnnualSeries, CountryPrices } from '../sources/worldBankPrices.ts';
+import { EURO_CONVERSION_RATES } from '../wages/countries/retiredCurrencies.ts';
 
 export type Parity = Omit<NonNullable<City['priceParity']>, 'value'> & { value: number };
 
@@ -12,7 +13,10 @@ const MAX_PROJECTED_YEARS = 2.5;
 /** Tighter than the smallest redenomination, 1.96 leva to the euro. */
 const MAX_PRICE_LEVEL_RATIO = 1.7;
 /** Units of the retired currency per euro, by ISO2 code. */
-const RETIRED_CURRENCY_RATES: Record<string, number> = { BG: 1.95583, HR: 7.5345 };
+const RETIRED_CURRENCY_RATES: Partial<Record<string, number>> = {
+  BG: EURO_CONVERSION_RATES.BGN,
+  HR: EURO_CONVERSION_RATES.HRK,
+};
 
 function findLatest(series: AnnualSeries): { year: number; value: number } | undefined {
   const year = Math.max(...series.keys());

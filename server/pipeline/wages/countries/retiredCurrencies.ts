@@ -1,5 +1,5 @@
 /** The irrevocable conversion rates, in units per euro. */
-const EURO_CONVERSION_RATES: Record<string, number> = { BGN: 1.95583, HRK: 7.5345 };
+export const EURO_CONVERSION_RATES: Record<string, number> = { BGN: 1.95583, HRK: 7.5345 };
 
 interface SourceAmount {
   amount: number;
