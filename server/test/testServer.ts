@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pg from 'pg';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { createDevConfig } from '../dev/devConfig.ts';
@@ -11,11 +12,23 @@ import { startServer, type RunningServer } from '../src/startServer.ts';
 
 export const createEmail = () => `${randomUUID()}@example.com`;
 
+async function runSql(databaseUrl: string, sql: string) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(sql);
+  await client.end();
+}
+
 /** Runs one server on its own database and SMTP inbox for the calling test file. */
 export function useTestServer({
   environment = {},
   overrides = {},
-}: { environment?: Record<string, string>; overrides?: Partial<Dependencies> } = {}) {
+  initialSql,
+}: {
+  environment?: Record<string, string>;
+  overrides?: Partial<Dependencies>;
+  initialSql?: string;
+} = {}) {
   let clockOffsetMs = 0;
   let inbox: LocalInbox;
   let server: RunningServer;
@@ -25,6 +38,7 @@ export function useTestServer({
   beforeAll(async () => {
     const database = await createTemporaryDatabase();
     dropDatabase = database.drop;
+    if (initialSql) await runSql(database.url, initialSql);
     inbox = await startLocalInbox();
     const config = createDevConfig({
       DATABASE_URL: database.url,
