@@ -21,8 +21,11 @@ export async function exhaustAiQuota({ email, client }: { email: string; client:
   await setAiBehavior(email);
   const facts = { bullet: 'Led team', role: 'Designer', org: 'Acme', suppliedNumber: null };
   const draftCount = await getRemainingDraftCount(client);
-  for (let index = 0; index < draftCount; index++)
-    await client.post('/ai/bullet', { requestId: randomUUID(), facts });
+  await Promise.all(
+    Array.from({ length: draftCount }, () =>
+      client.post('/ai/bullet', { requestId: randomUUID(), facts }),
+    ),
+  );
 }
 
 export const findDraftingStatus = (page: Page) => findText(page, 'Drafting…');

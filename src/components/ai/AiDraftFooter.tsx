@@ -26,10 +26,12 @@ export function AiDraftFooter({
   const isDrafting = state.status === 'drafting';
   return (
     <>
-      {isOnline || isDrafting ? (
-        <AiDraftStatus state={state} onCancel={onCancel} onRetry={onRequest} />
-      ) : (
+      {!isOnline && !isDrafting ? (
         <Notice tone="warning" icon="cloud-off-outline" message={t('common.errors.offline')} />
+      ) : (
+        state.status !== 'offline' && (
+          <AiDraftStatus state={state} onCancel={onCancel} onRetry={onRequest} />
+        )
       )}
       {!isDrafting && (
         <Button icon="creation" label={label} isDisabled={!isOnline} onPress={onRequest} />

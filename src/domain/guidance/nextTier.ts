@@ -29,7 +29,8 @@ export function findNextTier(dataset: Dataset, estimate: Estimate): NextTier | n
     nextLevel === level ? estimate.p75 : medians.find(row => row.level === nextLevel)?.median;
   if (!target) return null;
 
-  const targetPay = new Big(target).round();
+  // Scaling adds digits to a median, although the dataset has only three significant ones.
+  const targetPay = nextLevel === level ? new Big(target).round() : new Big(target).prec(3);
   const gap = targetPay.minus(estimate.currentBase ?? estimate.p50).round();
   return {
     level,

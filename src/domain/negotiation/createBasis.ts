@@ -1,6 +1,6 @@
 import type { Dataset, Estimate, Offer, ScriptBasis } from '../../api/generated';
 import { findCity } from '../city/cities';
-import { convertAmount, getCurrency } from '../money/currency';
+import { convertAmount, getCurrency, serializeAmount } from '../money/currency';
 
 /** The pay as the user entered it, in the currency in which it is paid. */
 function findCurrentPay(
@@ -47,7 +47,7 @@ export function createBasis(
     },
     offer: offer && !offer.isCurrentJob ? { company: offer.company, base: offer.base } : null,
     otherCityName: isOtherCity ? (findCity(dataset, offer.cityId)?.name ?? offer.company) : null,
-    currentPay: convertedPay?.amount.round(currency.minorUnitCount).toFixed() ?? null,
+    currentPay: convertedPay && serializeAmount(convertedPay.amount),
     rateDate: marketRate.rateDate ?? convertedPay?.rateDate ?? null,
   };
 }

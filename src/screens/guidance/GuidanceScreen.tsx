@@ -101,7 +101,12 @@ export function GuidanceScreen({ navigation, route }: RootScreenProps<'Guidance'
       }
     >
       <NextTierCard outlook={outlook} />
-      <StepsSection plan={plan} isDrafting={state.status === 'drafting'} onChange={setData} />
+      <StepsSection
+        plan={plan}
+        isDrafting={state.status === 'drafting'}
+        onRequest={() => void draftSteps()}
+        onChange={setData}
+      />
       <RelatedOccupationsCard outlook={outlook} />
       <DiscardPrompt isDirty={isDraft} />
     </Screen>
