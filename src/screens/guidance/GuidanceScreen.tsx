@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { draftGuidance } from '../../api/aiApi';
 import { AiDraftFooter } from '../../components/ai/AiDraftFooter';
 import { Button } from '../../components/Button';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { DiscardPrompt } from '../../components/modal/DiscardPrompt';
@@ -13,7 +13,6 @@ import { useServices } from '../../context/ServicesContext';
 import { buildGuidanceFacts, createOutlook } from '../../domain/guidance/createOutlook';
 import { useAiDraft } from '../../hooks/useAiDraft';
 import { useDataset } from '../../hooks/useDataset';
-import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useDraftRecord } from '../../hooks/useDraftRecord';
 import { useMoney } from '../../hooks/useMoney';
 import type { RootScreenProps } from '../../navigation/types';
@@ -23,7 +22,7 @@ import { NextTierCard } from './components/NextTierCard';
 import { RelatedOccupationsCard } from './components/RelatedOccupationsCard';
 import { StepsSection } from './components/StepsSection';
 
-export function GuidanceScreen({ navigation, route }: RootScreenProps<'Guidance'>): ReactNode {
+export function GuidanceScreen({ route }: RootScreenProps<'Guidance'>): ReactNode {
   const { estimateId } = route.params;
   const { t } = useTranslation();
   const { getCurrentTime } = useServices();
@@ -32,7 +31,6 @@ export function GuidanceScreen({ navigation, route }: RootScreenProps<'Guidance'
   const estimate = useAppSelector(state => selectRecord(state, 'estimate', estimateId)?.data);
   const { data: plan, isDraft, setData, saveDraft } = useDraftRecord('guidance', estimateId);
   const { state, requestDraft, resetDraft } = useAiDraft(draftGuidance);
-  const deletePlan = useDeleteWithUndo('guidance', t('guidance.deleted'));
   const currentOutlook = useMemo(
     () =>
       estimate &&
@@ -72,14 +70,7 @@ export function GuidanceScreen({ navigation, route }: RootScreenProps<'Guidance'
   }
 
   const deleteButton = (
-    <IconButton
-      icon="trash-can-outline"
-      accessibilityLabel={t('common.delete')}
-      onPress={() => {
-        navigation.goBack();
-        deletePlan(estimateId);
-      }}
-    />
+    <DeleteRecordButton type="guidance" id={estimateId} message={t('guidance.deleted')} />
   );
 
   return (

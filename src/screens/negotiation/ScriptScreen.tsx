@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { DiscardPrompt } from '../../components/modal/DiscardPrompt';
 import { showToast } from '../../components/ToastHost';
 import { useServices } from '../../context/ServicesContext';
 import { changeAnchor, formatScript } from '../../domain/negotiation/scriptText';
-import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useDraftRecord } from '../../hooks/useDraftRecord';
 import { useMoney } from '../../hooks/useMoney';
 import type { RootScreenProps } from '../../navigation/types';
@@ -18,13 +17,12 @@ import { AnchorCard } from './components/AnchorCard';
 import { BasisCard } from './components/BasisCard';
 import { SectionsCard } from './components/SectionsCard';
 
-export function ScriptScreen({ navigation, route }: RootScreenProps<'Script'>): ReactNode {
+export function ScriptScreen({ route }: RootScreenProps<'Script'>): ReactNode {
   const { scriptId, draft } = route.params;
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const money = useMoney();
   const { data: script, isDraft, setData, saveDraft } = useDraftRecord('script', scriptId, draft);
-  const deleteScript = useDeleteWithUndo('script', t('negotiation.deleted'));
 
   if (!script) {
     return (
@@ -49,14 +47,7 @@ export function ScriptScreen({ navigation, route }: RootScreenProps<'Script'>): 
   }
 
   const deleteButton = (
-    <IconButton
-      icon="trash-can-outline"
-      accessibilityLabel={t('common.delete')}
-      onPress={() => {
-        navigation.goBack();
-        deleteScript(scriptId);
-      }}
-    />
+    <DeleteRecordButton type="script" id={scriptId} message={t('negotiation.deleted')} />
   );
 
   return (
