@@ -1,17 +1,15 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { Estimate } from '../api/generated';
 import { getLocalMonth } from '../domain/dates';
 import { selectPermissions } from './entitlement';
+import type { AppRecord } from './records/recordTypes';
 import { selectRecords, selectStoredRecord } from './records/selectors';
 import { saveRecord } from './records/writeRecords';
 import type { AppThunk, RootState } from './store';
 
 /** Newest first. */
-export const selectEstimates = createSelector(
-  [(state: RootState) => selectRecords(state, 'estimate')],
-  records =>
-    [...records].sort((left, right) => (left.data.createdAt < right.data.createdAt ? 1 : -1)),
-);
+export function selectEstimates(state: RootState): AppRecord<'estimate'>[] {
+  return selectRecords(state, 'estimate');
+}
 
 /** Saves the estimate and counts it once against the free quota. Returns false when the quota is used up. */
 export function saveEstimate(id: string, estimate: Estimate): AppThunk<boolean> {

@@ -1,15 +1,13 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { Offer } from '../api/generated';
+import type { AppRecord } from './records/recordTypes';
 import { selectRecords } from './records/selectors';
 import { saveRecord } from './records/writeRecords';
 import type { AppThunk, RootState } from './store';
 
 /** Newest first. */
-export const selectOffers = createSelector(
-  [(state: RootState) => selectRecords(state, 'offer')],
-  records =>
-    [...records].sort((left, right) => (left.data.createdAt < right.data.createdAt ? 1 : -1)),
-);
+export function selectOffers(state: RootState): AppRecord<'offer'>[] {
+  return selectRecords(state, 'offer');
+}
 
 export function createOffer(offer: Omit<Offer, 'createdAt'>): AppThunk {
   return (dispatch, _getState, { services }) => {

@@ -14,7 +14,7 @@ import { accountSlice } from './slice/accountSlice';
 import { aiQuotaSlice } from './slice/aiQuotaSlice';
 import { entitlementSlice } from './slice/entitlementSlice';
 import { preferencesSlice } from './slice/preferencesSlice';
-import { createRecordsState, isRecordsAction, recordsSlice } from './slice/recordsSlice';
+import { createRecordsState, isRecordsAction, reduceRecords } from './slice/recordsSlice';
 import { statusSlice } from './slice/statusSlice';
 import type { AccountStorage } from './storage/AccountStorage';
 import type { StoredState } from './storage/loadStoredState';
@@ -25,8 +25,8 @@ const rootReducer = combineSlices(
   aiQuotaSlice,
   entitlementSlice,
   preferencesSlice,
-  recordsSlice,
   statusSlice,
+  { records: reduceRecords },
 );
 
 export interface ThunkContext {

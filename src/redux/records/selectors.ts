@@ -1,30 +1,8 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import * as v from 'valibot';
 import type { RootState } from '../store';
-import {
-  schemaByRecordType,
-  type AppRecord,
-  type RecordType,
-  type StoredRecord,
-} from './recordTypes';
+import { isAppRecord } from './isAppRecord';
+import type { AppRecord, RecordType, StoredRecord } from './recordTypes';
 
-const NO_RECORDS: Record<string, StoredRecord> = {};
-
-const isValidData = weakMapMemoize((data: object, type: RecordType) =>
-  v.is(schemaByRecordType[type], data),
-);
-
-function isAppRecord<TType extends RecordType>(
-  record: StoredRecord,
-  type: TType,
-): record is AppRecord<TType> {
-  return record.data !== null && isValidData(record.data, type);
-}
-
-const listAppRecords = weakMapMemoize(
-  <TType extends RecordType>(recordsById: Record<string, StoredRecord>, type: TType) =>
-    Object.values(recordsById).filter(record => isAppRecord(record, type)),
-);
+const NO_RECORDS: StoredRecord[] = [];
 
 export function selectStoredRecord(
   state: RootState,
@@ -47,15 +25,15 @@ export function selectRecord<TType extends RecordType>(
   id: string,
 ): AppRecord<TType> | undefined {
   const record = selectStoredRecord(state, type, id);
-  return record && isAppRecord(record, type) ? record : undefined;
+  return isAppRecord(record) ? (record as AppRecord<TType>) : undefined;
 }
 
-/** Unordered, and the same array until a record of `type` changes. */
+/** Newest first, and the same array until a record of `type` changes. */
 export function selectRecords<TType extends RecordType>(
   state: RootState,
   type: TType,
 ): AppRecord<TType>[] {
-  return listAppRecords(state.records.byType[type] ?? NO_RECORDS, type);
+  return (state.records.listByType[type] ?? NO_RECORDS) as AppRecord<TType>[];
 }
 
 export function selectUnsyncedRecords(
