@@ -1,4 +1,5 @@
 import type { City } from '../../api/generated';
+import { findFirstIndex } from '../findFirstIndex';
 
 export interface LocationMatch {
   city: City;
@@ -7,13 +8,19 @@ export interface LocationMatch {
   isTown: boolean;
 }
 
-/** Each text holds every location's keys followed by `#` and its index in `cities`, so that one native scan searches them all. */
-export interface LocationIndex {
+/** The keys of `cities` in one text, with `|` around each key, so that one native scan searches them all. */
+interface KeyText {
+  text: string;
   cities: City[];
+  /** For each of `cities`, the offset in `text` of the `|` after its last key. */
+  endOffsets: number[];
+}
+
+export interface LocationIndex {
   /** The regions and countries. */
   areas: City[];
-  nameText: string;
-  townText: string;
+  names: KeyText;
+  towns: KeyText;
 }
 
 const indexCache = new WeakMap<City[], LocationIndex>();
@@ -22,39 +29,47 @@ export function getNameKeys(city: City): string {
   return city.nameKeys ?? `|${city.name.toLowerCase()}|`;
 }
 
+/** `getKeys` gives a city's keys with `|` between them but not around them. */
+function joinKeys(cities: City[], getKeys: (city: City) => string): KeyText {
+  const keyLists = cities.map(getKeys);
+  let offset = 0;
+  const endOffsets = keyLists.map(keys => (offset += keys.length + 1));
+  return { text: `|${keyLists.join('|')}|`, cities, endOffsets };
+}
+
 export function getLocationIndex(cities: City[]): LocationIndex {
   const cachedIndex = indexCache.get(cities);
   if (cachedIndex) return cachedIndex;
-  const names: string[] = [];
-  const towns: string[] = [];
-  const areas: City[] = [];
-  cities.forEach((city, cityIndex) => {
-    names.push(`${getNameKeys(city)}#${cityIndex}`);
-    if (city.townKeys) towns.push(`${city.townKeys}#${cityIndex}`);
-    if (city.areaKind) areas.push(city);
-  });
-  const index = { cities, areas, nameText: names.join(''), townText: towns.join('') };
+  const names = joinKeys(cities, city => city.nameKeys?.slice(1, -1) ?? city.name);
+  const index = {
+    areas: cities.filter(city => city.areaKind),
+    names: { ...names, text: names.text.toLowerCase() },
+    towns: joinKeys(
+      cities.filter(city => city.townKeys),
+      city => city.townKeys?.slice(1, -1) ?? '',
+    ),
+  };
   indexCache.set(cities, index);
   return index;
 }
 
 function findMatches(
-  cities: City[],
-  text: string,
+  { text, cities, endOffsets }: KeyText,
   pattern: string,
   maxCount: number,
 ): { city: City; position: number }[] {
-  const matches = [];
+  const positions = [];
   for (
     let position = text.indexOf(pattern);
-    position >= 0 && matches.length < maxCount;
+    position >= 0 && positions.length < maxCount;
     position = text.indexOf(pattern, position + 1)
   ) {
-    const start = text.indexOf('#', position) + 1;
-    const city = cities[parseInt(text.slice(start, start + String(cities.length).length), 10)];
-    if (city) matches.push({ city, position });
+    positions.push(position);
   }
-  return matches;
+  return positions.flatMap(position => {
+    const city = cities[findFirstIndex(endOffsets, endOffset => endOffset > position)];
+    return city ? { city, position } : [];
+  });
 }
 
 export function toMatch(city: City): LocationMatch {
@@ -63,24 +78,24 @@ export function toMatch(city: City): LocationMatch {
 
 /** `pattern` is `|key|` for a whole name, `|key` for its start, or ` key` for the start of a later word. */
 export function matchNames(
-  { cities, nameText }: LocationIndex,
+  { names }: LocationIndex,
   pattern: string,
   maxCount = Infinity,
 ): LocationMatch[] {
-  return findMatches(cities, nameText, pattern, maxCount).map(({ city }) => toMatch(city));
+  return findMatches(names, pattern, maxCount).map(({ city }) => toMatch(city));
 }
 
 /** `pattern` is `|key,` for a whole name, or `|key` for its start. */
 export function matchTowns(
-  { cities, townText }: LocationIndex,
+  { towns }: LocationIndex,
   pattern: string,
   maxCount = Infinity,
 ): LocationMatch[] {
-  return findMatches(cities, townText, pattern, maxCount).map(({ city, position }) => ({
+  return findMatches(towns, pattern, maxCount).map(({ city, position }) => ({
     city,
-    regionCode: townText.slice(
-      townText.indexOf(',', position) + 1,
-      townText.indexOf('|', position + 1),
+    regionCode: towns.text.slice(
+      towns.text.indexOf(',', position) + 1,
+      towns.text.indexOf('|', position + 1),
     ),
     isTown: true,
   }));

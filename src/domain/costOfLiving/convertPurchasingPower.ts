@@ -44,6 +44,14 @@ export function convertPurchasingPower(
   };
 }
 
+/**
+ * Takes a result of `convertPurchasingPower` at `REFERENCE_PRICES` to `target` without another division,
+ * which is slow on Hermes. Rounding to the stored precision removes the first division's remainder.
+ */
+export function convertFromReferencePrices(amount: Big, target: PriceBasis): Big | null {
+  return target.priceParity && amount.times(target.priceParity.value).round(10);
+}
+
 /** The price level of `city` with `homeCity` at 100; null when a parity or rate is missing. */
 export function computePriceIndex(
   dataset: Pick<Dataset, 'currencies'>,

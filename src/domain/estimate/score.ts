@@ -17,7 +17,7 @@ export function computeScore(pay: BigSource, { p25, p50, p75, p90 }: Percentiles
     { start: p50, startRank: 50, width: new Big(p75).minus(p50), rankSpan: 25 },
     { start: p75, startRank: 75, width: new Big(p90).minus(p75), rankSpan: 15 },
   ].filter(segment => segment.width.gt(0));
-  const segment = segments.filter(({ start }) => amount.gte(start)).at(-1) ?? segments[0];
+  const segment = segments.filter(({ start }) => amount.gte(start)).pop() ?? segments[0];
   if (!segment) return amount.lt(p50) ? 0 : 100;
 
   let origin = { amount: segment.start, rank: segment.startRank };

@@ -31,12 +31,13 @@ const HEADING_PATTERNS: [SectionKind, RegExp][] = [
 ];
 
 const BOILERPLATE_SENTENCE =
-  /equal (?:employment )?opportunit|without regard to|reasonable (?:accommodation|adjustment)|affirmative action|e-verify|401\(?k|paid time off|dental,? (?:and )?vision|we offer|benefits include|privacy (?:notice|policy)|recruit(?:ment|ing) (?:process|type|pool|agenc|team|firm|compan|services)|(?:is|are) (?:currently |actively |now )?recruiting|flsa status|follow us|log ?in ?to|apply (?:through|via)/;
-const PREFERRED_SENTENCE = /preferred|a plus|a bonus|nice.to.have|desirable|an advantage|an asset/;
-const REQUIRED_SENTENCE = /required|must (?:have|hold|be)/;
+  /\b(?:equal (?:employment )?opportunit|without regard to|reasonable (?:accommodation|adjustment)|affirmative action|e-verify|401\(?k|paid time off|dental,? (?:and )?vision|we offer|benefits include|privacy (?:notice|policy)|recruit(?:ment|ing) (?:process|type|pool|agenc|team|firm|compan|services)|(?:is|are) (?:currently |actively |now )?recruiting|flsa status|follow us|log ?in ?to|apply (?:through|via))/;
+const PREFERRED_SENTENCE =
+  /\b(?:preferred|a plus|a bonus|nice.to.have|desirable|an advantage|an asset)/;
+const REQUIRED_SENTENCE = /\b(?:required|must (?:have|hold|be))/;
 /** Ends a boilerplate section that no known heading ends. */
 const ROLE_SENTENCE =
-  /we(?:'re| are) (?:looking|seeking|hiring)|is (?:looking for|seeking|hiring)|responsible for|ideal candidate|years(?: of)? experience (?:in|with|as)/;
+  /\b(?:we(?:'re| are) (?:looking|seeking|hiring)|is (?:looking for|seeking|hiring)|responsible for|ideal candidate|years(?: of)? experience (?:in|with|as))/;
 
 /** Reads a heading that fills `line` or precedes its colon. */
 function findHeadingKind(line: string): SectionKind | undefined {

@@ -79,6 +79,11 @@ describe('home city', () => {
     expect(offers[0]?.adjustedTotal?.toFixed()).toBe('70000');
   });
 
+  it('leaves a total in the home city unchanged', () => {
+    const { offers } = runComparison([berlinOffer], { homeCity: berlin });
+    expect(offers[0]?.adjustedTotal?.toFixed()).toBe('90000');
+  });
+
   it('reports the rate date only when a currency was converted', () => {
     expect(runComparison([chicagoOffer, berlinOffer]).rateDate).toBe('2026-12-30');
     expect(runComparison([chicagoOffer, newYorkOffer]).rateDate).toBeNull();

@@ -3,6 +3,7 @@ import type { City, Dataset, Offer } from '../../api/generated';
 import { findCity } from '../city/cities';
 import {
   computePriceIndex,
+  convertFromReferencePrices,
   convertPurchasingPower,
   REFERENCE_PRICES,
   type PurchasingPowerError,
@@ -64,11 +65,10 @@ export interface Comparison {
 function valueOffer(dataset: Dataset, { id, data: offer }: OfferRecord, home: City): ValuedOffer {
   const city = findCity(dataset, offer.cityId);
   const compensation = computeCompensation(offer);
-  const yearlyTotals = computeYearlyTotals(offer);
+  const yearlyTotals = computeYearlyTotals(offer, compensation);
   const localTotal = city && { amount: compensation.total, currency: offer.currency, city };
   const localFourYearTotal = localTotal && { ...localTotal, amount: sumAmounts(yearlyTotals) };
   const reference = localTotal && convertPurchasingPower(dataset, localTotal, REFERENCE_PRICES);
-  const adjusted = localTotal && convertPurchasingPower(dataset, localTotal, home);
   const adjustedFourYears =
     localFourYearTotal && convertPurchasingPower(dataset, localFourYearTotal, home);
   const converted = convertAmount(
@@ -86,7 +86,7 @@ function valueOffer(dataset: Dataset, { id, data: offer }: OfferRecord, home: Ci
     unrankedReason: reference ? (reference.error ?? null) : 'missingIndex',
     convertedTotal: converted?.amount ?? null,
     priceIndex: city ? computePriceIndex(dataset, city, home) : null,
-    adjustedTotal: adjusted?.amount ?? null,
+    adjustedTotal: reference?.amount ? convertFromReferencePrices(reference.amount, home) : null,
     adjustedFourYearTotal: adjustedFourYears?.amount ?? null,
     rateDates: [reference?.rateDate, converted?.rateDate],
   };
@@ -103,8 +103,9 @@ function rankOffers(offers: ValuedOffer[]): ComparedOffer[] {
     if (!purchasingPower || !maxPower) return { ...valued, rank: null, breakEvenBase: null };
     const roundedPower = purchasingPower.round(2);
     const rank = descendingPowers.findIndex(power => power.round(2).eq(roundedPower)) + 1;
+    if (rank === 1) return { ...valued, rank, breakEvenBase: null };
     const breakEvenTotal = compensation.total.times(maxPower).div(purchasingPower);
-    const breakEvenBase = rank === 1 ? null : computeBaseForTotal(offer, breakEvenTotal);
+    const breakEvenBase = computeBaseForTotal(offer, breakEvenTotal, compensation);
     return { ...valued, rank, breakEvenBase };
   });
 }

@@ -19,15 +19,17 @@ export function sumAmounts(amounts: BigSource[]): Big {
 export function computeCompensation(pay: AnnualPay): Compensation {
   const base = new Big(pay.base);
   const bonus =
-    pay.bonusType === 'percent' ? base.times(pay.bonusValue).div(100) : new Big(pay.bonusValue);
+    pay.bonusType === 'percent' ? base.times(pay.bonusValue).times(0.01) : new Big(pay.bonusValue);
   const equity = new Big(pay.equityAnnual);
   const perks = sumAmounts(pay.perks.map(perk => perk.value));
   return { base, bonus, equity, perks, total: sumAmounts([base, bonus, equity, perks]) };
 }
 
 /** Years 1 to 4, with the signing bonus in the first and equity as it vests. */
-export function computeYearlyTotals(offer: Offer): Big[] {
-  const { total, equity } = computeCompensation(offer);
+export function computeYearlyTotals(
+  offer: Offer,
+  { total, equity } = computeCompensation(offer),
+): Big[] {
   return VESTING_YEAR_INDEXES.map(yearIndex =>
     total
       .minus(equity)
@@ -37,8 +39,11 @@ export function computeYearlyTotals(offer: Offer): Big[] {
 }
 
 /** The base pay at which the annual total is `targetTotal`. A percent bonus grows with the base. */
-export function computeBaseForTotal(pay: AnnualPay, targetTotal: Big): Big {
-  const { bonus, equity, perks } = computeCompensation(pay);
+export function computeBaseForTotal(
+  pay: AnnualPay,
+  targetTotal: Big,
+  { bonus, equity, perks } = computeCompensation(pay),
+): Big {
   const baseAndBonus = targetTotal.minus(equity).minus(perks);
   return pay.bonusType === 'percent'
     ? baseAndBonus.times(100).div(new Big(pay.bonusValue).plus(100))

@@ -20,7 +20,7 @@ export function getVestingSchedule(vestingPercents: string[]): VestingSchedule {
 }
 
 export function getVestedAmount({ value, vestingPercents }: EquityGrant, yearIndex: number): Big {
-  return new Big(value).times(vestingPercents[yearIndex] ?? 0).div(100);
+  return new Big(value).times(vestingPercents[yearIndex] ?? 0).times(0.01);
 }
 
 /** The four-year average, which is the same for every schedule. */
