@@ -3,10 +3,12 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { execa } from 'execa';
-import type { Measurement } from './measurement';
+import { findMedian, type Measurement } from './measurement';
 
 const BENCHMARK_DIRECTORY = 'scripts/performance/benchmarks';
 const OUTPUT_DIRECTORY = 'build/performance';
+/** First use can be timed once per process, so each benchmark runs in several. */
+const PROCESS_COUNT = 5;
 const HERMES_BY_PLATFORM: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermes',
   win32: 'win64-bin/hermes.exe',
@@ -18,38 +20,62 @@ const HERMES_PATH = join(
 
 const run = execa({ preferLocal: true, lines: true });
 
-/** Bundles with Metro and compiles to bytecode first, as a release build does. */
-async function runOnHermes(path: string): Promise<string[]> {
+/** Bundles with Metro and compiles to bytecode, as a release build does. Returns the bytecode's path. */
+async function compileForHermes(path: string): Promise<string> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const bundlePath = join(OUTPUT_DIRECTORY, `${basename(path, '.ts')}.js`);
   await run`react-native bundle --platform android --dev false --minify false --entry-file ${path} --bundle-output ${bundlePath}`;
   await run`${HERMES_PATH} -O -w -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
-  return (await run`${HERMES_PATH} ${bundlePath}.hbc`).stdout;
+  return `${bundlePath}.hbc`;
 }
 
-/** Runs a `*.hermes.ts` file on the Hermes VM and any other on Node, each in a new process. */
+/** Runs a `*.hermes.ts` file on the Hermes VM and any other on Node, and gives each row's median run. */
 async function runBenchmark(path: string): Promise<Measurement[]> {
-  const lines = path.endsWith('.hermes.ts')
-    ? await runOnHermes(path)
-    : (await run`tsx ${path}`).stdout;
-  return lines.map(line => JSON.parse(line) as Measurement);
+  const command = path.endsWith('.hermes.ts')
+    ? [HERMES_PATH, await compileForHermes(path)]
+    : ['tsx', path];
+  const measurements: Measurement[] = [];
+  for (let index = 0; index < PROCESS_COUNT; index += 1) {
+    const { stdout } = await run`${command}`;
+    if (stdout.length === 0) throw new Error(`${path} reported no measurement`);
+    measurements.push(...stdout.map(line => JSON.parse(line) as Measurement));
+  }
+  return [...new Set(measurements.map(({ name }) => name))].map(name =>
+    findMedian(
+      measurements.filter(measurement => measurement.name === name),
+      ({ value, baselineValue }) => value / baselineValue,
+    ),
+  );
 }
 
 function printLine([name = '', ...cells]: string[]): void {
   console.log(name.padEnd(44) + cells.map(cell => cell.padStart(14)).join(''));
 }
 
+function compareWithTarget({ value, baselineValue, target }: Measurement): {
+  cells: string[];
+  isMet: boolean;
+} {
+  if ('maxRatio' in target) {
+    const ratio = value / baselineValue;
+    const cells = [ratio.toFixed(2), `<= ${target.maxRatio.toFixed(1)}`];
+    return { cells, isMet: ratio <= target.maxRatio };
+  }
+  const speedup = baselineValue / value;
+  const cells = [`${speedup.toFixed(1)}x`, `>= ${target.minSpeedup}x`];
+  return { cells, isMet: speedup >= target.minSpeedup };
+}
+
 function printMeasurement(measurement: Measurement): void {
-  const { name, unit, value, baselineName, baselineValue, targetRatio } = measurement;
-  const ratio = baselineValue / value;
+  const { name, unit, value, baselineName, baselineValue } = measurement;
+  const { cells, isMet } = compareWithTarget(measurement);
   printLine([
     name,
     `${value.toFixed(2)} ${unit}`,
     baselineName,
     `${baselineValue.toFixed(2)} ${unit}`,
-    `${ratio.toFixed(1)}x`,
-    `${targetRatio}x`,
-    ratio >= targetRatio ? 'ok' : 'BELOW TARGET',
+    ...cells,
+    isMet ? 'ok' : 'BELOW TARGET',
   ]);
 }
 

@@ -2,13 +2,13 @@
 
 export interface Measurement {
   name: string;
-  unit: 'ms' | 'MB';
+  unit: 'ms' | 'us' | 'kB' | 'MB';
   value: number;
-  /** What `value` is compared with: another library, or a limit. */
+  /** What `value` is compared with: another library, a smaller input or a limit. */
   baselineName: string;
   baselineValue: number;
-  /** The least acceptable `baselineValue / value`. */
-  targetRatio: number;
+  /** The least acceptable `baselineValue / value`, or the greatest acceptable `value / baselineValue`. */
+  target: { minSpeedup: number } | { maxRatio: number };
 }
 
 /** Writes one JSON line, which main.mts reads. */
@@ -32,6 +32,14 @@ export function timeRepeated(run: () => unknown, minDuration = 15): number {
     callCount += 1;
   } while (Date.now() - startTime < minDuration);
   return (Date.now() - startTime) / callCount;
+}
+
+/** The item with the median `getValue`; of an even number of items, the upper middle one. */
+export function findMedian<TItem>(items: TItem[], getValue: (item: TItem) => number): TItem {
+  const sorted = [...items].sort((left, right) => getValue(left) - getValue(right));
+  const median = sorted[Math.floor(sorted.length / 2)];
+  if (median === undefined) throw new RangeError('items is empty');
+  return median;
 }
 
 export function computeP95(values: number[]): number {
