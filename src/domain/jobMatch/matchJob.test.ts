@@ -33,6 +33,10 @@ it('lets a sentence override its section', () => {
   expect(listMissingNames('Requirements\nFigma is a plus. SEO')).toEqual(['SEO', 'Figma']);
 });
 
+it('does not read "a plus" inside "data plus"', () => {
+  expect(listMissingNames('Requirements\nFigma data plus reports. SEO')).toEqual(['Figma', 'SEO']);
+});
+
 it('ranks general skills last', () => {
   expect(listMissingNames('Teamwork is required.\nYou run SEO.')).toEqual(['SEO', 'Teamwork']);
 });
