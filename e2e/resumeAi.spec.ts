@@ -48,6 +48,14 @@ test('Improve asks for a number, and the draft uses it', async ({ page }) => {
   await expect(findInput(page, 'Bullet 1')).toHaveValue(/^Led a team.*12 nurses/);
 });
 
+test('Improve shortens a bullet of over 200 characters', async ({ page }) => {
+  const bullet = `Trained 12 nurses${' and mentored their colleagues'.repeat(10)}`;
+  await openResume(page, { experience: [buildJob({ bullets: [bullet] })] });
+  await pressButton(page, 'Improve Bullet 1');
+  await pressButton(page, 'Use draft');
+  await expect(findInput(page, 'Bullet 1')).toHaveValue(/^Trained 12 nurses.{0,183}$/);
+});
+
 test('Undo keeps text that was typed after the draft', async ({ page }) => {
   await openResume(page);
   await pressButton(page, 'Improve Bullet 1');

@@ -62,7 +62,12 @@ function writeBullet({ bullet, org, suppliedNumber }: BulletFacts): TextDraft {
   if (suppliedNumber)
     text += /team$/i.test(action) ? ` of ${suppliedNumber}` : ` (${suppliedNumber})`;
   else if (!opening && org) text += ` at ${org}`;
-  return { text: text.length <= MAX_BULLET_LENGTH ? text : bullet };
+  return { text: text.length <= MAX_BULLET_LENGTH ? text : shortenBullet(bullet) };
+}
+
+function shortenBullet(bullet: string): string {
+  if (bullet.length <= MAX_BULLET_LENGTH) return bullet;
+  return bullet.slice(0, MAX_BULLET_LENGTH + 1).replace(/[,;]?\s+\S*$/, '');
 }
 
 function writeJustification(facts: ScriptFacts): string {

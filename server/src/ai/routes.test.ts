@@ -96,7 +96,7 @@ it.each([
 });
 
 it.each([
-  ['bullet', buildBulletFacts({ bullet: 'a'.repeat(201) }), 'facts.bullet'],
+  ['bullet', buildBulletFacts({ bullet: 'a'.repeat(601) }), 'facts.bullet'],
   ['bullet', buildBulletFacts({ bullet: 'jo@example.com' }), 'facts.bullet'],
   ['summary', buildSummaryFacts({ experience: [], education: [] }), 'facts'],
   ['script', buildScriptFacts({ anchor: 'as much as possible' }), 'facts.anchor'],

@@ -3,6 +3,8 @@ import { Level, Timestamp } from '../http/schemas.ts';
 import { removeContactDetails } from './contactDetails.ts';
 
 export const MAX_BULLET_LENGTH = 200;
+/** A bullet to improve may exceed `MAX_BULLET_LENGTH`, because its draft shortens it. */
+const MAX_ORIGINAL_BULLET_LENGTH = 600;
 export const MAX_SUMMARY_LENGTH = 600;
 export const MAX_SECTION_LENGTH = 800;
 export const MAX_STEP_LENGTH = 240;
@@ -59,7 +61,7 @@ export type SummaryFacts = v.InferOutput<typeof SummaryFacts>;
 
 export const BulletFacts = v.object({
   bullet: v.pipe(
-    Bullet,
+    defineUserText(MAX_ORIGINAL_BULLET_LENGTH),
     v.check(text => text !== '', 'must contain text other than contact details'),
   ),
   role: Name,
