@@ -49,7 +49,7 @@ test('unplaced text, a long bullet and a 16th job are resolved before saving', a
   await expect(findButton(page, 'Save resume')).toBeDisabled();
   await page.getByRole('checkbox', { name: /Employer 15/ }).click();
   await pressButton(page, 'Save resume');
-  await expect(findText(page, /^1 piece of text .* 1 job /)).toBeVisible();
+  await expect(findText(page, /^1 piece of text .* 1 entry /)).toBeVisible();
   expect(await listServerRecords('resume')).toEqual([]);
 
   await pressButton(page, 'Save anyway');
@@ -58,6 +58,22 @@ test('unplaced text, a long bullet and a 16th job are resolved before saving', a
   expect(data.skills[0].keywords).toEqual(['Forklift safety']);
   expect(data.experience[0].bullets).toHaveLength(2);
   expect(data.experience[14].organization).toBe('Employer 16');
+});
+
+test('an import over the record limit is saved once an entry is unticked', async ({ page }) => {
+  const { listServerRecords } = await openImport(page);
+  const projects = Array(17).fill({ name: 'Survey', description: 'word '.repeat(1_900) });
+  await chooseFile(page, 'resume.json', JSON.stringify({ basics: { name: 'Zoë' }, projects }));
+  await expect(findButton(page, 'Save resume')).toBeDisabled();
+  await page
+    .getByRole('checkbox', { name: /^Survey/ })
+    .first()
+    .click();
+  await pressButton(page, 'Save resume');
+  await pressButton(page, 'Save anyway');
+  await expect
+    .poll(async () => (await listServerRecords('resume'))[0]?.data.projects.length)
+    .toBe(16);
 });
 
 test('the Paywall keeps the review when another device used the free resume', async ({ page }) => {

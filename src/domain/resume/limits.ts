@@ -1,4 +1,4 @@
-import type { Resume } from '../../api/generated';
+import type { Resume, ResumeItem } from '../../api/generated';
 import {
   vResume,
   vResumeContact,
@@ -31,8 +31,17 @@ export function getMaxItemCount(kind: ItemSectionKind): number {
   return (kind === 'experience' ? vResume.entries.experience : vResumeItems).pipe[1].requirement;
 }
 
+/** The number of characters that `value` adds to the record. */
+export function getStoredLength(value: Resume | ResumeItem): number {
+  return JSON.stringify(value).length;
+}
+
+export function getExcessLength(resume: Resume): number {
+  return Math.max(0, getStoredLength(resume) - MAX_JSON_LENGTH);
+}
+
 export function isTooLargeToSync(resume: Resume): boolean {
-  return JSON.stringify(resume).length > MAX_JSON_LENGTH;
+  return getExcessLength(resume) > 0;
 }
 
 /** Counts code points, so that an emoji is one character. */

@@ -47,6 +47,10 @@ export function getHeading({ kind, heading }: ResumeSection): string {
   return heading.trim() || DEFAULT_HEADINGS[kind];
 }
 
+export function listItems(resume: Resume): ResumeItem[] {
+  return ITEM_SECTION_KINDS.flatMap(kind => resume[kind]);
+}
+
 export function createItem(id: string): ResumeItem {
   return {
     id,

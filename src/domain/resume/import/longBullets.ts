@@ -1,7 +1,7 @@
 import type { Resume, ResumeBullet, ResumeItem } from '../../../api/generated';
 import { splitLines } from '../edits';
 import { isLongerThan, MAX_BULLET_LENGTH } from '../limits';
-import { ITEM_SECTION_KINDS } from '../sections';
+import { listItems } from '../sections';
 
 export interface LongBullet extends ResumeBullet {
   item: ResumeItem;
@@ -9,10 +9,6 @@ export interface LongBullet extends ResumeBullet {
 
 /** Requires a word of four letters or a figure before a full stop, which excludes "Inc." and "U.S.". */
 const SENTENCE_END = /((?:[a-z]{4}|[\d%)])[.!?])\s+(?=[A-ZÀ-Þ])|;\s+/g;
-
-function listItems(resume: Resume): ResumeItem[] {
-  return ITEM_SECTION_KINDS.flatMap(kind => resume[kind]);
-}
 
 export function listLongBullets(resume: Resume): LongBullet[] {
   return listItems(resume).flatMap(item =>

@@ -1,9 +1,16 @@
 import { buildJob, buildResume } from '../../../../test/resumeFactories';
 import { writeJsonResume } from '../jsonResume/writeJsonResume';
+import { isTooLargeToSync } from '../limits';
 import { renderPlainText } from '../render/renderPlainText';
 import { listLongBullets, replaceBullet, separateSentences } from './longBullets';
 import { listDestinations, placeText } from './placeText';
-import { createReview, isWithinStorageLimits, listExcessJobIds } from './review';
+import {
+  createReview,
+  excludeItems,
+  isWithinStorageLimits,
+  listChoosableItems,
+  listExcessJobIds,
+} from './review';
 
 let idCount = 0;
 const createId = () => `id-${(idCount += 1)}`;
@@ -35,6 +42,25 @@ describe('createReview', () => {
   it('keeps the settings of the app’s own export', () => {
     expect(buildReview(writeJsonResume(buildResume())).resume.name).toBe('Nurse resume');
   });
+});
+
+describe('an import over the record limit', () => {
+  const { resume } = buildReview({
+    work: [{ name: 'Acme' }],
+    projects: Array(17).fill({ name: 'Survey', description: 'x'.repeat(9_500) }),
+  });
+
+  it('offers the items of every section', () => {
+    expect(listChoosableItems(resume, [])).toEqual([...resume.experience, ...resume.projects]);
+  });
+
+  it('fits once an item is excluded', () => {
+    expect(isTooLargeToSync(excludeItems(resume, [resume.projects[0].id]))).toBe(false);
+  });
+});
+
+it('offers no choice of items for an import within the limits', () => {
+  expect(listChoosableItems(buildResume(), [])).toEqual([]);
 });
 
 describe('long bullets', () => {

@@ -4,9 +4,9 @@ import { vResume, vResumeItem } from '../../../api/generated/valibot.gen';
 import type { OmittedValue } from '../jsonResume/ObjectReader';
 import { readJsonResume } from '../jsonResume/readJsonResume';
 import { SECTION_MAPPINGS } from '../jsonResume/sectionMappings';
-import { getMaxItemCount } from '../limits';
+import { getMaxItemCount, isTooLargeToSync } from '../limits';
 import { joinTexts } from '../render/buildOutline';
-import { DEFAULT_HEADINGS, ITEM_SECTION_KINDS } from '../sections';
+import { DEFAULT_HEADINGS, ITEM_SECTION_KINDS, listItems } from '../sections';
 
 /** Text of the imported file that the resume does not hold yet. */
 export interface PendingText {
@@ -70,11 +70,21 @@ export function listExcessJobIds(resume: Resume): string[] {
   return resume.experience.slice(MAX_JOB_COUNT).map(job => job.id);
 }
 
-export function excludeJobs(resume: Resume, jobIds: string[]): Resume {
-  return { ...resume, experience: resume.experience.filter(job => !jobIds.includes(job.id)) };
+export function excludeItems(resume: Resume, itemIds: string[]): Resume {
+  const result = { ...resume };
+  for (const kind of ITEM_SECTION_KINDS)
+    result[kind] = resume[kind].filter(item => !itemIds.includes(item.id));
+  return result;
 }
 
-/** Checks every bound of the record except the number of jobs, which the user settles last. */
+/** The items that the user chooses among. Empty when `resume` can be stored whole and none is excluded. */
+export function listChoosableItems(resume: Resume, excludedIds: string[]): ResumeItem[] {
+  if (isTooLargeToSync(resume)) return listItems(resume);
+  const jobs = resume.experience.length > MAX_JOB_COUNT ? resume.experience : [];
+  return listItems(resume).filter(item => jobs.includes(item) || excludedIds.includes(item.id));
+}
+
+/** Checks every bound of the record except its size and the number of jobs, which the user settles last. */
 export function isWithinStorageLimits(resume: Resume): boolean {
   return (
     v.is(vResume, { ...resume, experience: [] }) && v.is(v.array(vResumeItem), resume.experience)

@@ -9,13 +9,13 @@ import { DiscardPrompt } from '../../../components/modal/DiscardPrompt';
 import { listLongBullets } from '../../../domain/resume/import/longBullets';
 import { listDestinations } from '../../../domain/resume/import/placeText';
 import {
-  excludeJobs,
+  excludeItems,
+  listChoosableItems,
   listExcessJobIds,
-  MAX_JOB_COUNT,
   type ImportReview,
 } from '../../../domain/resume/import/review';
 import { ImportedContent } from './ImportedContent';
-import { JobChoiceCard } from './JobChoiceCard';
+import { ItemChoiceCard } from './ItemChoiceCard';
 import { LongBulletCard } from './LongBulletCard';
 import { PendingTextCard } from './PendingTextCard';
 import { SaveImportFooter } from './SaveImportFooter';
@@ -24,14 +24,13 @@ import { useReviewEdits } from './useReviewEdits';
 export function ReviewStep({ initialReview }: { initialReview: ImportReview }): ReactNode {
   const { t } = useTranslation();
   const [review, editReview] = useReviewEdits(initialReview);
-  const [excludedJobIds, setExcludedJobIds] = useState(listExcessJobIds(initialReview.resume));
+  const [excludedIds, setExcludedIds] = useState(listExcessJobIds(initialReview.resume));
   const { pendingTexts, acceptedBulletIds } = review;
-  const jobs = review.resume.experience;
-  const resume = excludeJobs(review.resume, excludedJobIds);
-  const excludedJobCount = jobs.length - resume.experience.length;
+  const resume = excludeItems(review.resume, excludedIds);
+  const choosableItems = listChoosableItems(review.resume, excludedIds);
   const longBullets = listLongBullets(resume).filter(({ id }) => !acceptedBulletIds.includes(id));
-  const hasJobChoice = jobs.length > MAX_JOB_COUNT || excludedJobCount > 0;
-  const issueCount = pendingTexts.length + longBullets.length + Number(hasJobChoice);
+  const hasItemChoice = choosableItems.length > 0;
+  const issueCount = pendingTexts.length + longBullets.length + Number(hasItemChoice);
   return (
     <Screen
       header={<ScreenHeader title={t('resume.review.title')} />}
@@ -39,7 +38,7 @@ export function ReviewStep({ initialReview }: { initialReview: ImportReview }): 
         <SaveImportFooter
           resume={resume}
           pendingTextCount={pendingTexts.length}
-          excludedJobCount={excludedJobCount}
+          excludedItemCount={choosableItems.filter(({ id }) => excludedIds.includes(id)).length}
         />
       }
     >
@@ -61,8 +60,13 @@ export function ReviewStep({ initialReview }: { initialReview: ImportReview }): 
         editReview={editReview}
       />
       <LongBulletCard bullets={longBullets} editReview={editReview} />
-      {hasJobChoice && (
-        <JobChoiceCard jobs={jobs} excludedIds={excludedJobIds} onChange={setExcludedJobIds} />
+      {hasItemChoice && (
+        <ItemChoiceCard
+          resume={review.resume}
+          items={choosableItems}
+          excludedIds={excludedIds}
+          onChange={setExcludedIds}
+        />
       )}
       <PageIntro title={t('resume.review.contentTitle')} text={t('resume.review.contentText')} />
       <ImportedContent resume={resume} />

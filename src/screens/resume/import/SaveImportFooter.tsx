@@ -9,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { useServices } from '../../../context/ServicesContext';
 import { canUseTemplate } from '../../../domain/entitlement/resumeAccess';
 import { MAX_JOB_COUNT } from '../../../domain/resume/import/review';
+import { getExcessLength } from '../../../domain/resume/limits';
 import { joinTexts } from '../../../domain/resume/render/buildOutline';
 import { usePermissions } from '../../../hooks/usePermissions';
 import type { RootNavigation } from '../../../navigation/types';
@@ -19,14 +20,14 @@ import { useSaveFeedback } from '../hooks/useSaveFeedback';
 interface SaveImportFooterProps {
   resume: Resume;
   pendingTextCount: number;
-  excludedJobCount: number;
+  excludedItemCount: number;
 }
 
 /** Asks before leaving anything out. A refused save keeps the review open, beneath the Paywall. */
 export function SaveImportFooter({
   resume,
   pendingTextCount,
-  excludedJobCount,
+  excludedItemCount,
 }: SaveImportFooterProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
@@ -36,10 +37,11 @@ export function SaveImportFooter({
   const isTemplateLocked = !canUseTemplate(resume.templateId, usePermissions());
   const [prompt, setPrompt] = useState<'closed' | 'open' | 'confirmed'>('closed');
   const excessJobCount = resume.experience.length - MAX_JOB_COUNT;
+  const excessLength = getExcessLength(resume);
   const omissionText = joinTexts(
     [
       pendingTextCount > 0 ? t('resume.review.omit.texts', { count: pendingTextCount }) : '',
-      excludedJobCount > 0 ? t('resume.review.omit.jobs', { count: excludedJobCount }) : '',
+      excludedItemCount > 0 ? t('resume.review.omit.items', { count: excludedItemCount }) : '',
     ],
     ' ',
   );
@@ -68,9 +70,12 @@ export function SaveImportFooter({
       {excessJobCount > 0 && (
         <Notice tone="error" message={t('resume.review.jobs.excess', { count: excessJobCount })} />
       )}
+      {excessLength > 0 && (
+        <Notice tone="error" message={t('resume.review.size.excess', { count: excessLength })} />
+      )}
       <Button
         label={t('resume.review.save')}
-        isDisabled={excessJobCount > 0}
+        isDisabled={excessJobCount > 0 || excessLength > 0}
         onPress={() => (omissionText ? setPrompt('open') : saveResume())}
       />
       <ConfirmDialog
