@@ -90,6 +90,27 @@ test('an RN in Chicago paid by the hour gets a score offline', async ({ page }) 
   await expect(findGauge(page)).toBeVisible();
 });
 
+test('45 an hour is 93,600 a year in the profile, the estimate and the script', async ({
+  page,
+}) => {
+  const { listServerRecords } = await openSignedInApp(page, { dataset: buildFixtureDataset() });
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Profile/);
+  await findInput(page, 'Current base pay').fill('45');
+  await pressButton(page, 'Pay period: per year');
+  await pressButton(page, 'per hour');
+  await pressButton(page, 'Save profile');
+  await expect
+    .poll(async () => (await listServerRecords('profile'))[0].data.currentBase)
+    .toBe('93600');
+
+  await openTab(page, 'Home');
+  await runEstimate(page);
+  await expect(findText(page, 'You · $93.6k')).toBeVisible();
+  await pressButton(page, /^Negotiation script/);
+  await expect(findText(page, /raise on \$93,600/)).toBeVisible();
+});
+
 test('an estimate saved offline survives a restart and reaches a second device', async ({
   page,
   browser,

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
-import { buildJob } from '../test/resumeFactories';
+import { buildJob, buildResume } from '../test/resumeFactories';
 import {
   enterLatestCode,
   expect,
@@ -82,6 +82,22 @@ test('an edit made with an expired sign-in is exported, survives a restart and s
   const pushRequest = page.waitForRequest('**/sync/resume/a');
   await enterLatestCode(page, email);
   expect((await pushRequest).postData()).toContain('Hired 9 nurses');
+});
+
+test('a resume opened offline and closed online keeps another device’s edit', async ({ page }) => {
+  const { client, readServerResume } = await openResume(page);
+  await pressButton(page, 'Back');
+  await setBehavior(page, 'network', 'offline');
+  await findText(page, 'Nurse resume').click();
+  await expect(findInput(page, 'Summary')).toBeVisible();
+  const data = buildResume({ summary: 'Edited elsewhere' });
+  await client.put('/sync/resume/a', { data, updatedAt: new Date().toISOString() });
+
+  await setBehavior(page, 'network', 'online');
+  await pressButton(page, 'Back');
+  await findText(page, 'Nurse resume').click();
+  await expect(findInput(page, 'Summary')).toHaveValue('Edited elsewhere');
+  expect(await readServerResume()).toEqual(data);
 });
 
 test('dates, order and sections edited offline sync on reconnection', async ({ page }) => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test as baseTest, type Browser, type Page } from '@playwright/test';
+import type { AxiosInstance } from 'axios';
 import type { Behavior, StandInName } from '../../dev/behaviors';
 import { readLatestCode, seedAccount, type SeedRecord } from '../../dev/devServerClient';
-import type { Dataset } from '../../src/api/generated';
+import type { Dataset, PullRecordsResponse, SyncRecord } from '../../src/api/generated';
 import { buildProfile } from '../../test/factories';
 
 export { expect };
@@ -73,6 +74,12 @@ export async function signIn(page: Page, email: string) {
   await enterLatestCode(page, email);
 }
 
+async function pullAllRecords(client: AxiosInstance, since = 0): Promise<SyncRecord[]> {
+  const { data } = await client.get<PullRecordsResponse>('/sync', { params: { since } });
+  const laterRecords = data.hasMore ? await pullAllRecords(client, data.cursor) : [];
+  return [...data.records, ...laterRecords];
+}
+
 /** Seeds a new account, with a default profile unless `records` has one, and signs in to its Home tab. */
 export async function openSignedInApp(
   page: Page,
@@ -94,9 +101,7 @@ export async function openSignedInApp(
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   /** The server's existing records of `type`. */
   const listServerRecords = async (type: string) =>
-    (await client.get('/sync')).data.records.filter(
-      record => record.type === type && record.data !== null,
-    );
+    (await pullAllRecords(client)).filter(record => record.type === type && record.data !== null);
   return { email, client, listServerRecords };
 }
 
