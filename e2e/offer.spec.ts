@@ -70,7 +70,7 @@ test('125,000 at index 125 is 100,000 at index 100 @check-08', async ({ page }) 
   await expect(findColumns(page, 'Hudson').first()).toHaveAccessibleName(
     /Total \$125,000, Price level 125, At home prices \$100,000, Rank 2$/,
   );
-  await expect(findText(page, 'Lakeshore buys $15,000 more a year')).toBeVisible();
+  await expect(findText(page, 'Lakeshore is worth $15,000 more a year')).toBeVisible();
   await expect(findText(page, 'After cost of living, before tax')).toBeVisible();
   await expect(findText(page, '$143,750')).toBeVisible();
 });
@@ -87,7 +87,7 @@ test('a free user’s third column is locked and shows Pro @check-09', async ({ 
 
   const lockedColumn = findButton(page, 'Third is locked. Unlock with Pro');
   await expect(lockedColumn.getByText('Pro')).toBeVisible();
-  await expect(findText(page, 'First buys $10,000 more a year')).toBeVisible();
+  await expect(findText(page, 'First is worth $10,000 more a year')).toBeVisible();
   expect(await page.locator('body').ariaSnapshot()).not.toContain('777');
   await lockedColumn.click();
   await expect(findText(page, 'Worthdial Pro')).toBeVisible();
@@ -105,7 +105,7 @@ test('another home city changes the currency of the comparison', async ({ page }
   await expect(findText(page, /^Berlin: prices are for the wider region/)).toBeVisible();
 
   await chooseCity(page, 'Berlin', 'Home city');
-  await expect(findText(page, 'Spree buys €20,000 more a year')).toBeVisible();
+  await expect(findText(page, 'Spree is worth €20,000 more a year')).toBeVisible();
 });
 
 test('KRW 65,000,000 is the same in form, list and comparison', async ({ page }) => {
