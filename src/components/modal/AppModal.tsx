@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useHiddenCallbacks } from './useHiddenCallbacks';
 
 export interface ModalProps extends PropsWithChildren {
   isVisible: boolean;
@@ -25,13 +26,14 @@ export function AppModal({
   children,
 }: AppModalProps): ReactNode {
   const isSliding = !useReducedMotion() && position === 'bottom';
+  const hiddenCallbacks = useHiddenCallbacks(onHidden);
   return (
     <Modal
       aria-label={accessibilityLabel}
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...hiddenCallbacks}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={220}
@@ -41,7 +43,11 @@ export function AppModal({
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, styles[position]]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.container, styles[position]]}
+      >
         {children}
       </KeyboardAvoidingView>
     </Modal>
