@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radius, shadows, sizes, spacing } from '../theme';
@@ -11,7 +11,6 @@ import { Touchable } from './Touchable';
 /** Toasts render beneath an open modal, so show one after the modal closes. */
 export function showToast(message: string, action?: LabelledAction): void {
   Toast.show({
-    type: 'message',
     text1: message,
     props: { action },
     visibilityTime: action ? 7000 : 2500,
@@ -53,17 +52,26 @@ const toastConfig: ToastConfig = {
   message: (params: ToastConfigParams<{ action?: LabelledAction }>) => <MessageToast {...params} />,
 };
 
+/** The library's `avoidKeyboard` covers only iOS, and an edge-to-edge Android window does not resize. */
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
   return (
-    <Toast
-      config={toastConfig}
-      position="bottom"
-      bottomOffset={useTabBarClearance() + spacing.sm}
-    />
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View style={styles.overlay}>
+        <Toast
+          config={toastConfig}
+          type="message"
+          position="bottom"
+          avoidKeyboard={false}
+          bottomOffset={useTabBarClearance() + spacing.sm}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  overlay: { flex: 1, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -67,6 +67,8 @@ export function TabListScreen<TItem extends { id: string }>({
       {header}
       <FlashList
         {...listProps}
+        // Otherwise the list captures the first tap in a row's sheet while the keyboard is open.
+        keyboardShouldPersistTaps="handled"
         keyExtractor={item => item.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
