@@ -7,12 +7,14 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   align,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
@@ -20,6 +22,8 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      // The native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />
   );

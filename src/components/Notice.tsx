@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, sizes, spacing, tones, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -22,6 +23,7 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
   const colors = useColors();
   const { foreground, fill } = tones[tone];
   const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Icon
@@ -31,7 +33,7 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
       />
       <AppText
         role={isError ? 'alert' : undefined}
-        aria-live="polite"
+        aria-live={isError ? undefined : 'polite'}
         variant="caption"
         color={foreground}
         style={styles.message}

@@ -25,6 +25,7 @@ export function Skeleton({ height, width = '100%' }: SkeletonProps): ReactNode {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[

@@ -29,6 +29,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
 
 /** A control inside `SwipeToDelete`: the swipe cancels its press. */
 export function SwipeTouchable({
+  'aria-label': accessibilityLabel,
   style,
   ...pressableProps
 }: Omit<ComponentProps<typeof GesturePressable>, 'style' | 'role'> &
@@ -36,6 +37,8 @@ export function SwipeTouchable({
   return (
     <GesturePressable
       role="button"
+      // The native button of Gesture Handler ignores `aria-label`.
+      accessibilityLabel={accessibilityLabel}
       {...pressableProps}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -24,6 +25,7 @@ export function Field({
 }: PropsWithChildren<FieldProps>): ReactNode {
   const { t } = useTranslation();
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
