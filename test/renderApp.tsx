@@ -8,7 +8,7 @@ import { ServicesContext } from '../src/context/ServicesContext';
 import { i18n } from '../src/i18n';
 import { RootStack } from '../src/navigation/RootStack';
 
-const WINDOW_METRICS = {
+export const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };

@@ -7,6 +7,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { findCity } from '../../../domain/city/cities';
 import { FREE_LIMITS } from '../../../domain/entitlement/permissions';
 import { useDataset } from '../../../hooks/useDataset';
+import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectProfile } from '../../../redux/profile';
@@ -23,13 +24,13 @@ export function HomeHeader(): ReactNode {
   const dataset = useDataset();
   const profile = useAppSelector(selectProfile);
   const { remainingEstimateCount } = usePermissions();
+  const isFirstRender = useIsFirstRender();
+  const city = profile && !isFirstRender ? findCity(dataset, profile.cityId) : undefined;
   return (
     <TabHeader
       overlap={64}
       title={t(`home.greeting.${getPartOfDay(getCurrentTime())}`)}
-      subtitle={[profile?.title, profile && findCity(dataset, profile.cityId)?.name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={[profile?.title, city?.name].filter(Boolean).join(' · ')}
       action={
         remainingEstimateCount === null ? (
           <HeaderPill

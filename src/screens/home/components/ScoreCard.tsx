@@ -8,9 +8,13 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { PercentileBar } from '../../../components/charts/PercentileBar';
 import { ScoreGauge } from '../../../components/charts/ScoreGauge';
+import { Skeleton } from '../../../components/Skeleton';
 import { Touchable } from '../../../components/Touchable';
+import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import { useMoney } from '../../../hooks/useMoney';
 import { spacing } from '../../../theme';
+
+const SKELETON_HEIGHT = 246;
 
 export function ScoreCard({
   estimate,
@@ -21,6 +25,7 @@ export function ScoreCard({
 }): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
+  const isFirstRender = useIsFirstRender();
   const { score, band, currentBase, currency, title, cityName } = estimate;
 
   function describeGap(pay: string): string {
@@ -30,6 +35,7 @@ export function ScoreCard({
     return t(gap.gt(0) ? 'home.score.above' : 'home.score.below', values);
   }
 
+  if (isFirstRender) return <Skeleton height={SKELETON_HEIGHT} />;
   return (
     <Touchable accessibilityHint={t('home.score.open')} onPress={onPress}>
       <Card>
