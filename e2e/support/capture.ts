@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { emulateFontScale } from './emulateFontScale';
 
 const ANIMATION_TIMEOUT_MS = 450;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
@@ -26,7 +27,7 @@ export async function emulateSafeArea(page: Page) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 }
 
-/** Saves the current state in both colour schemes and checks its accessibility. A main screen is also saved 320 points wide. */
+/** Saves the current state in both colour schemes and checks its accessibility. A main screen is also saved 320 points wide and with 200% text. */
 export async function captureScreen(page: Page, name: string, { isMain = false } = {}) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
@@ -38,4 +39,7 @@ export async function captureScreen(page: Page, name: string, { isMain = false }
   await page.setViewportSize({ width: 320, height: 640 });
   await saveScreenshot(page, `${name}-320`);
   await page.setViewportSize(viewport);
+  const restoreFontScale = await emulateFontScale(page, 2);
+  await saveScreenshot(page, `${name}-text-200`);
+  await restoreFontScale();
 }

@@ -9,17 +9,22 @@ import { formatDate, formatMonth } from '../../../domain/dates';
 import { formatNumber } from '../../../domain/money/formatAmount';
 import { useDataset } from '../../../hooks/useDataset';
 import { useMoney } from '../../../hooks/useMoney';
-import { radius, spacing } from '../../../theme';
+import { FIXED_LAYOUT_MAX_FONT_SCALE, radius, spacing } from '../../../theme';
 
 function CountTile({ count, label }: { count: number; label: string }): ReactNode {
   const styles = useStyles();
   const { separators } = useMoney();
   return (
     <View accessible style={styles.tile}>
-      <AppText variant="title" color="link">
+      <AppText variant="title" color="link" maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>
         {formatNumber(count, 0, separators)}
       </AppText>
-      <AppText variant="caption" color="secondaryText" align="center">
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        align="center"
+        maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+      >
         {label}
       </AppText>
     </View>

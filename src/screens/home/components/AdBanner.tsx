@@ -72,6 +72,12 @@ export function AdBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  content: { flex: 1 },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+  },
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

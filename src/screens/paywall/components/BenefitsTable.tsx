@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText, type AppTextProps } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { FREE_LIMITS, PRO_AI_DRAFTS_PER_DAY } from '../../../domain/entitlement/permissions';
@@ -10,6 +10,13 @@ import { spacing } from '../../../theme';
 const BENEFITS = ['estimates', 'resumes', 'templates', 'comparison', 'aiDrafts', 'ads'] as const;
 const LIMITS = { ...FREE_LIMITS, proAiDraftsPerDay: PRO_AI_DRAFTS_PER_DAY };
 
+/** Above this scale, "Unlimited" is wider than its column. */
+const MAX_FONT_SCALE = 1.4;
+
+function Cell(props: AppTextProps): ReactNode {
+  return <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
+
 export function BenefitsTable(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -17,12 +24,12 @@ export function BenefitsTable(): ReactNode {
     <Card isList style={styles.table}>
       <View aria-hidden style={styles.row}>
         <View style={[styles.cell, styles.nameCell]} />
-        <AppText variant="caption" color="secondaryText" style={[styles.cell, styles.freeCell]}>
+        <Cell variant="caption" color="secondaryText" style={[styles.cell, styles.freeCell]}>
           {t('paywall.free')}
-        </AppText>
-        <AppText variant="captionStrong" color="link" style={[styles.cell, styles.proCell]}>
+        </Cell>
+        <Cell variant="captionStrong" color="link" style={[styles.cell, styles.proCell]}>
           {t('common.pro')}
-        </AppText>
+        </Cell>
       </View>
       {BENEFITS.map(benefit => {
         const name = t(`paywall.benefits.${benefit}.name`);
@@ -36,15 +43,15 @@ export function BenefitsTable(): ReactNode {
             aria-label={t('paywall.benefitSummary', { name, free, pro })}
             style={[styles.row, styles.bodyRow]}
           >
-            <AppText variant="caption" style={[styles.cell, styles.nameCell]}>
+            <Cell variant="caption" style={[styles.cell, styles.nameCell]}>
               {name}
-            </AppText>
-            <AppText variant="caption" color="secondaryText" style={[styles.cell, styles.freeCell]}>
+            </Cell>
+            <Cell variant="caption" color="secondaryText" style={[styles.cell, styles.freeCell]}>
               {free}
-            </AppText>
-            <AppText variant="captionStrong" style={[styles.cell, styles.proCell]}>
+            </Cell>
+            <Cell variant="captionStrong" style={[styles.cell, styles.proCell]}>
               {pro}
-            </AppText>
+            </Cell>
           </View>
         );
       })}
@@ -57,7 +64,7 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row' },
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
   cell: { paddingVertical: spacing.sm },
-  nameCell: { width: '43%', paddingLeft: spacing.gap },
+  nameCell: { width: '43%', paddingLeft: spacing.gap, paddingRight: spacing.xs },
   freeCell: { width: '27%', paddingRight: spacing.sm, textAlign: 'right' },
   proCell: {
     width: '30%',
