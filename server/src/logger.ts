@@ -1,5 +1,5 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 /** Allowlists: headers, query strings, bodies and SQL parameters can hold pay, codes or tokens. */
 export const logSerializers = {
@@ -15,6 +15,10 @@ export const logSerializers = {
   }),
 };
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+/** The default destination is asynchronous, so a request does not wait for its log line; pino flushes it at exit. */
+export function createLogger(
+  level: string,
+  destination: DestinationStream = createDestination({ sync: false }),
+): Logger {
   return pino({ level, serializers: logSerializers }, destination);
 }

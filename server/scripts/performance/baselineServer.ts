@@ -5,10 +5,11 @@ import pg from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { parseConfig } from '../../src/config.ts';
 import type { Caller } from '../../src/http/endpoint.ts';
+import { PAGE_DATA_EXPRESSION } from '../../src/sync/listRecords.ts';
 import { UPSERT_STATEMENT } from '../../src/sync/upsertRecord.ts';
 
-// The reference for the sync endpoints: the same authentication, rate limit and result on bare Express and pg,
-// without input validation, logging, security headers or page size limit.
+// The reference for the sync endpoints: the same authentication, rate limit and queries on bare Express and pg,
+// without input validation, logging or security headers.
 
 const config = parseConfig(process.env);
 const pool = new pg.Pool({ connectionString: config.DATABASE_URL, max: 10 });
@@ -64,7 +65,7 @@ express()
   })
   .get('/sync', async (request, response) => {
     const { rows } = await pool.query<{ revision: number }>(
-      `SELECT type, id, data, updated_at AS "updatedAt", revision FROM records
+      `SELECT type, id, ${PAGE_DATA_EXPRESSION} AS data, updated_at AS "updatedAt", revision FROM records
        WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT 200`,
       [await authorizeRequest(request), request.query.since],
     );

@@ -1,14 +1,32 @@
+import { webcrypto } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Dependencies } from '../dependencies.ts';
 import type { Caller } from '../http/endpoint.ts';
 
 type TokenKind = 'access' | 'refresh';
 
+const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+/** Importing a key costs more than using it, so each secret is imported once. */
+function getSigningKey(secret: string): Promise<webcrypto.CryptoKey> {
+  const key =
+    keysBySecret.get(secret) ??
+    webcrypto.subtle.importKey(
+      'raw',
+      Buffer.from(secret),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify'],
+    );
+  keysBySecret.set(secret, key);
+  return key;
+}
+
 function createToken(kind: TokenKind, { userId, sessionId }: Caller): SignJWT {
   return new SignJWT({ userId, sessionId }).setProtectedHeader({ alg: 'HS256' }).setAudience(kind);
 }
 
-export function signAccessToken(
+export async function signAccessToken(
   caller: Caller,
   { config, getCurrentTime }: Dependencies,
 ): Promise<string> {
@@ -17,19 +35,21 @@ export function signAccessToken(
   );
   return createToken('access', caller)
     .setExpirationTime(expiresAt)
-    .sign(Buffer.from(config.TOKEN_SECRET));
+    .sign(await getSigningKey(config.TOKEN_SECRET));
 }
 
 /**
  * Deterministic for a given `tokenId`. The expiry is stored in the session row, so that the signature
  * still identifies the user after the account and its rows are deleted.
  */
-export function signRefreshToken(
+export async function signRefreshToken(
   caller: Caller,
   tokenId: string,
   { config }: Dependencies,
 ): Promise<string> {
-  return createToken('refresh', caller).setJti(tokenId).sign(Buffer.from(config.TOKEN_SECRET));
+  return createToken('refresh', caller)
+    .setJti(tokenId)
+    .sign(await getSigningKey(config.TOKEN_SECRET));
 }
 
 /** Returns null for a forged, malformed or expired token. */
@@ -39,7 +59,7 @@ export async function verifyToken(
   { config, getCurrentTime }: Dependencies,
 ): Promise<Caller | null> {
   try {
-    const { payload } = await jwtVerify<Caller>(token, Buffer.from(config.TOKEN_SECRET), {
+    const { payload } = await jwtVerify<Caller>(token, await getSigningKey(config.TOKEN_SECRET), {
       algorithms: ['HS256'],
       audience: kind,
       currentDate: getCurrentTime(),

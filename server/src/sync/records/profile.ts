@@ -9,7 +9,11 @@ import {
   Skills,
 } from '../../http/schemas.ts';
 
+const CANONICAL_TIME_ZONES = new Set(Intl.supportedValuesOf('timeZone'));
+
+/** Constructing a formatter is slow, so only an alias, such as `Asia/Kolkata`, is checked that way. */
 function isKnownTimeZone(timeZone: string): boolean {
+  if (CANONICAL_TIME_ZONES.has(timeZone)) return true;
   try {
     new Intl.DateTimeFormat('en', { timeZone });
     return true;
