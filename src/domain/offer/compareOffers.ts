@@ -1,4 +1,4 @@
-import type Big from 'big.js';
+import Big from 'big.js';
 import type { City, Dataset, Offer } from '../../api/generated';
 import { findCity } from '../city/cities';
 import {
@@ -16,6 +16,10 @@ import {
   sumAmounts,
   type Compensation,
 } from './compensation';
+
+/** Divides to 6 decimal places instead of 20, because the time of a division grows with its digits. */
+const BreakEvenAmount = Big();
+BreakEvenAmount.DP = 6;
 
 export interface OfferRecord {
   id: string;
@@ -104,7 +108,9 @@ function rankOffers(offers: ValuedOffer[]): ComparedOffer[] {
     const roundedPower = purchasingPower.round(2);
     const rank = descendingPowers.findIndex(power => power.round(2).eq(roundedPower)) + 1;
     if (rank === 1) return { ...valued, rank, breakEvenBase: null };
-    const breakEvenTotal = compensation.total.times(maxPower).div(purchasingPower);
+    const breakEvenTotal = new BreakEvenAmount(compensation.total)
+      .times(maxPower)
+      .div(purchasingPower);
     const breakEvenBase = computeBaseForTotal(offer, breakEvenTotal, compensation);
     return { ...valued, rank, breakEvenBase };
   });
