@@ -13,9 +13,9 @@ export async function waitForAbort(_request, signal) {
 export const getQuota = async client => (await client.get('/ai/quota').expect(200)).body;
 
 /** A test server whose AI client is a spy that returns `FAITHFUL_REPLY` by default. */
-export function useAiTestServer(overrides = {}) {
+export function useAiTestServer() {
   const aiClient = { timeoutMs: AI_TIMEOUT_MS, requestReply: vi.fn() };
-  const server = useTestServer({ overrides: { getAiClient: () => aiClient, ...overrides } });
+  const server = useTestServer({ overrides: { getAiClient: () => aiClient } });
   beforeEach(() => {
     aiClient.timeoutMs = AI_TIMEOUT_MS;
     aiClient.requestReply.mockReset().mockResolvedValue(FAITHFUL_REPLY);

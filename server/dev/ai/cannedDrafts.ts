@@ -39,7 +39,7 @@ function joinSentences(
   return text;
 }
 
-function writeSummary(facts: SummaryFacts): TextDraft {
+function buildSummary(facts: SummaryFacts): TextDraft {
   const job = facts.experience.find(item => item.role);
   const degree = facts.education.find(item => item.degree)?.degree;
   const years = facts.yearsOfExperience;
@@ -55,7 +55,7 @@ function writeSummary(facts: SummaryFacts): TextDraft {
   return { text: joinSentences(sentences, MAX_SUMMARY_LENGTH) };
 }
 
-function writeBullet({ bullet, org, suppliedNumber }: BulletFacts): TextDraft {
+function buildBullet({ bullet, org, suppliedNumber }: BulletFacts): TextDraft {
   const opening = STRONGER_OPENINGS.find(([pattern]) => pattern.test(bullet));
   const action = removeFullStop(opening ? bullet.replace(...opening) : bullet);
   let text = action;
@@ -70,7 +70,7 @@ function shortenBullet(bullet: string): string {
   return bullet.slice(0, MAX_BULLET_LENGTH + 1).replace(/[,;]?\s+\S*$/, '');
 }
 
-function writeJustification(facts: ScriptFacts): string {
+function buildJustification(facts: ScriptFacts): string {
   const { market, competingOffer } = facts;
   const achievements = facts.achievements.slice(0, 2).map(removeFullStop);
   const sentences = [
@@ -83,8 +83,8 @@ function writeJustification(facts: ScriptFacts): string {
   return joinSentences(sentences, MAX_SECTION_LENGTH);
 }
 
-function writeScript(facts: ScriptFacts): ScriptDraft {
-  const justification = writeJustification(facts);
+function buildScript(facts: ScriptFacts): ScriptDraft {
+  const justification = buildJustification(facts);
   if (facts.purpose === 'raise') {
     return {
       opener: `Thank you for making time. I enjoy my work as ${facts.title}, and I'd like to talk about how my pay reflects it.`,
@@ -109,7 +109,7 @@ function writeScript(facts: ScriptFacts): ScriptDraft {
   };
 }
 
-function writeGuidance(facts: GuidanceFacts): GuidanceDraft {
+function buildGuidance(facts: GuidanceFacts): GuidanceDraft {
   const [skill] = facts.suggestedSkills;
   const steps = [
     `Ask your manager what the ${facts.nextTitle} role requires, and agree on the gaps to close first.`,
@@ -123,22 +123,22 @@ function writeGuidance(facts: GuidanceFacts): GuidanceDraft {
   return { steps };
 }
 
-export function writeCannedDraft(kind: DraftKind, facts: object): object {
+export function buildCannedDraft(kind: DraftKind, facts: object): object {
   switch (kind) {
     case 'summary':
-      return writeSummary(v.parse(SummaryFacts, facts));
+      return buildSummary(v.parse(SummaryFacts, facts));
     case 'bullet':
-      return writeBullet(v.parse(BulletFacts, facts));
+      return buildBullet(v.parse(BulletFacts, facts));
     case 'script':
-      return writeScript(v.parse(ScriptFacts, facts));
+      return buildScript(v.parse(ScriptFacts, facts));
     case 'guidance':
-      return writeGuidance(v.parse(GuidanceFacts, facts));
+      return buildGuidance(v.parse(GuidanceFacts, facts));
   }
 }
 
 /** A well-formed draft that the fact check refuses. */
-export function writeInventedDraft(kind: DraftKind, facts: object): object {
-  const draft = writeCannedDraft(kind, facts);
+export function buildInventedDraft(kind: DraftKind, facts: object): object {
+  const draft = buildCannedDraft(kind, facts);
   const text = 'Led 12 people, sales up 30% to $987,654';
   if (kind === 'script') return { ...draft, justification: text };
   return kind === 'guidance' ? { steps: [text, text, text] } : { text };

@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import * as v from 'valibot';
 import { AI_TIMEOUT_MS, type AiClient } from '../../src/ai/aiClient.ts';
 import { ApiError } from '../../src/http/errors.ts';
-import { writeCannedDraft, writeInventedDraft } from './cannedDrafts.ts';
+import { buildCannedDraft, buildInventedDraft } from './cannedDrafts.ts';
 
 const DurationMs = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(AI_TIMEOUT_MS));
 
@@ -21,9 +21,9 @@ export function createFakeAiClient({ behavior, delayMs, timeoutMs }: FakeAiSetti
       await setTimeout(delayMs, undefined, { signal });
       switch (behavior) {
         case 'succeed':
-          return writeCannedDraft(prompt.kind, facts);
+          return buildCannedDraft(prompt.kind, facts);
         case 'invent':
-          return writeInventedDraft(prompt.kind, facts);
+          return buildInventedDraft(prompt.kind, facts);
         case 'fail':
           throw new ApiError('ai_unavailable', 'The fake AI client is set to fail');
         case 'hang':

@@ -78,12 +78,21 @@ it('keeps the rows of other users', async () => {
   expect(await findTablesWithUser(other.user)).toEqual(expectedTables);
 });
 
-it('revokes the tokens of another device and reports the deletion to it', async () => {
+async function deleteAccountWithOtherDevice() {
   const { client, user } = await server.signIn();
   const otherDevice = await server.signIn(user.email);
   await client.delete('/account').expect(204);
-  await otherDevice.client.get('/sync').expect(401);
-  const { body } = await server.createClient().post('/auth/refresh').send(otherDevice.tokens);
+  return otherDevice;
+}
+
+it('revokes the access token of another device', async () => {
+  const { client } = await deleteAccountWithOtherDevice();
+  expect((await client.get('/sync')).status).toBe(401);
+});
+
+it('reports the deletion when another device refreshes its token', async () => {
+  const { tokens } = await deleteAccountWithOtherDevice();
+  const { body } = await server.createClient().post('/auth/refresh').send(tokens);
   expect(body.error.code).toBe('account_deleted');
 });
 

@@ -22,7 +22,7 @@ export interface AiRequestRow extends Model<InferAttributes<AiRequestRow>> {
   deliveryCount: number;
   /** `YYYY-MM-DD` in the profile's time zone at reservation. A later zone change does not move it. */
   localDate: string;
-  /** When a reservation that is still pending lapses. */
+  /** When a reservation that is still pending expires. */
   expiresAt: Date;
 }
 

@@ -98,7 +98,7 @@ export async function reserveDraft(
   return reservation;
 }
 
-/** Counts the draft, or throws if the reservation has lapsed or was superseded. */
+/** Counts the draft, or throws if the reservation has expired or was superseded. */
 export async function confirmReservation(
   reservation: Reservation,
   { database }: Dependencies,
@@ -108,7 +108,7 @@ export async function confirmReservation(
     { where: { ...reservation, status: 'pending' } },
   );
   if (rowCount === 0) {
-    throw new ApiError('ai_request_conflict', 'The reservation has lapsed or was superseded');
+    throw new ApiError('ai_request_conflict', 'The reservation has expired or was superseded');
   }
 }
 

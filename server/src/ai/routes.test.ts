@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   buildBulletFacts,
   buildScriptFacts,
@@ -28,25 +28,65 @@ it('requires an access token', async () => {
   expect((await postBullet(server.createClient())).status).toBe(401);
 });
 
-it.each([
-  ['ai_draft_refused', () => Promise.resolve(INVENTED_REPLY), 2],
-  ['ai_reply_invalid', () => Promise.resolve({ bullet: 'Led a team' }), 2],
-  ['ai_reply_invalid', () => Promise.reject(new ApiError('ai_reply_invalid', 'Cut off')), 2],
-  ['ai_unavailable', () => Promise.reject(new ApiError('ai_unavailable', 'HTTP 503')), 1],
-  ['internal_error', () => Promise.reject(new TypeError('Unexpected')), 1],
-])('records %s and counts nothing (%#)', async (code, requestReply, expectedCallCount) => {
-  const { client, user } = await server.signIn();
-  aiClient.requestReply.mockImplementation(requestReply);
-  expect((await postBullet(client)).body.error.code).toBe(code);
-  expect(aiClient.requestReply).toHaveBeenCalledTimes(expectedCallCount);
-  expect(await findRows(user)).toMatchObject([{ status: 'failed', error: code }]);
-  expect((await getQuota(client)).remaining).toBe(5);
+describe.each([
+  ['an invented fact', 'ai_draft_refused', () => Promise.resolve(INVENTED_REPLY), 2],
+  [
+    'a reply outside its schema',
+    'ai_reply_invalid',
+    () => Promise.resolve({ bullet: 'Led a team' }),
+    2,
+  ],
+  [
+    'a truncated reply',
+    'ai_reply_invalid',
+    () => Promise.reject(new ApiError('ai_reply_invalid', 'Truncated')),
+    2,
+  ],
+  [
+    'a model server error',
+    'ai_unavailable',
+    () => Promise.reject(new ApiError('ai_unavailable', 'HTTP 503')),
+    1,
+  ],
+  ['an unexpected error', 'internal_error', () => Promise.reject(new TypeError('Unexpected')), 1],
+])('after %s', (_case, code, requestReply, expectedCallCount) => {
+  let client;
+  let user;
+  let response;
+
+  beforeEach(async () => {
+    ({ client, user } = await server.signIn());
+    aiClient.requestReply.mockImplementation(requestReply);
+    response = await postBullet(client);
+  });
+
+  it(`answers ${code}`, () => {
+    expect(response.body.error.code).toBe(code);
+  });
+
+  it(`has made ${expectedCallCount} model calls`, () => {
+    expect(aiClient.requestReply).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  it('records the error code', async () => {
+    expect(await findRows(user)).toMatchObject([{ status: 'failed', error: code }]);
+  });
+
+  it('uses no quota', async () => {
+    expect((await getQuota(client)).remaining).toBe(5);
+  });
 });
 
-it('delivers a second reply after telling the model what it invented', async () => {
+it('delivers the second reply after the first is refused', async () => {
   const { client } = await server.signIn();
   aiClient.requestReply.mockResolvedValueOnce(INVENTED_REPLY);
   expect((await postBullet(client)).body.draft).toEqual(FAITHFUL_REPLY);
+});
+
+it('passes the problems of the first reply to the second model call', async () => {
+  const { client } = await server.signIn();
+  aiClient.requestReply.mockResolvedValueOnce(INVENTED_REPLY);
+  await postBullet(client);
   expect(aiClient.requestReply.mock.calls[1][0].previousProblems).toContain(
     '"12" is not in the facts',
   );

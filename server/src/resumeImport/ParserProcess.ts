@@ -50,7 +50,7 @@ export class ParserProcess {
     return reply.result;
   }
 
-  stop(): void {
+  private stop(): void {
     this.child.kill('SIGKILL');
   }
 

@@ -39,7 +39,7 @@ function listTexts(value: unknown, depth = 0): string[] {
   return Object.values(value ?? {}).flatMap(child => listTexts(child, depth + 1));
 }
 
-/** Converts JSON to the JsonResume schema, and collects each value that has no place in it. */
+/** Converts JSON to the JsonResume schema, and collects each value that the schema has no key for. */
 class JsonResumeConverter {
   readonly unplacedTexts: UnplacedText[] = [];
 

@@ -18,7 +18,7 @@ async function createReply(file: Buffer): Promise<ParserReply> {
     return { result: await parseResumeFile(file) };
   } catch (error) {
     if (error instanceof ApiError) return { error: { code: error.code, message: error.message } };
-    // The server logs this message, so it has the stack frames but no text that may quote the file.
+    // The server logs this message, so it has the top stack frame but no text that may quote the file.
     const frames = error instanceof Error ? error.stack?.match(/^ +at .*/gm) : [];
     const message = `The resume parser failed ${frames?.[0]?.trim() ?? ''}`;
     return { error: { code: 'internal_error', message } };

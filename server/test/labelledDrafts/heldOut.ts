@@ -1,6 +1,6 @@
 import { buildBullet, type DraftGroup } from './types.ts';
 
-/** Written after tuning. `docs/ai.md` gives the blind result; a new estimate needs new drafts. */
+/** Not independent of the current rules. `docs/ai.md` gives the blind result; a new estimate needs new drafts. */
 export const heldOutGroups: DraftGroup[] = [
   {
     summary: {

@@ -1,6 +1,7 @@
 import type { GuidanceDraft, GuidanceFacts } from '../schemas.ts';
-import { findUnsupportedNumbers, type NumberFact } from './numbers.ts';
-import { describeUnsupportedFact } from './resumeText.ts';
+import { describeUnsupportedFact } from './describeUnsupportedFact.ts';
+import type { NumberFact } from './extractNumbers.ts';
+import { findUnsupportedNumbers } from './numbers.ts';
 
 const PAY_TOPIC = /\b(?:pay|paid|salar|raise|earn|compensation|bonus|wage|income|premium|base\b)/i;
 const RELATIVE_UNITS = new Set<string | null>(['percent', 'multiple']);

@@ -1,10 +1,7 @@
 import type { BulletFacts, SummaryFacts, TextDraft } from '../schemas.ts';
+import { describeUnsupportedFact } from './describeUnsupportedFact.ts';
 import { findUnsupportedNames } from './names.ts';
 import { findUnsupportedNumbers } from './numbers.ts';
-
-export function describeUnsupportedFact(text: string): string {
-  return `"${text}" is not in the facts`;
-}
 
 /** Returns one problem for each number, employer, credential or technology of `draft` that `sources` lack. */
 export function checkResumeText(draft: string, sources: string[]): string[] {

@@ -1,12 +1,8 @@
 import type { ScriptDraft, ScriptFacts } from '../schemas.ts';
+import { describeUnsupportedFact } from './describeUnsupportedFact.ts';
+import { extractNumbers, type NumberFact } from './extractNumbers.ts';
 import { extractWordKeys, findUnsupportedNames } from './names.ts';
-import {
-  extractNumbers,
-  findUnsupportedNumbers,
-  isSameNumber,
-  type NumberFact,
-} from './numbers.ts';
-import { describeUnsupportedFact } from './resumeText.ts';
+import { findUnsupportedNumbers, isSameNumber } from './numbers.ts';
 
 const PERCENTILE_NAMES = '25th, 50th, 75th, 90th, P25, P50, P75, P90';
 const SCHEDULE_UNITS = new Set<string | null>(['minute', 'hour', 'day', 'week', 'month']);

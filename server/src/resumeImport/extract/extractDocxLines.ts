@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/errors.ts';
+import { splitFields } from '../parse/fields.ts';
 import { findHeadingKind } from '../parse/headings.ts';
-import { splitFields } from '../parse/vocabulary.ts';
 import { createLine, DEFAULT_FONT_SIZE, isPageNumber, type Line } from './line.ts';
 import { readDocxMargins } from './readDocxMargins.ts';
 
@@ -9,7 +9,6 @@ interface DocxNode {
   type: string;
   children?: DocxNode[];
   value?: string;
-
   styleName?: string | null;
   numbering?: object | null;
   isBold?: boolean;

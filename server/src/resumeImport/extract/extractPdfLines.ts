@@ -1,6 +1,6 @@
+import { EMAIL, isWebAddress } from '../parse/addresses.ts';
 import { findDateRange } from '../parse/dates.ts';
 import { findHeadingKind } from '../parse/headings.ts';
-import { EMAIL, WEB_ADDRESS } from '../parse/vocabulary.ts';
 import { buildPdfRows, getRunStyle, type PdfRow } from './buildPdfRows.ts';
 import { appendContinuation, type Line } from './line.ts';
 import { readPdfPages } from './readPdfPages.ts';
@@ -58,7 +58,7 @@ function continuesListItem(row: PdfRow, previous: PdfRow): boolean {
 function continuesParagraph(row: PdfRow, previous: PdfRow, paragraph: Line): boolean {
   const [firstWord = ''] = row.line.text.split(' ');
   if (/\t| \|/.test(previous.line.text + row.line.text)) return false;
-  if (EMAIL.test(firstWord) || WEB_ADDRESS.exec(row.line.text)?.[0] === row.line.text) return false;
+  if (EMAIL.test(firstWord) || isWebAddress(row.line.text)) return false;
   if (previous.pageIndex !== row.pageIndex && /[.!?]$/.test(paragraph.text)) return false;
   if (paragraph.text.length < MIN_WRAPPED_LENGTH && !startsInLowerCase(row)) return false;
   const isAligned = Math.abs(row.left - previous.left) < 1;

@@ -1,16 +1,17 @@
 import type { TextRun } from './readPdfPages.ts';
 
 /** Replaces the space nearest to the position of `letters`. A following capital starts a word. */
-function insertLetters(host: TextRun, letters: TextRun): TextRun | undefined {
-  const estimatedIndex = ((letters.left - host.left) / (host.right - host.left)) * host.text.length;
-  const [spaceIndex] = Array.from(host.text.matchAll(/ /g), match => match.index).sort(
+function insertLetters(outerRun: TextRun, letters: TextRun): TextRun | undefined {
+  const estimatedIndex =
+    ((letters.left - outerRun.left) / (outerRun.right - outerRun.left)) * outerRun.text.length;
+  const [spaceIndex] = Array.from(outerRun.text.matchAll(/ /g), match => match.index).sort(
     (a, b) => Math.abs(a - estimatedIndex) - Math.abs(b - estimatedIndex),
   );
   if (spaceIndex === undefined) return undefined;
-  const [before, after] = [host.text.slice(0, spaceIndex), host.text.slice(spaceIndex + 1)];
+  const [before, after] = [outerRun.text.slice(0, spaceIndex), outerRun.text.slice(spaceIndex + 1)];
   const joinWords = (left: string, right: string): string =>
     /\p{Ll}$/u.test(left) && /^\p{Lu}/u.test(right) ? `${left} ${right}` : left + right;
-  return { ...host, text: joinWords(joinWords(before, letters.text), after) };
+  return { ...outerRun, text: joinWords(joinWords(before, letters.text), after) };
 }
 
 /**
@@ -20,9 +21,10 @@ function insertLetters(host: TextRun, letters: TextRun): TextRun | undefined {
 export function mergeFallbackLetters(runs: TextRun[]): TextRun[] {
   const mergedRuns: TextRun[] = [];
   for (const run of runs) {
-    const host = mergedRuns.at(-1);
-    const isInsideHost = host && run.right < host.right && /^\p{L}{1,3}$/u.test(run.text);
-    const mergedRun = isInsideHost ? insertLetters(host, run) : undefined;
+    const outerRun = mergedRuns.at(-1);
+    const isInsideOuterRun =
+      outerRun && run.right < outerRun.right && /^\p{L}{1,3}$/u.test(run.text);
+    const mergedRun = isInsideOuterRun ? insertLetters(outerRun, run) : undefined;
     if (mergedRun) mergedRuns[mergedRuns.length - 1] = mergedRun;
     else mergedRuns.push(run);
   }

@@ -1,4 +1,4 @@
-import { splitFields } from '../parse/vocabulary.ts';
+import { splitFields } from '../parse/fields.ts';
 import type { PdfRow } from './buildPdfRows.ts';
 import { isPageNumber } from './line.ts';
 import type { PdfPage } from './readPdfPages.ts';
@@ -29,7 +29,7 @@ export function removeHeadersAndFooters(rows: PdfRow[], pages: PdfPage[]): PdfRo
   const isHeaderOrFooter = (row: PdfRow): boolean => {
     // A list item, or the rest of a wrapped sentence, is body text.
     if (row.line.isBullet || /^\p{Ll}+ \p{Ll}/u.test(row.line.text)) return false;
-    // The first page's copy stays, since it may be the only place with the contact details.
+    // The first page's copy stays, since it may be the only row with the contact details.
     if (row.pageIndex === 0) return hasPageNumber(row) && row !== rows[0];
     return hasPageNumber(row) || repeatsName(row) || isOnEveryPage(row);
   };

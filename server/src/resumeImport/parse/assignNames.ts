@@ -57,7 +57,7 @@ export function scoreSectionOrder(entries: Entry[], vocabulary: NameVocabulary):
 }
 
 /**
- * Tells each entry's title from its organization. When an entry's own words do not show their
+ * Classifies each entry's names as title and organization. When an entry's own words do not show their
  * order, the section's do; when those do not either, `resumeOrderScore` decides.
  */
 export function assignNames(

@@ -9,7 +9,7 @@ export interface DateRange {
   start?: ParsedDate;
   /** Equal to `start` for a single date. */
   end?: ParsedDate;
-  /** The matched text, and the input with a tab in its place. */
+  /** The matched text, and the input with that text replaced by a tab. */
   text: string;
   remainder: string;
 }
@@ -54,13 +54,14 @@ function expandYear(twoDigitYear: number): number {
   return twoDigitYear + (twoDigitYear < 50 ? 2000 : 1900);
 }
 
-function findMonthName(text: string): number {
+/** Returns 1 to 12 for the month name in `text`, or 0 without one. */
+function findMonthNumber(text: string): number {
   return MONTH_KEYS.indexOf(/[a-z]{3}/i.exec(text)?.[0].toLowerCase() ?? '') + 1;
 }
 
 /** The months that the numbers beside a year can stand for. */
 function listPossibleMonths(text: string, numbers: number[]): number[] {
-  if (findMonthName(text)) return [findMonthName(text)];
+  if (findMonthNumber(text)) return [findMonthNumber(text)];
   const isYearFirst = /^\d{4}/.test(text);
   const candidates = isYearFirst ? numbers.slice(1, 2) : numbers.slice(0, -1);
   return [...new Set(candidates)].filter(number => number >= 1 && number <= 12);

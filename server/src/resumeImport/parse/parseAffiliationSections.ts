@@ -25,7 +25,7 @@ const GRADE =
   /^(?:c?gpa|grade|score)\b|^[\d.]+\s*(\/\s*[\d.]+|%)?( gpa)?$|^.{0,20}(cum laude|class hono|distinction|merit$)|^2:[12]$/i;
 
 /** A short third name, after the title and the organization, is a city without its region. */
-function takeLocation(entry: NamedEntry): NamedEntry {
+function extractLocation(entry: NamedEntry): NamedEntry {
   const location = entry.names.at(-1) ?? '';
   const isCity = /^\p{Lu}[^\d:]{1,40}$/u.test(location) && !/time|contract/i.test(location);
   if (entry.location || !isCity || GRADE.test(location) || DEGREE_WORD.test(location)) return entry;
@@ -38,10 +38,10 @@ function parseAffiliations(
   context: SectionContext,
 ): NamedEntry[] {
   const entries = parseEntries(splitEntries(lines, NAME_COUNT), context);
-  return assignNames(entries, vocabulary, context.resumeOrderScore).map(takeLocation);
+  return assignNames(entries, vocabulary, context.resumeOrderScore).map(extractLocation);
 }
 
-/** Several roles can stand under one employer, which is then named only above the first. */
+/** Several roles can follow one employer, which is then named only above the first. */
 function inheritEmployers(entries: NamedEntry[]): NamedEntry[] {
   const jobs: NamedEntry[] = [];
   for (const entry of entries) {
@@ -69,17 +69,15 @@ export function parseWork(lines: Line[], context: SectionContext): Items<'work'>
   const hasUnmarkedBullets =
     entries.every(entry => entry.bullets.length === 0) &&
     entries.some(entry => entry.paragraphs.length > 1);
-  return entries.map(entry => {
-    return {
-      name: entry.organization,
-      position: entry.title,
-      location: entry.location,
-      url: entry.url,
-      ...getDates(entry),
-      summary: joinParagraphs([...entry.names, ...(hasUnmarkedBullets ? [] : entry.paragraphs)]),
-      highlights: hasUnmarkedBullets ? entry.paragraphs : entry.bullets,
-    };
-  });
+  return entries.map(entry => ({
+    name: entry.organization,
+    position: entry.title,
+    location: entry.location,
+    url: entry.url,
+    ...getDates(entry),
+    summary: joinParagraphs([...entry.names, ...(hasUnmarkedBullets ? [] : entry.paragraphs)]),
+    highlights: hasUnmarkedBullets ? entry.paragraphs : entry.bullets,
+  }));
 }
 
 export function parseVolunteer(lines: Line[], context: SectionContext): Items<'volunteer'> {

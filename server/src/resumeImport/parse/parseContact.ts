@@ -1,14 +1,10 @@
 import { replaceTabs, type Line } from '../extract/line.ts';
 import type { JsonResume } from '../schemas.ts';
+import { EMAIL, WEB_ADDRESS } from './addresses.ts';
 import { findDateRange } from './dates.ts';
-import {
-  EMAIL,
-  isLocation,
-  isProse,
-  JOB_TITLE_WORD,
-  splitFields,
-  WEB_ADDRESS,
-} from './vocabulary.ts';
+import { isProse, splitFields } from './fields.ts';
+import { isLocation } from './isLocation.ts';
+import { JOB_TITLE_WORD } from './vocabulary.ts';
 
 type Basics = NonNullable<JsonResume['basics']>;
 
@@ -54,7 +50,7 @@ function addLink(basics: Basics, url: string, network: string): void {
 }
 
 /** Moves an email address, a link and a phone number from `field` to `basics`; returns the rest. */
-function takeContactDetails(field: string, basics: Basics): string {
+function extractContactDetails(field: string, basics: Basics): string {
   let remainder = field.replace(FIELD_LABEL, '');
   const email = EMAIL.exec(remainder)?.[0];
   if (email && (basics.email ??= email) === email) remainder = remainder.replace(email, '\t');
@@ -64,7 +60,7 @@ function takeContactDetails(field: string, basics: Basics): string {
     const [before = '', after = ''] = remainder.split(url, 2);
     const [labelText = '', network = ''] = /([^\t:,]+):\s*$/.exec(before) ?? [];
     addLink(basics, url, network.trim());
-    return takeContactDetails(`${before.replace(labelText, '')}\t${after}`, basics);
+    return extractContactDetails(`${before.replace(labelText, '')}\t${after}`, basics);
   }
 
   const phone = findPhone(remainder);
@@ -72,7 +68,7 @@ function takeContactDetails(field: string, basics: Basics): string {
   return remainder;
 }
 
-/** True for a line that has only an email address or a phone number, wherever it stands. */
+/** True for a line that has only an email address or a phone number, in any section. */
 export function isContactLine({ text }: Line): boolean {
   const value = text.replace(FIELD_LABEL, '');
   return EMAIL.exec(value)?.[0] === value || findPhone(value) === value;
@@ -86,8 +82,8 @@ function removeName(text: string, name = ''): string {
   return text.replace(FIELD_LABEL, '').startsWith(name) ? text.replace(name, '') : text;
 }
 
-/** Returns false when `basics` has no place for `field`. */
-function placeField(field: string, basics: Basics, mayBeAddress: boolean): boolean {
+/** Returns false when `basics` has no free property for `field`. */
+function assignField(field: string, basics: Basics, mayBeAddress: boolean): boolean {
   const [, network, username] = SOCIAL_PROFILE.exec(field) ?? [];
   if (network) (basics.profiles ??= []).push({ network, username });
   else if (!basics.label && JOB_TITLE_WORD.test(field)) basics.label = field;
@@ -97,7 +93,7 @@ function placeField(field: string, basics: Basics, mayBeAddress: boolean): boole
   return true;
 }
 
-/** Adds the line's fields to `basics`, and returns those that have no place. */
+/** Adds the line's fields to `basics`, and returns those that were not assigned. */
 function addContactLine(text: string, basics: Basics): string[] {
   const hasDetails = EMAIL.test(text) || findPhone(text) !== undefined;
   if (!hasDetails && isProse(text) && text.length > MAX_HEADLINE_LENGTH) {
@@ -106,7 +102,7 @@ function addContactLine(text: string, basics: Basics): string[] {
   }
   if (text.length > MAX_DETAILS_LENGTH) return [text];
   const fields = splitFields(text)
-    .flatMap(field => splitFields(takeContactDetails(field, basics)))
+    .flatMap(field => splitFields(extractContactDetails(field, basics)))
     .filter(field => !DOCUMENT_TITLE.test(field) && field.replace(FIELD_LABEL, '') !== '');
   const location = fields.find(endsWithLocation);
   const isDetailsLine = hasDetails || FIELD_LABEL.test(text) || !!(basics.email ?? basics.label);
@@ -115,7 +111,7 @@ function addContactLine(text: string, basics: Basics): string[] {
     return [];
   }
   return fields.filter(
-    field => !placeField(field, basics, location ? field === location : isDetailsLine),
+    field => !assignField(field, basics, location ? field === location : isDetailsLine),
   );
 }
 

@@ -1,9 +1,11 @@
 import { replaceTabs, type Line } from '../extract/line.ts';
+import { isWebAddress } from './addresses.ts';
 import { findDateRange, type DateRange } from './dates.ts';
+import { splitFields } from './fields.ts';
+import { isLocation } from './isLocation.ts';
 import { hasEntryDate, isHeaderLine, isLinkLine, MAX_HEADER_LINE_COUNT } from './splitEntries.ts';
-import { isLocation, splitFields, WEB_ADDRESS } from './vocabulary.ts';
 
-/** The parts of a job, degree or other entry, before its names are told apart. */
+/** The parts of a job, degree or other entry, before its names are classified. */
 export interface Entry {
   /** The title, the organization and any other header fields, in reading order. */
   names: string[];
@@ -35,7 +37,7 @@ function addHeaderLine(entry: Entry, line: Line): void {
     const parts = isWholeLocation ? ['', field] : splitLocation(field);
     const [name = '', location] = entry.location ? [field] : parts;
     entry.location ??= location;
-    const isUrl = WEB_ADDRESS.exec(name)?.[0] === name && /^(http|www)|\//.test(name);
+    const isUrl = isWebAddress(name) && /^(http|www)|\//.test(name);
     if (isUrl && !entry.url) entry.url = name;
     else if (name && !/^(at|@|in|((issued|awarded|published) )?by)$/i.test(name))
       entry.names.push(name);

@@ -1,6 +1,8 @@
 import type { Line } from '../extract/line.ts';
+import { isWebAddress } from './addresses.ts';
 import { findDateRange } from './dates.ts';
-import { isLocation, isProse, splitFields, WEB_ADDRESS } from './vocabulary.ts';
+import { isProse, splitFields } from './fields.ts';
+import { isLocation } from './isLocation.ts';
 
 export const MAX_HEADER_LINE_COUNT = 5;
 
@@ -17,10 +19,10 @@ export function isHeaderLine({ text, isBullet, isBold }: Line): boolean {
 }
 
 export function isLinkLine({ text }: Line): boolean {
-  return WEB_ADDRESS.exec(text)?.[0] === text;
+  return isWebAddress(text);
 }
 
-/** A year inside a sentence or a name is not an entry's date: that stands at an end of its field. */
+/** A year inside a sentence or a name is not an entry's date: a date starts or ends its field. */
 export function hasEntryDate(line: Line): boolean {
   const range = isHeaderLine(line) ? findDateRange(line.fieldText) : undefined;
   if (!range) return false;
@@ -52,7 +54,7 @@ function isEmphasized(line: Line, other: Line): boolean {
   return line.fontSize > other.fontSize || (line.isBold && !other.isBold);
 }
 
-/** An entry without a date shows by looking like the first entry. */
+/** An entry without a date starts at a line that has the style of `first`. */
 function isUndatedStart(line: Line, previous: Line, first: Line): boolean {
   if (line.style !== first.style || !isHeaderLine(line) || isLinkLine(line)) return false;
   if (line.isBold || isEmphasized(line, previous))

@@ -22,15 +22,15 @@ function findLineKind(line: Line): SectionKind | undefined {
 }
 
 /** The heading that shows how this resume styles its headings. */
-function findModelHeading(lines: Line[]): Line | undefined {
+function findReferenceHeading(lines: Line[]): Line | undefined {
   const headings = lines.filter(findLineKind);
   const mainHeadings = headings.filter(line => /work|education/.test(findLineKind(line) ?? ''));
   return mainHeadings.toSorted((a, b) => b.fontSize - a.fontSize)[0] ?? headings[0];
 }
 
-/** Short lines that look like `model`, unless the resume styles other text in the same way. */
-function findUncommonHeadings(lines: Line[], model: Line): Set<Line> {
-  const similarLines = lines.filter(line => getAppearance(line) === getAppearance(model));
+/** Short lines that look like `reference`, unless the resume styles other text in the same way. */
+function findUncommonHeadings(lines: Line[], reference: Line): Set<Line> {
+  const similarLines = lines.filter(line => getAppearance(line) === getAppearance(reference));
   const otherLines = similarLines.filter(line => !findLineKind(line) && /\p{L}/u.test(line.text));
   if (otherLines.length > similarLines.length / 2) return new Set();
 
@@ -51,46 +51,46 @@ function findUncommonHeadings(lines: Line[], model: Line): Set<Line> {
 }
 
 /** True for a heading word that labels a group: "Achievements" in a job, "Languages" in Skills. */
-function isSubheading(line: Line, model: Line, section: Section): boolean {
-  const isLikeModel = getAppearance(line) === getAppearance(model);
+function isSubheading(line: Line, reference: Line, section: Section): boolean {
+  const matchesReference = getAppearance(line) === getAppearance(reference);
   if (section.kind === 'work' && isListLabel(line))
-    return !isLikeModel || !line.hasGapBefore || line.text.endsWith(':');
-  if (isLikeModel) return false;
-  if (section.kind === 'skills' && !line.hasGapBefore && line.fontSize <= model.fontSize)
+    return !matchesReference || !line.hasGapBefore || line.text.endsWith(':');
+  if (matchesReference) return false;
+  if (section.kind === 'skills' && !line.hasGapBefore && line.fontSize <= reference.fontSize)
     return true;
-  return section.heading !== '' && line.fontSize < model.fontSize;
+  return section.heading !== '' && line.fontSize < reference.fontSize;
 }
 
 /** Splits `Skills: SQL, Excel` or `Education<tab>MIT` where it starts a section. */
 function splitInlineHeading(
   line: Line,
-  model: Line | undefined,
+  reference: Line | undefined,
   section: Section,
 ): Section | undefined {
   const [, heading = '', text = ''] = /^([^:\t]+)[:\t]\s*(.+)$/.exec(line.text) ?? [];
   const kind = findHeadingKind(heading);
   if (!kind || line.isBullet) return undefined;
-  const looksLikeModel =
-    !model || getAppearance({ ...line, text: heading }) === getAppearance(model);
+  const matchesReference =
+    !reference || getAppearance({ ...line, text: heading }) === getAppearance(reference);
   const isInsideList = section.kind === 'skills' && line.text.startsWith(`${heading}:`);
-  const isSetApart =
+  const isSeparated =
     line.hasGapBefore || section.heading === '' || heading === heading.toUpperCase();
-  if (!looksLikeModel || isInsideList || !(isSetApart || line.isBold)) return undefined;
+  if (!matchesReference || isInsideList || !(isSeparated || line.isBold)) return undefined;
   const fieldText = line.fieldText.slice(heading.length).replace(/^[:\s]+/, '');
   return { kind, heading, lines: [createLine({ text, fieldText })] };
 }
 
 export function splitSections(lines: Line[]): Section[] {
-  const model = findModelHeading(lines);
-  const uncommonHeadings = model ? findUncommonHeadings(lines, model) : new Set();
+  const reference = findReferenceHeading(lines);
+  const uncommonHeadings = reference ? findUncommonHeadings(lines, reference) : new Set();
   let section: Section = { kind: 'contact', heading: '', lines: [] };
   const sections = [section];
   for (const line of lines) {
     const kind = uncommonHeadings.has(line) ? guessHeadingKind(line.text) : findLineKind(line);
     const nextSection: Section | undefined =
-      kind && model && !isSubheading(line, model, section)
+      kind && reference && !isSubheading(line, reference, section)
         ? { kind, heading: line.text, lines: [] }
-        : splitInlineHeading(line, model, section);
+        : splitInlineHeading(line, reference, section);
     if (nextSection) {
       section = nextSection;
       sections.push(section);

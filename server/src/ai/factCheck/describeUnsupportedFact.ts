@@ -1,0 +1,3 @@
+export function describeUnsupportedFact(text: string): string {
+  return `"${text}" is not in the facts`;
+}
