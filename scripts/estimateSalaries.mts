@@ -2,7 +2,7 @@ import { estimateRow, SalaryRowSchema } from './estimateRow';
 import { readCsvRows } from './readCsvRows';
 import { runCommand } from './runCommand';
 
-runCommand(() => {
+await runCommand(() => {
   const [path] = process.argv.slice(2);
   if (!path) throw new Error('Usage: npm run --silent estimate:salaries -- FILE.csv');
 

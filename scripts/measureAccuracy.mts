@@ -41,7 +41,7 @@ function printLine(cells: string[], note: string): void {
 function printSummary(label: string, rows: MeasuredRow[]): void {
   if (rows.length === 0) return;
   const summary = summarizeAccuracy(rows);
-  const percentages = [summary.answeredShare, summary.medianError, summary.closeShare];
+  const percentages = [summary.answeredShare, summary.medianError, summary.withinToleranceShare];
   printLine(
     [
       label,
@@ -68,7 +68,7 @@ function printCountry(country: string, rows: MeasuredRow[]): void {
   );
 }
 
-runCommand(() => {
+await runCommand(() => {
   const { positionals, values: options } = parseArgs({
     allowPositionals: true,
     options: { half: { type: 'string' } },

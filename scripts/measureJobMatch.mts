@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import skills from '../src/assets/dataset/skills.json';
 import { findPostingSkills } from '../src/domain/jobMatch/matchJob';
 import { readCsvRows } from './readCsvRows';
+import { runCommand } from './runCommand';
 
 const LabelledPosting = v.object({
   profession: v.string(),
@@ -33,16 +34,18 @@ function measurePostings(postings: v.InferOutput<typeof LabelledPosting>[]): obj
   };
 }
 
-const path = process.argv[2];
-if (!path) throw new Error('Usage: tsx scripts/measureJobMatch.mts FILE.csv');
-const postings = readCsvRows(path, LabelledPosting);
-const professions = [...new Set(postings.map(posting => posting.profession))].sort();
-console.table({
-  ...Object.fromEntries(
-    professions.map(profession => [
-      profession,
-      measurePostings(postings.filter(posting => posting.profession === profession)),
-    ]),
-  ),
-  all: measurePostings(postings),
+await runCommand(() => {
+  const [path] = process.argv.slice(2);
+  if (!path) throw new Error('Usage: npm run measure:job-match -- FILE.csv');
+  const postings = readCsvRows(path, LabelledPosting);
+  const professions = [...new Set(postings.map(posting => posting.profession))].sort();
+  console.table({
+    ...Object.fromEntries(
+      professions.map(profession => [
+        profession,
+        measurePostings(postings.filter(posting => posting.profession === profession)),
+      ]),
+    ),
+    all: measurePostings(postings),
+  });
 });

@@ -9,7 +9,10 @@ const observations = [
 ];
 
 test('counts an unanswered row as a miss in the share within 20%', () => {
-  expect(summarizeAccuracy(observations)).toMatchObject({ answeredShare: 75, closeShare: 50 });
+  expect(summarizeAccuracy(observations)).toMatchObject({
+    answeredShare: 75,
+    withinToleranceShare: 50,
+  });
 });
 
 test('takes the median error relative to pay, over answered rows', () => {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 const NOMINAL_PERCENTILES = [25, 50, 75, 90] as const;
-const CLOSE_ERROR = 0.2;
+const ERROR_TOLERANCE = 0.2;
 
 export const HALVES = ['tuning', 'held-out'] as const;
 export type Half = (typeof HALVES)[number];
@@ -18,7 +18,7 @@ export interface AccuracySummary {
   answeredShare: number;
   medianError: number | null;
   /** Over all rows, so an unanswered row counts as a miss. */
-  closeShare: number;
+  withinToleranceShare: number;
   /** The share of answered rows whose pay is below P25, P50, P75 and P90. */
   sharesBelow: number[] | null;
   calibrationError: number | null;
@@ -40,11 +40,11 @@ export function summarizeAccuracy(observations: Observation[]): AccuracySummary 
   const answered = observations.flatMap(({ pay, percentiles }) =>
     percentiles ? [{ pay, percentiles, error: Math.abs(percentiles[1] - pay) / pay }] : [],
   );
-  const closeCount = answered.filter(({ error }) => error <= CLOSE_ERROR).length;
+  const withinToleranceCount = answered.filter(({ error }) => error <= ERROR_TOLERANCE).length;
   const coverage = {
     rowCount: observations.length,
     answeredShare: (100 * answered.length) / observations.length,
-    closeShare: (100 * closeCount) / observations.length,
+    withinToleranceShare: (100 * withinToleranceCount) / observations.length,
   };
   if (answered.length === 0) {
     return { ...coverage, medianError: null, sharesBelow: null, calibrationError: null };

@@ -1,32 +1,11 @@
 import type { Attribution } from '../src/dataset/files/attributions.ts';
 import { cityAttributions, listPriceAttributions } from './cities/attributions.ts';
 import { rateAttributions } from './currencies/attributions.ts';
+import { groupBy } from './groupBy.ts';
+import type { SourceAttribution } from './licences.ts';
 import { skillAttributions } from './skills/attributions.ts';
-import type { SourceAttribution } from './sourceAttribution.ts';
-import { groupBy } from './statistics.ts';
+import { titleAttributions } from './titles/attributions.ts';
 import { wageAttributions } from './wages/attributions.ts';
-
-const titleAttributions: SourceAttribution[] = [
-  {
-    name: 'O*NET 31.0 Database',
-    publisher: 'US Department of Labor, Employment and Training Administration',
-    vintage: 'August 2026',
-    licence: 'CC BY 4.0',
-    url: 'https://www.onetcenter.org/database.html',
-    notice:
-      'This product includes information from the O*NET 31.0 Database by the U.S. Department of Labor, Employment and Training Administration (USDOL/ETA). Used under the CC BY 4.0 license. O*NET® is a trademark of USDOL/ETA. Worthdial has modified some of this information. USDOL/ETA has not approved, endorsed, or tested these modifications.',
-    usedFor: 'Matching job titles to occupations',
-  },
-  {
-    name: 'Labor Condition Application disclosure data (H-1B)',
-    publisher: 'US Department of Labor, Office of Foreign Labor Certification',
-    vintage: 'July to September 2024',
-    licence: 'Public domain',
-    url: 'https://www.dol.gov/agencies/eta/foreign-labor/performance',
-    notice: '',
-    usedFor: 'Ranking the occupations of an ambiguous title',
-  },
-];
 
 const TOPIC_HEADINGS: Record<Attribution['topic'], string> = {
   pay: 'Pay',

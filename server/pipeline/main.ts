@@ -1,7 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
+import { resolvePathArgument, runCommand } from '../src/commands/runCommand.ts';
 import { Dataset, FILE_NAMES, FileName } from '../src/dataset/schema.ts';
 import { buildAttributions, formatAttributionPage } from './attributions.ts';
 import { buildCities } from './cities/buildCities.ts';
@@ -38,10 +39,8 @@ function buildDataset(): void {
   });
   if (sourcePath === undefined) throw new Error(USAGE);
   const names = v.parse(v.array(FileName), options.only ?? FILE_NAMES);
-  // npm runs scripts in the package's directory, and names the caller's in INIT_CWD.
-  const callerDirectory = process.env.INIT_CWD ?? '.';
-  const outputDirectory = options.output ? resolve(callerDirectory, options.output) : 'data';
-  const builders = createBuilders(resolve(callerDirectory, sourcePath));
+  const outputDirectory = options.output ? resolvePathArgument(options.output) : 'data';
+  const builders = createBuilders(resolvePathArgument(sourcePath));
 
   // Every file is built and validated before the first write.
   const texts = new Map<string, string>();
@@ -58,9 +57,4 @@ function buildDataset(): void {
   console.log(`Wrote ${[...texts.keys()].join(', ')} to ${outputDirectory}`);
 }
 
-try {
-  buildDataset();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+await runCommand(buildDataset);

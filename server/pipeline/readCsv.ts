@@ -5,6 +5,9 @@ import * as v from 'valibot';
 
 export const NumberCell = v.pipe(v.string(), v.decimal(), v.toNumber());
 
+/** Also accepts exponent notation, which the World Bank uses for rates before a hyperinflation. */
+export const ScientificNumberCell = v.pipe(v.string(), v.nonEmpty(), v.toNumber());
+
 /** An empty cell gives null. */
 export const OptionalNumberCell = v.union([
   NumberCell,

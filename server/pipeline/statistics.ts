@@ -3,9 +3,21 @@ export interface WeightedValue {
   weight: number;
 }
 
+export function computeSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function computeMean(values: number[]): number {
+  return computeSum(values) / values.length;
+}
+
+export function sumWeights(items: { weight: number }[]): number {
+  return computeSum(items.map(({ weight }) => weight));
+}
+
 export function computeWeightedQuantile(values: WeightedValue[], probability: number): number {
   const sorted = values.toSorted((left, right) => left.value - right.value);
-  let remainingWeight = probability * sorted.reduce((sum, entry) => sum + entry.weight, 0);
+  let remainingWeight = probability * sumWeights(sorted);
   for (const { value, weight } of sorted) {
     remainingWeight -= weight;
     if (remainingWeight <= 0) return value;
@@ -13,30 +25,20 @@ export function computeWeightedQuantile(values: WeightedValue[], probability: nu
   throw new Error('computeWeightedQuantile: values is empty');
 }
 
-export function groupBy<TItem>(
-  items: Iterable<TItem>,
-  getKey: (item: TItem) => string,
-): Map<string, TItem[]> {
-  const groups = new Map<string, TItem[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
-  }
-  return groups;
+export function computeQuantile(values: number[], probability: number): number {
+  return computeWeightedQuantile(
+    values.map(value => ({ value, weight: 1 })),
+    probability,
+  );
 }
 
 export function computeMedian(values: number[]): number {
-  return computeWeightedQuantile(
-    values.map(value => ({ value, weight: 1 })),
-    0.5,
-  );
+  return computeQuantile(values, 0.5);
 }
 
 export function computeWeightedMean(values: WeightedValue[]): number {
   if (values.length === 0) throw new Error('computeWeightedMean: values is empty');
-  const totalWeight = values.reduce((sum, { weight }) => sum + weight, 0);
-  return values.reduce((sum, { value, weight }) => sum + value * weight, 0) / totalWeight;
+  return computeSum(values.map(({ value, weight }) => value * weight)) / sumWeights(values);
 }
 
 export function computeGeometricMean(values: WeightedValue[]): number {
@@ -47,11 +49,9 @@ export function computeGeometricMean(values: WeightedValue[]): number {
 
 /** Ordinary least squares. */
 export function fitLine(points: { x: number; y: number }[]): { intercept: number; slope: number } {
-  const computeMean = (getValue: (point: { x: number; y: number }) => number): number =>
-    points.reduce((sum, point) => sum + getValue(point), 0) / points.length;
-  const meanX = computeMean(({ x }) => x);
-  const meanY = computeMean(({ y }) => y);
-  const slope =
-    computeMean(({ x, y }) => (x - meanX) * (y - meanY)) / computeMean(({ x }) => (x - meanX) ** 2);
+  const meanX = computeMean(points.map(({ x }) => x));
+  const meanY = computeMean(points.map(({ y }) => y));
+  const covariance = computeMean(points.map(({ x, y }) => (x - meanX) * (y - meanY)));
+  const slope = covariance / computeMean(points.map(({ x }) => (x - meanX) ** 2));
   return { intercept: meanY - slope * meanX, slope };
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../statistics.ts';
+import { groupBy } from '../groupBy.ts';
 import { findNearest, isCity } from './findNearest.ts';
 import type { Location } from './listLocations.ts';
 import type { CodedSettlement } from './listSettlements.ts';

@@ -1,4 +1,4 @@
-import type { SourceAttribution } from '../sourceAttribution.ts';
+import { createCcByTerms, PUBLIC_DOMAIN, type SourceAttribution } from '../licences.ts';
 import { BEA_YEAR, readRegionalRents, readRentSources } from '../sources/regionalPrices.ts';
 
 export const cityAttributions: SourceAttribution[] = [
@@ -6,16 +6,15 @@ export const cityAttributions: SourceAttribution[] = [
     name: 'GeoNames',
     publisher: 'GeoNames',
     vintage: 'undated extracts',
-    licence: 'CC BY 4.0',
+    ...createCcByTerms('GeoNames'),
     url: 'https://www.geonames.org/',
-    notice: 'Contains data from GeoNames, used under the CC BY 4.0 licence.',
     usedFor: 'Names, regions and sizes of cities',
   },
   {
     name: 'Metropolitan area delineation files',
     publisher: 'US Census Bureau',
     vintage: 'July 2023',
-    licence: 'Public domain',
+    licence: PUBLIC_DOMAIN,
     url: 'https://www.census.gov/geographies/reference-files/time-series/demo/metro-micro/delineation-files.html',
     notice: '',
     usedFor: 'The metro area of each US city and town',
@@ -37,17 +36,17 @@ const priceAttributions: SourceAttribution[] = [
     name: 'World Development Indicators: purchasing power parities',
     publisher: 'World Bank',
     vintage: '2025',
-    licence: 'CC BY 4.0',
+    ...createCcByTerms(
+      'World Bank, World Development Indicators, through Gapminder’s Open Numbers',
+    ),
     url: 'https://data.worldbank.org/indicator/PA.NUS.PRVT.PP',
-    notice:
-      'Source: World Bank, World Development Indicators, through Gapminder’s Open Numbers. Used under the CC BY 4.0 licence and adjusted by Worthdial.',
     usedFor: 'The price level of each country',
   },
   {
     name: 'Regional Price Parities',
     publisher: 'US Bureau of Economic Analysis',
     vintage: String(BEA_YEAR),
-    licence: 'Public domain',
+    licence: PUBLIC_DOMAIN,
     url: 'https://www.bea.gov/data/prices-inflation/regional-price-parities-state-and-metro-area',
     notice: '',
     usedFor: 'Prices in US metro areas and states',

@@ -1,7 +1,7 @@
 import type { City } from '../../src/dataset/files/cities.ts';
 import type { Currency } from '../../src/dataset/files/currencies.ts';
+import { EURO_CONVERSION_RATES } from '../currencies/retiredCurrencies.ts';
 import type { AnnualSeries, CountryPrices } from '../sources/worldBankPrices.ts';
-import { EURO_CONVERSION_RATES } from '../wages/countries/retiredCurrencies.ts';
 
 export type Parity = Omit<NonNullable<City['priceParity']>, 'value'> & { value: number };
 
@@ -10,7 +10,7 @@ const MAX_AGE_YEARS = 5;
 const MIN_PROJECTED_GROWTH = 1.05;
 const MAX_PROJECTED_GROWTH = 1.5;
 const MAX_PROJECTED_YEARS = 2.5;
-/** Tighter than the smallest redenomination, 1.96 leva to the euro. */
+/** Below the smallest redenomination, 1.96 leva to the euro. */
 const MAX_PRICE_LEVEL_RATIO = 1.7;
 /** Units of the retired currency per euro, by ISO2 code. */
 const RETIRED_CURRENCY_RATES: Partial<Record<string, number>> = {

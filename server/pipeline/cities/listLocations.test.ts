@@ -49,15 +49,13 @@ test('a country name takes its article', () => {
   expect(selectLocations([buildSettlement('Chicago')]).at(-1)?.name).toBe('the United States');
 });
 
-test('a town belongs to its metro, or else to its state', () => {
-  const settlements = [
-    buildSettlement('Chicago'),
-    buildSettlement('Wilmette', { population: 27_000 }),
-    buildSettlement('Quincy', { population: 40_000, cbsaCode: null }),
-  ];
-  const towns = assignTowns(settlements, selectLocations(settlements));
-  expect([...towns].map(([id, [town]]) => [id, town?.name])).toEqual([
-    ['usa-il-chicago', 'Wilmette'],
-    ['usa-il', 'Quincy'],
+test.each([
+  ['the city of its metro', '16980', 'usa-il-chicago'],
+  ['its state, outside every metro', null, 'usa-il'],
+])('a town is assigned to %s', (_case, cbsaCode, expectedId) => {
+  const town = buildSettlement('Wilmette', { population: 27_000, cbsaCode });
+  const settlements = [buildSettlement('Chicago'), town];
+  expect([...assignTowns(settlements, selectLocations(settlements))]).toEqual([
+    [expectedId, [town]],
   ]);
 });

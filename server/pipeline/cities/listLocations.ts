@@ -1,7 +1,8 @@
-import { groupBy } from '../statistics.ts';
+import { groupBy } from '../groupBy.ts';
 import { countries, type Country } from './countries.ts';
 import { findNearest } from './findNearest.ts';
 import { listSettlements, type CodedSettlement } from './listSettlements.ts';
+import { LONDON_REGION_CODE } from './regions.ts';
 import { toSearchKey } from './searchKeys.ts';
 
 export interface Location {
@@ -53,7 +54,7 @@ const NAME_WITH_ARTICLE =
 function isSelectable(settlement: CodedSettlement): boolean {
   const { featureCode, population, isPrincipalCity, subdivisionCode, region } = settlement;
   if (isPrincipalCity || featureCode === 'PPLC') return true;
-  if (['PPLH', 'PPLQ'].includes(featureCode) || region.code === 'TLI') return false;
+  if (['PPLH', 'PPLQ'].includes(featureCode) || region.code === LONDON_REGION_CODE) return false;
   // Every US city of this size lies in a metro, so one outside them has a wrong population.
   if (settlement.countryIso2 === 'US' && settlement.cbsaCode === null) return false;
   if (featureCode === 'PPLX') return population >= MIN_DISTRICT_POPULATION;
@@ -68,7 +69,7 @@ function toId(...parts: string[]): string {
   return toSearchKey(parts.join(' ')).replaceAll(' ', '-');
 }
 
-/** The crosswalk omits cities close to a larger one, which lends them its wider region. */
+/** The crosswalk omits cities close to a larger one, so they take its NUTS 2 region. */
 function findSubdivisionCodes(
   city: CodedSettlement,
   listedCities: CodedSettlement[],
@@ -85,7 +86,7 @@ function findSubdivisionCodes(
     isoSubdivisionCode: null,
   });
   // London spans 21 ITL 3 areas.
-  if (city.subdivisionCode && city.region.code !== 'TLI')
+  if (city.subdivisionCode && city.region.code !== LONDON_REGION_CODE)
     return toCodes(code.slice(NUTS_PREFIX.length));
   if (city.countryIso2 === 'GB') return toCodes(city.region.code);
   const neighbour =
@@ -93,7 +94,7 @@ function findSubdivisionCodes(
   return toCodes(neighbour?.subdivisionCode?.slice(NUTS_PREFIX.length, -1));
 }
 
-function describeCountry(country: Country, settlements: CodedSettlement[]): Location {
+function createCountryLocation(country: Country, settlements: CodedSettlement[]): Location {
   return {
     id: toId(country.iso3),
     kind: 'country',
@@ -120,10 +121,10 @@ function listRegions(country: Country, settlements: CodedSettlement[]): Location
   return [...groupBy(settlements, ({ region }) => region.code).values()].flatMap(members => {
     const [largest] = members;
     // Greater London is the city of London.
-    if (!largest?.region.code || largest.region.code === 'TLI') return [];
+    if (!largest?.region.code || largest.region.code === LONDON_REGION_CODE) return [];
     const { code, name } = largest.region;
     return {
-      ...describeCountry(country, members),
+      ...createCountryLocation(country, members),
       id: toId(country.iso3, isUk ? name : code),
       kind: 'region' as const,
       name: addArticle(name),
@@ -151,7 +152,7 @@ function listCities(settlements: CodedSettlement[]): Location[] {
     if (id === undefined) return [];
     for (const candidateId of candidateIds) usedIds.add(candidateId);
     return {
-      ...describeCountry(country, [city]),
+      ...createCountryLocation(country, [city]),
       ...findSubdivisionCodes(city, listedCities),
       id,
       kind: 'city' as const,
@@ -172,7 +173,9 @@ export function selectLocations(settlements: CodedSettlement[]): Location[] {
   const settlementsByCountry = groupBy(settlements, ({ country }) => country.iso2);
   const areas = countries.flatMap(country => {
     const members = settlementsByCountry.get(country.iso2);
-    return members ? [...listRegions(country, members), describeCountry(country, members)] : [];
+    return members
+      ? [...listRegions(country, members), createCountryLocation(country, members)]
+      : [];
   });
   return [
     ...listCities(settlements),

@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
+import { groupBy } from '../groupBy.ts';
 import { NumberCell, readCsv } from '../readCsv.ts';
 import { readCensusMetros } from '../sources/censusMetros.ts';
 import { readAdmin1Names, readSettlements, type Settlement } from '../sources/geonames.ts';
-import { groupBy } from '../statistics.ts';
 import { findCountry, type Country } from './countries.ts';
 import { findRegion, type Region } from './regions.ts';
 import { toSearchKey } from './searchKeys.ts';

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy.ts';
 import {
   BEA_YEAR,
   readCanadaPrices,
@@ -5,7 +6,6 @@ import {
   readRegionalRents,
   readUsPrices,
 } from '../sources/regionalPrices.ts';
-import { groupBy } from '../statistics.ts';
 import type { Parity } from './countryParity.ts';
 import { findNearest, isCity } from './findNearest.ts';
 import type { Location } from './listLocations.ts';

@@ -34,6 +34,8 @@ const REGION_CODES: Record<string, Record<string, string>> = {
   },
 };
 
+export const LONDON_REGION_CODE = 'TLI';
+
 /** ITL 1 regions, each with its GeoNames admin2 codes (England) or admin1 code. Model-labelled. */
 const UK_REGIONS = [
   { code: 'TLC', name: 'North East England', adminCodes: 'D1 D8 E5 F5 I5 I7 J5 J6 K9 M7 N3 N6' },
@@ -50,7 +52,7 @@ const UK_REGIONS = [
   { code: 'TLF', name: 'East Midlands', adminCodes: 'D2 D3 H4 H5 H7 J8 J9 L4 NNH WNH' },
   { code: 'TLG', name: 'West Midlands', adminCodes: 'A7 C7 D7 F7 L6 L7 M2 M9 N4 O2 O8 P3 Q3 Q4' },
   { code: 'TLH', name: 'East of England', adminCodes: 'C3 E4 F8 I1 I9 K3 M5 N5 O3 Z5 Z6' },
-  { code: 'TLI', name: 'Greater London', adminCodes: 'GLA' },
+  { code: LONDON_REGION_CODE, name: 'Greater London', adminCodes: 'GLA' },
   {
     code: 'TLJ',
     name: 'South East England',

@@ -1,8 +1,8 @@
+import { groupBy } from '../groupBy.ts';
 import type { RegionalRent, UsAreaPrices } from '../sources/regionalPrices.ts';
-import { groupBy } from '../statistics.ts';
+import { computeMean, computeSum, computeWeightedMean, fitLine } from '../statistics.ts';
 import type { Location } from './listLocations.ts';
-
-const LONDON_CODE = 'TLI';
+import { LONDON_REGION_CODE } from './regions.ts';
 
 export interface RentFactor {
   /** The price level relative to the country. */
@@ -10,28 +10,21 @@ export interface RentFactor {
   scope: 'city' | 'region';
 }
 
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** The least-squares slope of log prices on log rents across US metros. */
 export function fitRentElasticity(metros: UsAreaPrices[]): number {
-  const logRents = metros.map(({ housing }) => Math.log(housing));
-  const meanLogRent = sum(logRents) / metros.length;
-  const covariance = sum(
-    metros.map(({ housing, allItems }) => (Math.log(housing) - meanLogRent) * Math.log(allItems)),
-  );
-  return covariance / sum(logRents.map(logRent => (logRent - meanLogRent) ** 2));
+  return fitLine(
+    metros.map(({ housing, allItems }) => ({ x: Math.log(housing), y: Math.log(allItems) })),
+  ).slope;
 }
 
 /** Merges London's areas into one, because the city spans them all. */
 function listAreas(rents: RegionalRent[]): { nutsCode: string; amount: number }[] {
   const groups = groupBy(rents, ({ nutsCode }) =>
-    nutsCode.startsWith(LONDON_CODE) ? LONDON_CODE : nutsCode,
+    nutsCode.startsWith(LONDON_REGION_CODE) ? LONDON_REGION_CODE : nutsCode,
   );
   return [...groups].map(([nutsCode, group]) => ({
     nutsCode,
-    amount: sum(group.map(({ amount }) => amount)) / group.length,
+    amount: computeMean(group.map(({ amount }) => amount)),
   }));
 }
 
@@ -48,17 +41,18 @@ export function estimateRentFactors(
 
   // No source gives the population of an area: it is its listed cities plus an equal share of the rest.
   const sumCityPopulation = (nutsCode: string): number =>
-    sum((citiesByArea.get(nutsCode) ?? []).map(({ population }) => population));
+    computeSum((citiesByArea.get(nutsCode) ?? []).map(({ population }) => population));
   const remainingPopulation =
     (locations.find(({ kind }) => kind === 'country')?.population ?? 0) -
-    sum(countryAreas.map(({ nutsCode }) => sumCityPopulation(nutsCode)));
+    computeSum(countryAreas.map(({ nutsCode }) => sumCityPopulation(nutsCode)));
   const areas = countryAreas.map(area => ({
     ...area,
     weight: sumCityPopulation(area.nutsCode) + remainingPopulation / countryAreas.length,
   }));
   const computeMeanLevel = (members: typeof areas): number =>
-    sum(members.map(({ amount, weight }) => weight * amount ** elasticity)) /
-    sum(members.map(({ weight }) => weight));
+    computeWeightedMean(
+      members.map(({ amount, weight }) => ({ value: amount ** elasticity, weight })),
+    );
 
   const factors = new Map<string, RentFactor>();
   for (const location of locations) {

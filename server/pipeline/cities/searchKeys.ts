@@ -1,15 +1,5 @@
-const ASCII_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  ı: 'i',
-  ħ: 'h',
-  ə: 'e',
-};
+import { importAppModule } from '../importAppModule.ts';
+
 const GERMAN_UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
 const ABBREVIATIONS = [
   ['saint', 'st'],
@@ -17,16 +7,10 @@ const ABBREVIATIONS = [
   ['mount', 'mt'],
 ] as const;
 
-/** The app derives the same key from a query; its tests search for every city by name. */
-export function toSearchKey(name: string): string {
-  return name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f.'‘’ʻʼ`]/g, '')
-    .replace(/[ßæœøłđðıħə]/g, letter => ASCII_LETTERS[letter] ?? letter)
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim();
-}
+/** Location ids are derived from it too, and saved records hold those ids. */
+export const { toSearchKey } = (await importAppModule('domain/city/toSearchKey.ts')) as {
+  toSearchKey: (text: string) => string;
+};
 
 /** The key of `name`, followed by its other spellings: `st louis` and `saint louis`. */
 export function listSearchKeys(name: string, countryIso2: string): string[] {

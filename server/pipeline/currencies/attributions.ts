@@ -1,4 +1,4 @@
-import type { SourceAttribution } from '../sourceAttribution.ts';
+import type { SourceAttribution } from '../licences.ts';
 
 export const rateAttributions: SourceAttribution[] = [
   {

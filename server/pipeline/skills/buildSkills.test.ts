@@ -1,8 +1,5 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
-import { gzipSync } from 'node:zlib';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
+import { writeTemporaryFiles } from '../../test/writeTemporaryFiles.ts';
 import { buildSkills } from './buildSkills.ts';
 import { readCuratedSkills } from './curatedSkills.ts';
 import { Vocabulary } from './Vocabulary.ts';
@@ -38,13 +35,10 @@ const SOURCE_FILES = {
 };
 
 function writeSources(overrides = {}) {
-  const directory = mkdtempSync(join(tmpdir(), 'skills-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  for (const [path, lines] of Object.entries({ ...SOURCE_FILES, ...overrides })) {
-    mkdirSync(dirname(join(directory, path)), { recursive: true });
-    writeFileSync(join(directory, path), gzipSync(lines.join('\n')));
-  }
-  return directory;
+  const files = Object.entries({ ...SOURCE_FILES, ...overrides });
+  return writeTemporaryFiles(
+    Object.fromEntries(files.map(([path, lines]) => [path, lines.join('\n')])),
+  );
 }
 
 it('suggests curated skills, then software in demand, then important skills', () => {

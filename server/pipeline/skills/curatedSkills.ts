@@ -1,5 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import * as v from 'valibot';
+import { readJson } from '../readJson.ts';
 
 const Names = v.array(v.string());
 
@@ -30,6 +31,5 @@ const CuratedSkills = v.object({
 export type CuratedSkills = v.InferOutput<typeof CuratedSkills>;
 
 export function readCuratedSkills(): CuratedSkills {
-  const text = readFileSync(new URL('curatedSkills.json', import.meta.url), 'utf8');
-  return v.parse(CuratedSkills, JSON.parse(text));
+  return readJson(join(import.meta.dirname, 'curatedSkills.json'), CuratedSkills);
 }

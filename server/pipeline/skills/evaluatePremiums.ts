@@ -1,5 +1,6 @@
 import type { Respondent } from '../sources/stackOverflowSkills.ts';
-import { computeQuantile, fitPayQuantile } from './payModel.ts';
+import { computeMean, computeMedian } from '../statistics.ts';
+import { fitPayQuantile } from './payModel.ts';
 import { fitPremiums, sumBestPremiums, sumPremiums } from './premiums.ts';
 
 const FOLD_COUNT = 5;
@@ -24,10 +25,10 @@ export interface Accuracy {
 }
 
 function computeMeanPercent(values: number[]): number {
-  return (100 * values.reduce((sum, value) => sum + value, 0)) / values.length;
+  return 100 * computeMean(values);
 }
 
-/** The baseline plays the part of the market percentiles, so it knows only the app's levels. */
+/** The baseline substitutes for the market percentiles, so its only seniority feature is the app's level. */
 function listLevelFeatures({ experienceYears, isManager }: Respondent): string[] {
   if (isManager) return ['level:lead'];
   if (experienceYears < 2) return ['level:entry'];
@@ -64,7 +65,7 @@ export function measureAccuracy(
     });
   const errors = listRatios(0.5).map(ratio => Math.abs(ratio - 1));
   return {
-    medianErrorPercent: 100 * computeQuantile(errors, 0.5),
+    medianErrorPercent: 100 * computeMedian(errors),
     meanLogErrorPercent: computeMeanPercent(
       listRatios(0.5).map(ratio => Math.abs(Math.log(ratio))),
     ),

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { readPathArgument, runCommand } from '../../src/commands/runCommand.ts';
 import { readSurveyRespondents } from '../sources/stackOverflowSkills.ts';
 import { readCuratedSkills } from './curatedSkills.ts';
 import { crossValidate, measureAccuracy, type Prediction } from './evaluatePremiums.ts';
@@ -36,12 +36,13 @@ function printComparison(title: string, predictions: Prediction[]): void {
   console.table(rows);
 }
 
-const directoryArgument = process.argv[2];
-if (!directoryArgument) throw new Error('Usage: npm run measure:skills -- SOURCE_DIRECTORY');
-const respondents = readSurveyRespondents(resolve(process.env.INIT_CWD ?? '.', directoryArgument));
-const predictions = crossValidate(selectSample(respondents, new Vocabulary(readCuratedSkills())));
-printComparison('All countries', predictions);
-printComparison(
-  'United States',
-  predictions.filter(({ respondent }) => respondent.country === 'United States of America'),
-);
+await runCommand(() => {
+  const sourceDirectory = readPathArgument('npm run measure:skills -- SOURCE_DIRECTORY');
+  const respondents = readSurveyRespondents(sourceDirectory);
+  const predictions = crossValidate(selectSample(respondents, new Vocabulary(readCuratedSkills())));
+  printComparison('All countries', predictions);
+  printComparison(
+    'United States',
+    predictions.filter(({ respondent }) => respondent.country === 'United States of America'),
+  );
+});

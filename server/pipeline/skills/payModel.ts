@@ -1,13 +1,7 @@
+import { groupBy } from '../groupBy.ts';
 import type { Respondent } from '../sources/stackOverflowSkills.ts';
-import { computeWeightedQuantile, groupBy } from '../statistics.ts';
+import { computeQuantile } from '../statistics.ts';
 import { fitLogPay, predictTarget } from './regression.ts';
-
-export function computeQuantile(values: number[], probability: number): number {
-  return computeWeightedQuantile(
-    values.map(value => ({ value, weight: 1 })),
-    probability,
-  );
-}
 
 /**
  * Models pay without skills, from country, role and the features of `listSeniorityFeatures`.

@@ -1,5 +1,5 @@
+import { groupBy } from '../groupBy.ts';
 import type { Respondent } from '../sources/stackOverflowSkills.ts';
-import { groupBy } from '../statistics.ts';
 import { fitPayQuantile } from './payModel.ts';
 import { buildNormalEquations, fitNonNegative, type Observation } from './regression.ts';
 
@@ -7,7 +7,7 @@ import { buildNormalEquations, fitNonNegative, type Observation } from './regres
 const MAX_SKILL_COUNT = 10;
 const MAX_PREMIUM_PERCENT = 15;
 
-const MIN_SKILL_SIZE = 200;
+const MIN_RESPONDENTS_PER_SKILL = 200;
 const PRIOR_COUNT = 100;
 const EXPERIENCE_BAND_STARTS = [2, 3, 4, 6, 8, 11, 15, 20, 25];
 /** Log residuals are clipped to this, so that a few extreme salaries cannot make a premium. */
@@ -56,7 +56,7 @@ function listResiduals(respondents: Respondent[]): Observation[] {
     return {
       features: respondent.skills
         .slice(0, MAX_SKILL_COUNT)
-        .filter(skill => (mentions.get(skill)?.length ?? 0) >= MIN_SKILL_SIZE),
+        .filter(skill => (mentions.get(skill)?.length ?? 0) >= MIN_RESPONDENTS_PER_SKILL),
       target: Math.max(-MAX_RESIDUAL, Math.min(residual, MAX_RESIDUAL)),
     };
   });

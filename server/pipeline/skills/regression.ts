@@ -4,7 +4,7 @@ import { Matrix, solve } from 'ml-matrix';
 const STABILIZING_PENALTY = 0.001;
 /** Pay beyond a factor of 4 from its prediction is mostly a monthly figure or a wrong currency. */
 const MAX_LOG_RESIDUAL = Math.log(4);
-const SWEEP_COUNT = 50;
+const ITERATION_COUNT = 50;
 
 export interface Observation {
   /** The indicator features that are 1. */
@@ -66,7 +66,7 @@ export function fitNonNegative(
   { threshold, priorCount }: { threshold: number; priorCount: number },
 ): Coefficients {
   const solution = Matrix.zeros(features.length, 1);
-  for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     for (let row = 0; row < features.length; row++) {
       solution.set(row, 0, 0);
       const count = gram.get(row, row);

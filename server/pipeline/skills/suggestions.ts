@@ -1,5 +1,5 @@
+import { groupBy } from '../groupBy.ts';
 import type { OnetRating, OnetSoftware } from '../sources/onetSkills.ts';
-import { groupBy } from '../statistics.ts';
 import type { CuratedSkills } from './curatedSkills.ts';
 
 const MAX_SUGGESTION_COUNT = 16;

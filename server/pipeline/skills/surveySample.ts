@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
+import { groupBy } from '../groupBy.ts';
 import type { Respondent } from '../sources/stackOverflowSkills.ts';
-import { groupBy } from '../statistics.ts';
 import type { Vocabulary } from './Vocabulary.ts';
 
-const MIN_COUNTRY_SIZE = 30;
+const MIN_RESPONDENTS_PER_COUNTRY = 30;
 
 /** The survey roles that have about 50 respondents or more and a counterpart among the occupations. */
 const OCCUPATIONS_BY_ROLE: Record<string, string[]> = {
@@ -49,7 +49,7 @@ export function selectSample(respondents: Respondent[], vocabulary: Vocabulary):
   const covered = respondents.filter(({ role }) => role in OCCUPATIONS_BY_ROLE);
   const byCountry = groupBy(covered, ({ country }) => country);
   return covered
-    .filter(({ country }) => (byCountry.get(country)?.length ?? 0) >= MIN_COUNTRY_SIZE)
+    .filter(({ country }) => (byCountry.get(country)?.length ?? 0) >= MIN_RESPONDENTS_PER_COUNTRY)
     .map((respondent, index) => {
       const names = respondent.skills
         .flatMap(skill => (skill === 'HTML/CSS' ? ['HTML', 'CSS'] : skill))

@@ -30,7 +30,7 @@ function listVerbPhrases(key: string): string[] {
   return (VERBS_BY_NOUN[noun] ?? []).map(verb => `${verb} ${object ?? ''}`);
 }
 
-/** Leaves most single words alone, since their plural has another meaning ("words", "excels"). */
+/** Skips most single words, since their plural has another meaning ("words", "excels"). */
 function listPlurals(key: string): string[] {
   const isCountable = (key.includes(' ') || key.endsWith('tion')) && !/(?:s|ing)$/.test(key);
   if (!isCountable) return [];

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { NumberCell, readCsv } from '../readCsv.ts';
+import { indexSocCodesByName, readOnetOccupations } from './onet.ts';
 
 export interface VisaFiling {
   jobTitle: string;
@@ -11,12 +12,7 @@ export interface VisaFiling {
 
 /** Reads the H-1B filings with an annual wage. They name the occupation by its O*NET title. */
 export function readVisaFilings(sourceDirectory: string): VisaFiling[] {
-  const codeByTitle = new Map(
-    readCsv(
-      join(sourceDirectory, 'us/onet_31_0_occupation_data.csv'),
-      v.object({ 'O*NET-SOC Code': v.string(), Title: v.string() }),
-    ).map(row => [row.Title.toLowerCase(), row['O*NET-SOC Code'].slice(0, 7)]),
-  );
+  const socCodeByName = indexSocCodesByName(readOnetOccupations(sourceDirectory));
   return readCsv(
     join(sourceDirectory, 'us/oflc_lca_fy2024_q4_certified.csv.gz'),
     v.object({
@@ -27,7 +23,7 @@ export function readVisaFilings(sourceDirectory: string): VisaFiling[] {
       WAGE_UNIT_OF_PAY: v.string(),
     }),
   ).flatMap(row => {
-    const occupationCode = codeByTitle.get(row.SOC_TITLE.toLowerCase());
+    const occupationCode = socCodeByName.get(row.SOC_TITLE.toLowerCase());
     if (!occupationCode || row.WAGE_UNIT_OF_PAY !== 'Year') return [];
     return {
       jobTitle: row.JOB_TITLE,

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { NumberCell, readCsv } from '../readCsv.ts';
+import { getSocCode } from './onetCodes.ts';
 
 /** Evidence that a code of one classification corresponds to a code of another. */
 export interface Link {
@@ -40,10 +41,10 @@ export function readCrosswalks(sourceDirectory: string): Crosswalks {
       'esco_to_onet_soc_2019.csv',
       'onet_soc_2019_code',
       'esco_or_isco_code',
-    ).map(link => ({ ...link, from: link.from.slice(0, 7), to: link.to.slice(0, 4) })),
+    ).map(link => ({ ...link, from: getSocCode(link.from), to: link.to.slice(0, 4) })),
     socToNoc: readLinks('noc2021_onet26.csv', 'onet', 'noc').map(link => ({
       ...link,
-      from: link.from.slice(0, 7),
+      from: getSocCode(link.from),
       to: link.to.padStart(5, '0'),
     })),
     iscoToUkSoc: readUkIndex('ISCO-08 code based on SOC2020'),

@@ -1,8 +1,7 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { NumberCell, readCsv } from '../readCsv.ts';
-
-const CODE_COLUMN = 'O*NET-SOC Code';
+import { CODE_COLUMN, getSocCode, OnetCode } from './onetCodes.ts';
 
 export interface OnetTitle {
   socCode: string;
@@ -23,11 +22,7 @@ export interface OnetRelation {
   rank: number;
 }
 
-const SocCode = v.pipe(
-  v.string(),
-  v.regex(/^\d{2}-\d{4}\.\d{2}$/),
-  v.transform(code => code.slice(0, 7)),
-);
+const SocCode = v.pipe(OnetCode, v.transform(getSocCode));
 
 /** "Chief Financial Officer (CFO)" holds two titles; "Analyst (Budget)" holds one. */
 function splitAbbreviation(text: string): string[] {
@@ -59,6 +54,11 @@ export function readOnetOccupations(sourceDirectory: string): OnetOccupation[] {
     join(sourceDirectory, 'us/onet_31_0_occupation_data.csv'),
     v.object({ [CODE_COLUMN]: SocCode, Title: v.string() }),
   ).map(row => ({ socCode: row[CODE_COLUMN], name: row.Title }));
+}
+
+/** Keyed by the occupation's name in lower case. */
+export function indexSocCodesByName(occupations: OnetOccupation[]): Map<string, string> {
+  return new Map(occupations.map(({ name, socCode }) => [name.toLowerCase(), socCode]));
 }
 
 export function readOnetRelations(sourceDirectory: string): OnetRelation[] {

@@ -1,11 +1,10 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { NumberCell, readCsv } from '../readCsv.ts';
+import { CODE_COLUMN, getSocCode, isBaseOccupation, OnetCode } from './onetCodes.ts';
 
-const CODE_COLUMN = 'O*NET-SOC Code';
 const RATING_FILE_NAMES = ['knowledge', 'essential_skills', 'transferable_skills'];
 
-const OnetCode = v.pipe(v.string(), v.regex(/^\d{2}-\d{4}\.\d{2}$/));
 const FlagCell = v.picklist(['Y', 'N']);
 
 export interface OnetSoftware {
@@ -36,9 +35,9 @@ export function readOnetSoftware(sourceDirectory: string): OnetSoftware[] {
       'In Demand': FlagCell,
     }),
   ).map(row => ({
-    socCode: row[CODE_COLUMN].slice(0, 7),
+    socCode: getSocCode(row[CODE_COLUMN]),
     name: row['Workplace Example'],
-    isBaseOccupation: row[CODE_COLUMN].endsWith('.00'),
+    isBaseOccupation: isBaseOccupation(row[CODE_COLUMN]),
     isInDemand: row['In Demand'] === 'Y',
     isHot: row['Hot Technology'] === 'Y',
   }));
@@ -57,9 +56,9 @@ export function readOnetRatings(sourceDirectory: string): OnetRating[] {
       }),
     ),
   )
-    .filter(row => row['Scale ID'] === 'IM' && row[CODE_COLUMN].endsWith('.00'))
+    .filter(row => row['Scale ID'] === 'IM' && isBaseOccupation(row[CODE_COLUMN]))
     .map(row => ({
-      socCode: row[CODE_COLUMN].slice(0, 7),
+      socCode: getSocCode(row[CODE_COLUMN]),
       elementName: row['Element Name'],
       importance: row['Data Value'],
     }));

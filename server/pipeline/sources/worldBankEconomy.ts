@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
-import { NumberCell, readCsv } from '../readCsv.ts';
+import { NumberCell, readCsv, ScientificNumberCell } from '../readCsv.ts';
 
 export interface EconomyYear {
   countryIso3: string;
@@ -10,9 +10,6 @@ export interface EconomyYear {
   /** In local currency, at current prices. */
   gdpPerCapita: number;
 }
-
-/** Hyperinflation leaves early exchange rates in exponent notation. */
-const RateCell = v.pipe(v.string(), v.nonEmpty(), v.toNumber());
 
 export function readEconomyYears(sourceDirectory: string): EconomyYear[] {
   const getPath = (name: string): string => join(sourceDirectory, `world/prices/wdi_${name}.csv`);
@@ -30,7 +27,7 @@ export function readEconomyYears(sourceDirectory: string): EconomyYear[] {
   );
   return readCsv(
     getPath('pa_nus_fcrf'),
-    v.object({ geo: v.string(), time: NumberCell, pa_nus_fcrf: RateCell }),
+    v.object({ geo: v.string(), time: NumberCell, pa_nus_fcrf: ScientificNumberCell }),
   ).flatMap(({ geo, time: year, pa_nus_fcrf: unitsPerUsd }) => {
     const countryIso3 = iso3ByGeo.get(geo);
     const usdGdp = usdGdpByKey.get(`${geo} ${year}`);

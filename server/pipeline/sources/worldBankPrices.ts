@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
-import { NumberCell, readCsv } from '../readCsv.ts';
+import { NumberCell, readCsv, ScientificNumberCell } from '../readCsv.ts';
 
 /** Values by year. */
 export type AnnualSeries = Map<number, number>;
@@ -15,12 +15,10 @@ export interface CountryPrices {
 }
 
 const CountryRow = v.object({ country: v.string(), iso3166_1_alpha2: v.string() });
-/** Hyperinflation leaves early values in exponent notation. */
-const ValueCell = v.pipe(v.string(), v.nonEmpty(), v.toNumber());
 
 function readIndicator(directory: string, indicator: string): Map<string, AnnualSeries> {
   const Row = v.pipe(
-    v.looseObject({ geo: v.string(), time: NumberCell, [indicator]: ValueCell }),
+    v.looseObject({ geo: v.string(), time: NumberCell, [indicator]: ScientificNumberCell }),
     v.transform(row => ({
       geo: row.geo,
       year: row.time,

@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import * as v from 'valibot';
 import { OccupationCode } from '../../src/http/schemas.ts';
+import { readJson } from '../readJson.ts';
 
 const Words = v.array(v.string());
 
@@ -10,7 +11,7 @@ const Aliases = v.object({
   genericWords: Words,
   /** Words that end many O*NET titles without naming a person. */
   nonRoleNouns: Words,
-  /** Each role noun with the role nouns to try in its place. */
+  /** Each role noun with the role nouns that can substitute for it. */
   roles: v.record(v.string(), Words),
   /** Titles that name no single occupation, with the choices to offer. */
   vague: v.array(v.object({ titles: Words, codes: v.array(OccupationCode) })),
@@ -22,8 +23,7 @@ const Aliases = v.object({
 export type Aliases = v.InferOutput<typeof Aliases>;
 
 export function readAliases(): Aliases {
-  const text = readFileSync(new URL('aliases.json', import.meta.url), 'utf8');
-  return v.parse(Aliases, JSON.parse(text));
+  return readJson(join(import.meta.dirname, 'aliases.json'), Aliases);
 }
 
 export interface CuratedTitle {

@@ -1,4 +1,4 @@
-import { groupBy } from '../statistics.ts';
+import { groupBy } from '../groupBy.ts';
 import type { CuratedTitle } from './aliases.ts';
 import { countFilings, rankOccupations } from './rankOccupations.ts';
 import type { SourceTitle } from './readSourceTitles.ts';

@@ -1,4 +1,4 @@
-import { groupBy } from '../statistics.ts';
+import { groupBy } from '../groupBy.ts';
 import { listCuratedTitles, type Aliases } from './aliases.ts';
 import { formatLineTable } from './formatLineTable.ts';
 import type { SourceTitle } from './readSourceTitles.ts';

@@ -1,5 +1,5 @@
+import { groupBy } from '../groupBy.ts';
 import type { OnetRelation } from '../sources/onet.ts';
-import { groupBy } from '../statistics.ts';
 import { formatLineTable } from './formatLineTable.ts';
 import { getOewsCode } from './oewsCodes.ts';
 

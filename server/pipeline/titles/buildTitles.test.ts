@@ -1,8 +1,5 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
-import { afterAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { writeTemporaryFiles } from '../../test/writeTemporaryFiles.ts';
 import { listCuratedTitles, readAliases } from './aliases.ts';
 import { buildEntries } from './buildEntries.ts';
 import { buildRelatedCodes } from './buildRelatedCodes.ts';
@@ -79,21 +76,14 @@ test('buildRelatedCodes merges occupations that share an OEWS code, by rank', ()
 });
 
 describe('buildTitles', () => {
-  const directory = mkdtempSync(join(tmpdir(), 'title-sources-'));
-  afterAll(() => rmSync(directory, { recursive: true }));
-
   function buildFromListing(listingRow) {
-    const files = {
-      'onet_31_0_occupation_data.csv': 'O*NET-SOC Code,Title\n29-1141.00,Registered Nurses',
-      'onet_31_0_job_titles.csv.gz': `O*NET-SOC Code,Job Title\n${listingRow}`,
-      'onet_31_0_sample_of_reported_titles.csv': 'O*NET-SOC Code,Reported Job Title',
-      'onet_31_0_related_occupations.csv.gz': 'O*NET-SOC Code,Related O*NET-SOC Code,Index',
-      'oflc_lca_fy2024_q4_certified.csv.gz': 'JOB_TITLE,SOC_TITLE',
-    };
-    mkdirSync(join(directory, 'us'), { recursive: true });
-    for (const [name, text] of Object.entries(files)) {
-      writeFileSync(join(directory, 'us', name), name.endsWith('.gz') ? gzipSync(text) : text);
-    }
+    const directory = writeTemporaryFiles({
+      'us/onet_31_0_occupation_data.csv': 'O*NET-SOC Code,Title\n29-1141.00,Registered Nurses',
+      'us/onet_31_0_job_titles.csv.gz': `O*NET-SOC Code,Job Title\n${listingRow}`,
+      'us/onet_31_0_sample_of_reported_titles.csv': 'O*NET-SOC Code,Reported Job Title',
+      'us/onet_31_0_related_occupations.csv.gz': 'O*NET-SOC Code,Related O*NET-SOC Code,Index',
+      'us/oflc_lca_fy2024_q4_certified.csv.gz': 'JOB_TITLE,SOC_TITLE',
+    });
     const national = listCuratedTitles(readAliases())
       .flatMap(({ codes }) => codes)
       .map(code => ({ OCC_CODE: code, O_GROUP: 'detailed', TOT_EMP: 1000 }));

@@ -1,4 +1,4 @@
-import { groupBy } from '../statistics.ts';
+import { groupBy } from '../groupBy.ts';
 import type { SourceTitle } from './readSourceTitles.ts';
 
 const SOURCE_WEIGHTS = { name: 6, report: 2, listing: 1 };

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { readCsv } from '../readCsv.ts';
-import { readOnetOccupations, readOnetTitles } from '../sources/onet.ts';
+import { indexSocCodesByName, readOnetOccupations, readOnetTitles } from '../sources/onet.ts';
 import { getOewsCode } from './oewsCodes.ts';
 
 export interface SourceTitle {
@@ -13,9 +13,7 @@ export interface SourceTitle {
 
 export function readSourceTitles(sourceDirectory: string): SourceTitle[] {
   const occupations = readOnetOccupations(sourceDirectory);
-  const socCodeByName = new Map(
-    occupations.map(({ name, socCode }) => [name.toLowerCase(), socCode]),
-  );
+  const socCodeByName = indexSocCodesByName(occupations);
   const filings = readCsv(
     join(sourceDirectory, 'us/oflc_lca_fy2024_q4_certified.csv.gz'),
     v.object({ JOB_TITLE: v.string(), SOC_TITLE: v.string() }),

@@ -1,23 +1,26 @@
 import type { TitlesFile } from '../../src/dataset/files/titles.ts';
+import { importAppModule } from '../importAppModule.ts';
 
 export type Lexicon = Pick<TitlesFile, 'genericWords' | 'roles' | 'synonyms' | 'vocabulary'>;
 
-export interface TitlePhrase {
+interface TitlePhrase {
   head: string;
   modifiers: string[];
 }
 
-interface TitleParser {
+interface SplitTitleModule {
   tokenizeTitle: (title: string) => string[][];
   splitTitle: (lexicon: Lexicon, title: string) => string[][];
+}
+
+interface ParseTitleModule {
   parseTitle: (lexicon: Lexicon, title: string) => { phrases: [TitlePhrase, ...TitlePhrase[]] };
   getTitleKey: (phrase: TitlePhrase) => string;
 }
 
-// Index keys must come from the parser that the app runs. It is imported by URL because the
-// server's compiler settings (rootDir, NodeNext) reject a static import of an app file.
-const PARSER_URL = new URL('../../../src/domain/title/parseTitle.ts', import.meta.url);
-
-export const { tokenizeTitle, splitTitle, parseTitle, getTitleKey } = (await import(
-  PARSER_URL.href
-)) as TitleParser;
+export const { tokenizeTitle, splitTitle } = (await importAppModule(
+  'domain/title/splitTitle.ts',
+)) as SplitTitleModule;
+export const { parseTitle, getTitleKey } = (await importAppModule(
+  'domain/title/parseTitle.ts',
+)) as ParseTitleModule;

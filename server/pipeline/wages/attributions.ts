@@ -1,19 +1,17 @@
-type Attribution = Record<
-  'name' | 'publisher' | 'vintage' | 'licence' | 'url' | 'notice' | 'usedFor',
-  string
->;
+import {
+  createCcByTerms,
+  createStackOverflowTerms,
+  ONET_PUBLISHER,
+  ONET_TERMS,
+  PUBLIC_DOMAIN,
+  type SourceAttribution,
+} from '../licences.ts';
 
-const PUBLIC_DOMAIN = 'Public domain';
-const CC_BY = 'CC BY 4.0';
 const UK_LICENCE = 'Open Government Licence v3.0';
 const UK_NOTICE =
   'Source: Office for National Statistics. Contains public sector information licensed under the Open Government Licence v3.0.';
 
-function writeCcByNotice(source: string): string {
-  return `Source: ${source}. Adapted by Worthdial under CC BY 4.0, https://creativecommons.org/licenses/by/4.0/. The publisher does not endorse the result.`;
-}
-
-export const wageAttributions: Attribution[] = [
+export const wageAttributions: SourceAttribution[] = [
   {
     name: 'Occupational Employment and Wage Statistics',
     publisher: 'US Bureau of Labor Statistics',
@@ -73,9 +71,8 @@ export const wageAttributions: Attribution[] = [
     name: 'Employee Earnings and Hours, and the ANZSCO to ISCO-08 correspondence',
     publisher: 'Australian Bureau of Statistics',
     vintage: 'May 2025; 2021',
-    licence: CC_BY,
+    ...createCcByTerms('Australian Bureau of Statistics'),
     url: 'https://www.abs.gov.au/statistics/labour/earnings-and-working-conditions/employee-earnings-and-hours-australia/may-2025',
-    notice: writeCcByNotice('Australian Bureau of Statistics'),
     usedFor: 'Australian pay by occupation and state',
   },
   {
@@ -100,37 +97,32 @@ export const wageAttributions: Attribution[] = [
     name: 'Structure of Earnings Survey and regional compensation of employees',
     publisher: 'Eurostat',
     vintage: '2022',
-    licence: CC_BY,
+    ...createCcByTerms('Eurostat, with regional pay levels estimated by kalfasyan/eu-civ'),
     url: 'https://ec.europa.eu/eurostat/databrowser/view/earn_ses22_28/default/table',
-    notice: writeCcByNotice('Eurostat, with regional pay levels estimated by kalfasyan/eu-civ'),
     usedFor: 'Modelled pay in European countries and regions',
   },
   {
     name: 'Average annual wages',
     publisher: 'OECD',
     vintage: '2025',
-    licence: CC_BY,
+    ...createCcByTerms('OECD, Average annual wages'),
     url: 'https://sdmx.oecd.org/public/rest/data/OECD.ELS.SAE,DSD_EARNINGS@AV_AN_WAGE/all',
-    notice: writeCcByNotice('OECD, Average annual wages'),
     usedFor: 'Modelled pay, and bringing pay outside the US up to date',
   },
   {
     name: 'World Development Indicators: GDP per capita and exchange rates',
     publisher: 'World Bank',
     vintage: '2025',
-    licence: CC_BY,
+    ...createCcByTerms('World Bank, World Development Indicators'),
     url: 'https://data.worldbank.org/indicator/NY.GDP.PCAP.CD',
-    notice: writeCcByNotice('World Bank, World Development Indicators'),
     usedFor: 'Converting survey pay, and bringing it up to date outside the OECD',
   },
   {
     name: 'Stack Overflow Developer Survey: pay by country',
     publisher: 'Stack Exchange',
     vintage: '2025',
-    licence: 'ODbL 1.0',
+    ...createStackOverflowTerms('pay tables'),
     url: 'https://survey.stackoverflow.co/',
-    notice:
-      'Contains information from the Stack Overflow Developer Survey 2025, which is made available here under the Open Database License (ODbL), https://opendatacommons.org/licenses/odbl/1-0/. The pay tables derived from it are offered under the same license.',
     usedFor: 'Modelled pay of technology jobs',
   },
   {
@@ -164,12 +156,10 @@ export const wageAttributions: Attribution[] = [
   },
   {
     name: 'O*NET 31.0 Database titles and the ESCO crosswalk',
-    publisher: 'U.S. Department of Labor, Employment and Training Administration',
+    publisher: ONET_PUBLISHER,
     vintage: '2026',
-    licence: CC_BY,
+    ...ONET_TERMS,
     url: 'https://www.onetcenter.org/crosswalks.html',
-    notice:
-      'This product includes information from the O*NET 31.0 Database by the U.S. Department of Labor, Employment and Training Administration (USDOL/ETA). Used under the CC BY 4.0 license. O*NET® is a trademark of USDOL/ETA. Worthdial has modified all or some of this information. USDOL/ETA has not approved, endorsed, or tested these modifications.',
     usedFor: 'Matching occupations between countries',
   },
   {

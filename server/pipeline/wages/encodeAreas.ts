@@ -1,6 +1,6 @@
 import type { WageArea, WagesFile } from '../../src/dataset/files/wages.ts';
 import type { Location } from '../cities/listLocations.ts';
-import { groupBy } from '../statistics.ts';
+import { groupBy } from '../groupBy.ts';
 import type { CountryWages } from './wageAreas.ts';
 import { encodeTable } from './wageTable.ts';
 

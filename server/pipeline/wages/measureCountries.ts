@@ -1,28 +1,23 @@
-import { resolve } from 'node:path';
+import { readPathArgument, runCommand } from '../../src/commands/runCommand.ts';
 import { readAcsWorkers } from '../sources/acs.ts';
 import { readOews } from '../sources/oews.ts';
 import { computeWeightedQuantile } from '../statistics.ts';
 import { listReferences, type PayLevels } from './countries/modelledCountries.ts';
 import { isTechnologyOccupation } from './countries/technologyPayLevels.ts';
 import { transferWages } from './countries/transferWages.ts';
-import { loadCountries } from './loadCountries.ts';
+import { loadCountries, type CountryInputs } from './loadCountries.ts';
 import { getUsOccupation } from './payDistribution.ts';
-
-const [sourceArgument] = process.argv.slice(2);
-if (!sourceArgument) throw new Error('Usage: npm run measure:countries -- SOURCE_DIRECTORY');
-const sourceDirectory = resolve(process.env.INIT_CWD ?? '.', sourceArgument);
-const { context, nationalCountries, payLevels } = loadCountries(
-  sourceDirectory,
-  readOews(sourceDirectory),
-  readAcsWorkers(sourceDirectory),
-);
 
 function formatPercent(share: number): string {
   return `${(share * 100).toFixed(1)}%`;
 }
 
 /** Models each country with national statistics from the others, and compares the medians. */
-function measureSource(source: keyof PayLevels, isIncluded: (code: string) => boolean): object[] {
+function measureSource(
+  { context, nationalCountries, payLevels }: CountryInputs,
+  source: keyof PayLevels,
+  isIncluded: (code: string) => boolean,
+): object[] {
   return [...nationalCountries].flatMap(([iso3, { tables }]) => {
     const payLevel = payLevels[source].get(iso3);
     if (!payLevel) return [];
@@ -46,10 +41,21 @@ function measureSource(source: keyof PayLevels, isIncluded: (code: string) => bo
   });
 }
 
-console.log('All occupations, weighted by US employment');
-console.table([...measureSource('group', () => true), ...measureSource('average', () => true)]);
-console.log('Technology occupations, weighted by US employment');
-console.table([
-  ...measureSource('technology', isTechnologyOccupation),
-  ...measureSource('average', isTechnologyOccupation),
-]);
+await runCommand(() => {
+  const sourceDirectory = readPathArgument('npm run measure:countries -- SOURCE_DIRECTORY');
+  const inputs = loadCountries(
+    sourceDirectory,
+    readOews(sourceDirectory),
+    readAcsWorkers(sourceDirectory),
+  );
+  console.log('All occupations, weighted by US employment');
+  console.table([
+    ...measureSource(inputs, 'group', () => true),
+    ...measureSource(inputs, 'average', () => true),
+  ]);
+  console.log('Technology occupations, weighted by US employment');
+  console.table([
+    ...measureSource(inputs, 'technology', isTechnologyOccupation),
+    ...measureSource(inputs, 'average', isTechnologyOccupation),
+  ]);
+});

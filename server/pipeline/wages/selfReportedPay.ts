@@ -1,6 +1,7 @@
+import { groupBy } from '../groupBy.ts';
 import type { AcsWorker } from '../sources/acs.ts';
 import type { OewsRow } from '../sources/oews.ts';
-import { computeMedian, groupBy } from '../statistics.ts';
+import { computeMedian } from '../statistics.ts';
 import { isManagement } from './levels/managementOccupations.ts';
 
 const MIN_SAMPLE_SIZE = 100;

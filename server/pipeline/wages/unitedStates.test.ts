@@ -62,10 +62,16 @@ it('marks the state as exact for the state-wide location', () => {
   expect(us.listAreas({ ...peoria, kind: 'region', cbsaCode: null })[0].isApproximate).toBe(false);
 });
 
-it('stores one area list for two cities of a metro and none for an uncovered country', () => {
-  const locations = [peoria, { ...peoria, id: 'usa-il-pekin' }, { id: 'tcd', countryIso3: 'TCD' }];
-  expect(encodeAreas(locations, new Map([['USA', us]]), [NURSE]).areaListIndexByCityId).toEqual({
+const getAreaListIndexes = locations =>
+  encodeAreas(locations, new Map([['USA', us]]), [NURSE]).areaListIndexByCityId;
+
+it('stores one area list for two cities of a metro', () => {
+  expect(getAreaListIndexes([peoria, { ...peoria, id: 'usa-il-pekin' }])).toEqual({
     'usa-il-peoria': 0,
     'usa-il-pekin': 0,
   });
+});
+
+it('stores no area list for an uncovered country', () => {
+  expect(getAreaListIndexes([{ id: 'tcd', countryIso3: 'TCD' }])).toEqual({});
 });

@@ -1,5 +1,6 @@
+import { groupBy } from '../groupBy.ts';
 import { OEWS_VINTAGE, type OewsRow, type OewsTables } from '../sources/oews.ts';
-import { computeMedian, groupBy } from '../statistics.ts';
+import { computeMedian } from '../statistics.ts';
 import { getPayDistribution, type PayDistribution, type UsOccupations } from './payDistribution.ts';
 import { listNestedAreas, type CountryWages } from './wageAreas.ts';
 import type { ModelledTable } from './wageTable.ts';

@@ -9,9 +9,22 @@ const buildTable = secondMedian => ({
   ]),
 });
 
-it('writes three characters per occupation and clamps the spread', () => {
-  const table = encodeTable(buildTable(1000 * MEDIAN_STEP ** 37), ['a', 'b', 'c']);
-  expect(table).toMatchObject({ baseAmount: 1000, cells: '00h---11z' });
+const { baseAmount, cells } = encodeTable(buildTable(1000 * MEDIAN_STEP ** 37), ['a', 'b', 'c']);
+
+it('uses the lowest median as the base amount', () => {
+  expect(baseAmount).toBe(1000);
+});
+
+it('writes the median and spread indexes in base 36', () => {
+  expect([cells.slice(0, 3), cells.slice(6, 8)]).toEqual(['00h', '11']);
+});
+
+it('writes dashes for an occupation without a figure', () => {
+  expect(cells.slice(3, 6)).toBe('---');
+});
+
+it('clamps the spread index to one digit', () => {
+  expect(cells.slice(8)).toBe('z');
 });
 
 it('refuses a median that two digits cannot hold', () => {

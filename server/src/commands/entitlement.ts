@@ -1,7 +1,8 @@
 import { openDatabase } from '../database/openDatabase.ts';
 import { runEntitlementCommand } from '../entitlement/runEntitlementCommand.ts';
+import { runCommand } from './runCommand.ts';
 
-async function main(): Promise<void> {
+await runCommand(async () => {
   const { DATABASE_URL } = process.env;
   if (!DATABASE_URL) throw new Error('DATABASE_URL is required');
   const database = await openDatabase(DATABASE_URL);
@@ -11,9 +12,4 @@ async function main(): Promise<void> {
   } finally {
     await database.sequelize.close();
   }
-}
-
-await main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
 });

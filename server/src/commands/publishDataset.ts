@@ -1,5 +1,5 @@
 import { loadDataset } from '../dataset/loadDataset.ts';
-import { runDatasetCommand } from '../dataset/runDatasetCommand.ts';
+import { runDatasetCommand } from './runDatasetCommand.ts';
 
 await runDatasetCommand('npm run dataset:publish -- DATASET_DIRECTORY', async (datasets, path) =>
   datasets.publish(await loadDataset(path)),

@@ -43,7 +43,7 @@ export class DatasetRepository {
       const served = await this.findRelease(transaction);
       if (served) {
         const servedMonth = served.manifest.statisticsMonth;
-        const isCurrent =
+        const isRecentEnough =
           served.origin === 'operator'
             ? statisticsMonth > servedMonth
             : statisticsMonth >= servedMonth;
@@ -51,9 +51,13 @@ export class DatasetRepository {
           where: { format: DATASET_FORMAT, sourceVersion },
           transaction,
         });
-        if (!isCurrent || releaseCount > 0) return;
+        if (!isRecentEnough || releaseCount > 0) return;
       }
-      await this.releaseWithNewestRates(dataset, { origin: 'bundle', sourceVersion }, transaction);
+      await this.createReleaseWithNewestRates(
+        dataset,
+        { origin: 'bundle', sourceVersion },
+        transaction,
+      );
     });
   }
 
@@ -64,7 +68,7 @@ export class DatasetRepository {
       sourceVersion: createManifest(dataset).version,
     };
     return this.runExclusively(transaction =>
-      this.releaseWithNewestRates(dataset, source, transaction),
+      this.createReleaseWithNewestRates(dataset, source, transaction),
     );
   }
 
@@ -72,7 +76,7 @@ export class DatasetRepository {
     return this.runExclusively(async transaction => {
       const { manifest, origin, sourceVersion } = await this.getRelease(transaction);
       const dataset = await this.readFiles(manifest, transaction);
-      return this.release(
+      return this.createRelease(
         { ...dataset, currencies: update(dataset.currencies) },
         { origin, sourceVersion },
         transaction,
@@ -125,7 +129,7 @@ export class DatasetRepository {
     return files as Dataset;
   }
 
-  private async releaseWithNewestRates(
+  private async createReleaseWithNewestRates(
     dataset: Dataset,
     source: ReleaseSource,
     transaction: Transaction,
@@ -134,14 +138,14 @@ export class DatasetRepository {
     const servedCurrencies = served
       ? ((await this.readFile(served.manifest.fileHashes.currencies, transaction)) as Currency[])
       : [];
-    return this.release(
+    return this.createRelease(
       { ...dataset, currencies: keepNewerRates(dataset.currencies, servedCurrencies) },
       source,
       transaction,
     );
   }
 
-  private async release(
+  private async createRelease(
     dataset: Dataset,
     source: ReleaseSource,
     transaction: Transaction,

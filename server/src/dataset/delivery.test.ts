@@ -53,10 +53,14 @@ describe('endpoints', () => {
 });
 
 describe('importing rates', () => {
-  test('a running server serves the new rates, pegged currencies included', async () => {
+  test('a running server replaces its cached rates', async () => {
     await getRate('EUR');
     await importRates('Date,USD\n2099-01-08,1.25');
     expect(await getRate('EUR')).toEqual({ unitsPerUsd: '0.8', date: '2099-01-08' });
+  });
+
+  test('a pegged currency follows its anchor', async () => {
+    await importRates('Date,USD\n2099-01-08,1.25');
     expect(await getRate('XOF')).toEqual({ unitsPerUsd: '524.7656', date: '2099-01-08' });
   });
 
@@ -101,12 +105,4 @@ describe('restarting', () => {
       ratesDate: '2099-01-08',
     });
   });
-});
-
-test('loading a directory names the file and field of an invalid value', async () => {
-  const directory = writeTemporaryFiles({
-    'attributions.json': '[]',
-    'cities.json': '[{"id":"Not An Id"}]',
-  });
-  await expect(loadDataset(directory)).rejects.toThrow('cities.json, field 0.id:');
 });

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import * as v from 'valibot';
+import { parseJsonFile } from './parseJsonFile.ts';
 import { Dataset, FILE_NAMES } from './schema.ts';
 
 /** Reads the files that `dataset:build` wrote. An invalid value throws with its file and field. */
@@ -8,19 +8,7 @@ export async function loadDataset(directory: string): Promise<Dataset> {
   const files: Record<string, unknown> = {};
   for (const name of FILE_NAMES) {
     const path = join(directory, `${name}.json`);
-    const schema: v.GenericSchema = Dataset.entries[name];
-    const result = v.safeParse(
-      v.pipe(v.string(), v.parseJson(), schema),
-      await readFile(path, 'utf8'),
-      { abortEarly: true },
-    );
-    if (!result.success) {
-      const [issue] = result.issues;
-      throw new Error(
-        `${path}, field ${v.getDotPath(issue) ?? '(all)'}: ${issue.message.slice(0, 200)}`,
-      );
-    }
-    files[name] = result.output;
+    files[name] = parseJsonFile<unknown>(path, await readFile(path, 'utf8'), Dataset.entries[name]);
   }
   const dataset = files as Dataset;
   const currencyCodes = new Set(dataset.currencies.map(({ code }) => code));

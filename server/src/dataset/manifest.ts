@@ -17,7 +17,7 @@ export const DatasetManifest = v.object({
 });
 export type DatasetManifest = v.InferOutput<typeof DatasetManifest>;
 
-export function hashContent(content: unknown): string {
+function hashContent(content: unknown): string {
   return createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 32);
 }
 

@@ -6,7 +6,7 @@ import { splitTitle } from './splitTitle';
 type TitlesFile = Dataset['titles'];
 
 const MAX_COMPLETION_COUNT = 8;
-/** The number of matches among which those that start like the query are moved first. */
+/** The number of matches among which those that start with the query are moved first. */
 const MAX_SCANNED_COUNT = 24;
 const SENIORITY_PREFIX = /^(?:(?:senior|sr|junior|jr|lead(?! gen)|principal|staff) )+/;
 
@@ -20,7 +20,7 @@ function getSearchText(titles: TitlesFile): string {
   return searchText;
 }
 
-/** The most common titles in which each of `words` starts a word, those that start alike first. */
+/** The most common titles in which each of `words` starts a word, those that start with `words` first. */
 function findCompletions(titles: TitlesFile, words: string[]): string[] {
   const searchText = getSearchText(titles);
   const prefixes = words.map(word => ` ${word}`);

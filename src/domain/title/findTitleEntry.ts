@@ -27,7 +27,7 @@ const EVIDENCE_BY_CODE: Partial<Record<string, Evidence>> = {
 };
 
 export interface TitleEntry {
-  /** `weak` marks a partial match that is too doubtful to answer with. */
+  /** `weak` marks a partial match that is too uncertain to return as a match. */
   kind: 'specific' | 'vague' | 'weak';
   /** Best first. */
   occupationCodes: string[];
@@ -120,7 +120,7 @@ export function findTitleEntry(
     );
   if (!best) return undefined;
   // "Unicorn Wrangler": only the head noun matched, and no job title has any of the other words.
-  const isNonsense =
+  const hasOnlyUnknownModifiers =
     best.modifiers.length === 0 &&
     best.evidence !== 'curated' &&
     specificWords.length > 0 &&
@@ -128,7 +128,7 @@ export function findTitleEntry(
       .flatMap(word => [word, `${word}s`])
       .some(word => isKnownWord(titles.vocabulary, word));
   return {
-    kind: isNonsense ? 'weak' : classifyCandidate(best, phrase, specificWords),
+    kind: hasOnlyUnknownModifiers ? 'weak' : classifyCandidate(best, phrase, specificWords),
     occupationCodes: best.occupationCodes,
   };
 }

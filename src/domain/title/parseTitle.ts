@@ -1,7 +1,6 @@
 import { isGrade, isRoleNoun, splitTitle, type Lexicon } from './splitTitle';
 
-// The dataset pipeline builds its index keys with this module, so both sides read a title alike.
-export { splitTitle, tokenizeTitle } from './splitTitle';
+// The dataset pipeline imports this module and splitTitle.ts, so a change here changes the index keys.
 
 /** Words that say nothing about the occupation. */
 const IGNORED_WORDS = new Set(['senior', 'junior', 'intermediate', 'level', 'the']);

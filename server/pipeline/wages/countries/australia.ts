@@ -1,6 +1,7 @@
+import { groupBy } from '../../groupBy.ts';
 import { ABS_VINTAGE } from '../../sources/absEarnings.ts';
 import { ASHE_REGIONAL_VINTAGE, ASHE_VINTAGE, type AsheTables } from '../../sources/ashe.ts';
-import { computeMedian, computeWeightedMean, groupBy } from '../../statistics.ts';
+import { computeMedian, computeWeightedMean } from '../../statistics.ts';
 import { getUsOccupation } from '../payDistribution.ts';
 import type { ModelledTable, WagesByOccupation } from '../wageTable.ts';
 import { getGrowth, type CountryContext } from './countryContext.ts';

@@ -1,6 +1,6 @@
+import { groupBy } from '../../groupBy.ts';
 import { JOB_BANK_VINTAGE, type JobBankWage } from '../../sources/jobBank.ts';
 import type { Quartiles } from '../../sources/monthlyQuartiles.ts';
-import { groupBy } from '../../statistics.ts';
 import { listNestedAreas, type CountryWages } from '../wageAreas.ts';
 import type { ModelledTable } from '../wageTable.ts';
 import { ECONOMIC_REGION_BY_CITY_ID, PROVINCE_AREA_CODES } from './canadianAreas.ts';

@@ -1,10 +1,10 @@
+import { groupBy } from '../../groupBy.ts';
 import type { OewsTables } from '../../sources/oews.ts';
 import { readCrosswalks } from '../../sources/occupationCrosswalks.ts';
 import { readOecdAverageWages, type AverageWage } from '../../sources/oecdWages.ts';
 import { readOnetTitles } from '../../sources/onet.ts';
 import { readRegionalPayLevels } from '../../sources/regionalPay.ts';
 import { readEconomyYears, type EconomyYear } from '../../sources/worldBankEconomy.ts';
-import { groupBy } from '../../statistics.ts';
 import type { UsOccupations } from '../payDistribution.ts';
 import { linkOccupations, type OccupationLinks } from './occupationLinks.ts';
 import { computeRegionalFactors } from './regionalFactors.ts';
@@ -53,7 +53,7 @@ export function loadCountryContext(
   };
 }
 
-/** For a country with national statistics, which must not drop out of the dataset unnoticed. */
+/** Throws where `findGrowth` returns null, because a country with national statistics is required. */
 export function getGrowth(context: CountryContext, countryIso3: string, fromMonth: string): number {
   const growth = context.findGrowth(countryIso3, fromMonth);
   if (!growth) throw new Error(`No wage index of ${countryIso3} can age pay from ${fromMonth}`);

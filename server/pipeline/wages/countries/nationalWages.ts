@@ -1,6 +1,7 @@
+import { groupBy } from '../../groupBy.ts';
 import type { Quartiles } from '../../sources/monthlyQuartiles.ts';
 import type { Link } from '../../sources/occupationCrosswalks.ts';
-import { computeGeometricMean, computeMedian, groupBy } from '../../statistics.ts';
+import { computeGeometricMean, computeMedian, sumWeights } from '../../statistics.ts';
 import { getUsOccupation, type UsOccupations } from '../payDistribution.ts';
 import type { WagesByOccupation } from '../wageTable.ts';
 
@@ -20,7 +21,7 @@ export function averageOverLinks(
       const value = getValue(link);
       return value ? { value, weight: link.weight } : [];
     });
-    if (values.reduce((sum, { weight }) => sum + weight, 0) < MIN_PUBLISHED_WEIGHT) continue;
+    if (sumWeights(values) < MIN_PUBLISHED_WEIGHT) continue;
     averages.set(occupationCode, computeGeometricMean(values));
   }
   return averages;

@@ -1,5 +1,6 @@
+import { groupBy } from '../../groupBy.ts';
 import type { Crosswalks, Link } from '../../sources/occupationCrosswalks.ts';
-import { groupBy } from '../../statistics.ts';
+import { sumWeights } from '../../statistics.ts';
 import { getOewsCode } from '../../titles/oewsCodes.ts';
 import type { UsOccupations } from '../payDistribution.ts';
 import { LINK_CORRECTIONS, type Classification } from './linkCorrections.ts';
@@ -9,7 +10,6 @@ export type OccupationLinks = Record<Classification, Link[]>;
 
 /** Merges duplicate links and scales the weights from each code to a sum of 1. */
 function normalizeLinks(links: Link[]): Link[] {
-  const sumWeights = (group: Link[]): number => group.reduce((sum, link) => sum + link.weight, 0);
   return [...groupBy(links, link => link.from)].flatMap(([from, outgoing]) =>
     [...groupBy(outgoing, link => link.to)].map(([to, duplicates]) => ({
       from,

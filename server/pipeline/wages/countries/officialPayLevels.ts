@@ -1,9 +1,10 @@
 import { countries } from '../../cities/countries.ts';
+import { convertToCurrentCurrency } from '../../currencies/retiredCurrencies.ts';
+import { groupBy } from '../../groupBy.ts';
 import { EUROSTAT_VINTAGE, type EurostatMean } from '../../sources/eurostatEarnings.ts';
-import { computeMedian, groupBy } from '../../statistics.ts';
+import { computeMedian } from '../../statistics.ts';
 import type { CountryContext } from './countryContext.ts';
 import { averageOverLinks } from './nationalWages.ts';
-import { convertToCurrentCurrency } from './retiredCurrencies.ts';
 import type { PayLevel } from './transferWages.ts';
 
 const ALL_OCCUPATIONS = 'T';

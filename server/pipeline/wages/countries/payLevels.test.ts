@@ -1,7 +1,5 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { writeTemporaryFiles } from '../../../test/writeTemporaryFiles.ts';
 import { readEurostatMeans } from '../../sources/eurostatEarnings.ts';
 import { computeAveragePayLevels, computeGroupPayLevels } from './officialPayLevels.ts';
 import { computeTechnologyPayLevels } from './technologyPayLevels.ts';
@@ -16,13 +14,12 @@ const buildContext = overrides => ({
 
 describe('computeGroupPayLevels', () => {
   function computeFromRows(...rows) {
-    const directory = mkdtempSync(join(tmpdir(), 'eurostat-'));
-    onTestFinished(() => rmSync(directory, { recursive: true }));
-    mkdirSync(join(directory, 'world/wages'), { recursive: true });
-    writeFileSync(
-      join(directory, 'world/wages/eurostat_ses_by_isco08.csv'),
-      ['geo,isco08,period,indicator,time,unit,value', ...rows].join('\n'),
-    );
+    const directory = writeTemporaryFiles({
+      'world/wages/eurostat_ses_by_isco08.csv': [
+        'geo,isco08,period,indicator,time,unit,value',
+        ...rows,
+      ].join('\n'),
+    });
     return computeGroupPayLevels(readEurostatMeans(directory), buildContext());
   }
 

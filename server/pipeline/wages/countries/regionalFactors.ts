@@ -1,7 +1,8 @@
 import type { WageArea } from '../../../src/dataset/files/wages.ts';
 import type { Location } from '../../cities/listLocations.ts';
+import { groupBy } from '../../groupBy.ts';
 import type { OewsTables } from '../../sources/oews.ts';
-import { computeMedian, fitLine, groupBy } from '../../statistics.ts';
+import { computeMedian, fitLine } from '../../statistics.ts';
 import { createAdjustedArea, createArea } from '../wageAreas.ts';
 import type { ModelledTable } from '../wageTable.ts';
 

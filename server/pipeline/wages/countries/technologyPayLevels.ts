@@ -1,8 +1,14 @@
 import { countries, type Country } from '../../cities/countries.ts';
+import { convertToCurrentCurrency } from '../../currencies/retiredCurrencies.ts';
+import { groupBy } from '../../groupBy.ts';
 import type { Respondent } from '../../sources/stackOverflowSkills.ts';
-import { computeWeightedQuantile, groupBy, type WeightedValue } from '../../statistics.ts';
+import {
+  computeSum,
+  computeWeightedQuantile,
+  sumWeights,
+  type WeightedValue,
+} from '../../statistics.ts';
 import type { CountryContext } from './countryContext.ts';
-import { convertToCurrentCurrency } from './retiredCurrencies.ts';
 import type { PayLevel } from './transferWages.ts';
 
 type PaidRespondent = Pick<Respondent, 'country' | 'experienceYears' | 'pay'>;
@@ -44,9 +50,8 @@ function standardizeExperience(
     const weight = (allByBand.get(band)?.length ?? 0) / members.length;
     return members.map(({ pay }) => ({ value: pay, weight }));
   });
-  const weightSum = values.reduce((sum, { weight }) => sum + weight, 0);
-  const squaredWeightSum = values.reduce((sum, { weight }) => sum + weight ** 2, 0);
-  return weightSum ** 2 / squaredWeightSum >= MIN_EFFECTIVE_SAMPLE_SIZE ? values : null;
+  const squaredWeightSum = computeSum(values.map(({ weight }) => weight ** 2));
+  return sumWeights(values) ** 2 / squaredWeightSum >= MIN_EFFECTIVE_SAMPLE_SIZE ? values : null;
 }
 
 function findUnitsPerUsd({ iso3, currency }: Country, context: CountryContext): number | null {

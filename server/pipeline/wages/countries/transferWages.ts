@@ -1,4 +1,4 @@
-import { computeGeometricMean, computeWeightedMean } from '../../statistics.ts';
+import { computeGeometricMean, computeMean } from '../../statistics.ts';
 import type { WagesByOccupation } from '../wageTable.ts';
 
 /** A country's general pay level, measured in a way that is comparable between countries. */
@@ -47,8 +47,8 @@ export function transferWages(
     const computeAverage = (field: 'median' | 'spread'): number =>
       computeGeometricMean(estimates.map(estimate => ({ value: estimate[field], weight: 1 })));
     const median = computeAverage('median');
-    const variance = computeWeightedMean(
-      estimates.map(estimate => ({ value: Math.log(estimate.median / median) ** 2, weight: 1 })),
+    const variance = computeMean(
+      estimates.map(estimate => Math.log(estimate.median / median) ** 2),
     );
     if (Math.sqrt(variance) > MAX_DISAGREEMENT) continue;
     wages.set(code, { median, spread: computeAverage('spread') });

@@ -1,12 +1,11 @@
+import { LONDON_REGION_CODE } from '../../cities/regions.ts';
+import { groupBy } from '../../groupBy.ts';
 import { ASHE_VINTAGE, type AsheTables } from '../../sources/ashe.ts';
-import { groupBy } from '../../statistics.ts';
 import { listNestedAreas, type CountryWages } from '../wageAreas.ts';
 import type { ModelledTable } from '../wageTable.ts';
 import { getGrowth, type CountryContext } from './countryContext.ts';
 import { dropOutliers } from './dropOutliers.ts';
 import { averageOverLinks, mapNationalWages, scaleWages } from './nationalWages.ts';
-
-const LONDON_REGION_CODE = 'TLI';
 
 /** National pay by four-digit code, times each region's ratio to the nation by two-digit code. */
 export function buildUkWages(ashe: AsheTables, context: CountryContext): CountryWages {

@@ -1,5 +1,6 @@
+import { groupBy } from '../../groupBy.ts';
 import type { AcsWorker } from '../../sources/acs.ts';
-import { computeWeightedQuantile, groupBy } from '../../statistics.ts';
+import { computeWeightedQuantile } from '../../statistics.ts';
 import { addPayRanks } from './payRanks.ts';
 
 export type ExperienceLevel = 'entry' | 'mid' | 'senior';

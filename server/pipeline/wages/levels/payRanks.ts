@@ -1,4 +1,5 @@
-import { groupBy } from '../../statistics.ts';
+import { groupBy } from '../../groupBy.ts';
+import { sumWeights } from '../../statistics.ts';
 
 interface PayRecord {
   occupationCode: string;
@@ -20,8 +21,6 @@ export function computeLogit(probability: number): number {
 export function addPayRanks<TRecord extends PayRecord>(
   records: TRecord[],
 ): (TRecord & { rank: number })[] {
-  const sumWeights = (items: TRecord[]): number =>
-    items.reduce((sum, { weight }) => sum + weight, 0);
   return [...groupBy(records, record => `${record.occupationCode} ${record.state}`).values()]
     .filter(cell => cell.length >= MIN_CELL_SIZE)
     .flatMap(cell => {

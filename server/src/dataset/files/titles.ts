@@ -11,7 +11,7 @@ export const TitlesFile = v.object({
    * for unrelated occupations).
    */
   entries: LineTable,
-  /** Key: a role noun. Value: the role nouns to try in its place. */
+  /** Key: a role noun. Value: the role nouns that can substitute for it. */
   roles: LineTable,
   /** Key: one word or two. Value: the canonical words. */
   synonyms: LineTable,
