@@ -8,6 +8,7 @@ import {
   setAiBehavior,
 } from './support/ai';
 import {
+  buildProfileRecord,
   expect,
   findButton,
   findInput,
@@ -145,6 +146,25 @@ test('an offer in a city without an estimate leads to one, and another city’s 
   await expect(findText(page, /^\$8,000 above the offer/)).toBeVisible();
   await chooseFromSheet(page, 'Market figures', 'Chicago');
   await expect(findText(page, /^These market figures are for Chicago, not Peoria/)).toBeVisible();
+});
+
+test('an estimate for an offer’s city leaves the Pay IQ on Home unchanged', async ({ page }) => {
+  const { cities, currencies, wages, skills } = buildFixtureDataset();
+  await openSignedInApp(page, {
+    dataset: { cities, currencies, wages, skills },
+    records: [
+      buildProfileRecord({ currentBase: '110000' }),
+      buildEstimateRecord(),
+      buildOfferRecord('Acme', { cityId: 'usa-il-peoria' }),
+    ],
+  });
+  await openTab(page, 'Offers');
+  await pressButton(page, 'Actions for Acme');
+  await pressButton(page, 'Write a negotiation script');
+  await pressButton(page, 'Get an estimate for Peoria');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Home');
+  await expect(findText(page, /above the median for Registered Nurse in Chicago/)).toBeVisible();
 });
 
 test('Compare opens the script of the best offer, which turns to other terms above P75', async ({

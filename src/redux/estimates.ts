@@ -11,6 +11,12 @@ export function selectEstimates(state: RootState): AppRecord<'estimate'>[] {
   return selectRecords(state, 'estimate');
 }
 
+/** The newest estimate that has a score, or else the newest. */
+export function selectFeaturedEstimate(state: RootState): AppRecord<'estimate'> | undefined {
+  const estimates = selectEstimates(state);
+  return estimates.find(({ data }) => data.score !== null) ?? estimates[0];
+}
+
 /** Saves the estimate and counts it once against the free quota. Returns false when the quota is used up. */
 export function saveEstimate(id: string, estimate: Estimate): AppThunk<boolean> {
   return (dispatch, getState, { services }) => {

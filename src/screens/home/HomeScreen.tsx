@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { TabScreen } from '../../components/layout/TabScreen';
-import { selectEstimates } from '../../redux/estimates';
+import { selectFeaturedEstimate } from '../../redux/estimates';
 import { useAppSelector } from '../../redux/hooks';
 import { AdBanner } from './components/AdBanner';
 import { ExploreCard } from './components/ExploreCard';
@@ -14,14 +14,17 @@ import { ScoreCard } from './components/ScoreCard';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const latest = useAppSelector(state => selectEstimates(state)[0]);
+  const featured = useAppSelector(selectFeaturedEstimate);
   return (
     <TabScreen header={<HomeHeader />} isOverlapping>
-      {latest ? (
+      {featured ? (
         <ScoreCard
-          estimate={latest.data}
+          estimate={featured.data}
           onPress={() =>
-            navigation.navigate('EstimateResult', { estimateId: latest.id, estimate: latest.data })
+            navigation.navigate('EstimateResult', {
+              estimateId: featured.id,
+              estimate: featured.data,
+            })
           }
         />
       ) : (
@@ -36,7 +39,7 @@ export function HomeScreen(): ReactNode {
         />
       )}
       <QuickActions />
-      <ExploreCard estimateRecord={latest} />
+      <ExploreCard estimateRecord={featured} />
       <AdBanner />
     </TabScreen>
   );

@@ -26,8 +26,11 @@ export function MissingEstimateCard({ cityId }: { cityId: string }): ReactNode {
   const profile = useAppSelector(selectProfile);
   const { remainingEstimateCount } = usePermissions();
   const city = findCity(dataset, cityId)?.name ?? t('negotiation.noEstimate.unknownCity');
+  // A score of the profile's pay against another city's market would misstate the user's Pay IQ.
+  const currentBase = profile?.cityId === cityId ? profile.currentBase : null;
   const estimate =
-    profile && createEstimate(dataset, { ...profile, cityId }, getCurrentTime()).estimate;
+    profile &&
+    createEstimate(dataset, { ...profile, cityId, currentBase }, getCurrentTime()).estimate;
 
   function saveOrOpenPaywall(newEstimate: Estimate): void {
     if (dispatch(saveEstimate(createId(), newEstimate))) showToast(t('estimate.result.saved'));
