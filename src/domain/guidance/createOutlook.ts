@@ -7,7 +7,7 @@ import { findNextTier, removeSeniority } from './nextTier';
 
 const MAX_RELATED_COUNT = 4;
 
-/** The most closely related occupations whose median, at the same level and city, is higher. Best paid first. */
+/** Occupations whose median, at the same level and city, is higher. Most closely related first. */
 function listBetterPaidOccupations(
   dataset: Dataset,
   estimate: Estimate,
@@ -22,8 +22,7 @@ function listBetterPaidOccupations(
         ? { title, median: row.p50, increase: increase.toFixed(), isApproximate: row.isApproximate }
         : [];
     })
-    .slice(0, MAX_RELATED_COUNT)
-    .sort((left, right) => Number(right.median) - Number(left.median));
+    .slice(0, MAX_RELATED_COUNT);
 }
 
 /** Uses the dataset only, so it works offline. Returns null when the dataset lacks the next level. */
