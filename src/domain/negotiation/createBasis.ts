@@ -47,7 +47,10 @@ export function createBasis(
     },
     offer: offer && !offer.isCurrentJob ? { company: offer.company, base: offer.base } : null,
     otherCityName: isOtherCity ? (findCity(dataset, offer.cityId)?.name ?? offer.company) : null,
-    currentPay: convertedPay && serializeAmount(convertedPay.amount),
+    // Converted pay is as approximate as its rate, so it has no fraction.
+    currentPay:
+      convertedPay &&
+      serializeAmount(convertedPay.rateDate ? convertedPay.amount.round() : convertedPay.amount),
     rateDate: marketRate.rateDate ?? convertedPay?.rateDate ?? null,
   };
 }
