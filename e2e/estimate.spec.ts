@@ -109,6 +109,7 @@ test('45 an hour is 93,600 a year in the profile, the estimate and the script', 
   await expect(findText(page, 'You · $93.6k')).toBeVisible();
   await pressButton(page, /^Negotiation script/);
   await expect(findText(page, /raise on \$93,600/)).toBeVisible();
+  await expect(findText(page, /^a year, or \$57\.69 an hour/)).toBeVisible();
 });
 
 test('an estimate saved offline survives a restart and reaches a second device', async ({

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type { Currency } from '../../api/generated';
 import { serializeAmount } from './currency';
 import { parseNumber, type NumberSeparators } from './parseNumber';
@@ -6,6 +7,10 @@ export const PAY_PERIODS = ['year', 'month', 'hour'] as const;
 export type PayPeriod = (typeof PAY_PERIODS)[number];
 
 const PERIOD_COUNT_PER_YEAR: Record<PayPeriod, number> = { year: 1, month: 12, hour: 2080 };
+
+export function getHourlyAmount(annualAmount: string): Big {
+  return new Big(annualAmount).div(PERIOD_COUNT_PER_YEAR.hour);
+}
 
 export type AmountError = 'invalid' | 'ambiguous' | 'notPositive' | 'tooLarge';
 

@@ -9,6 +9,7 @@ import { BandBadge } from '../../../components/BandBadge';
 import { Card, Divider } from '../../../components/Card';
 import { PercentileBar } from '../../../components/charts/PercentileBar';
 import { ScoreGauge } from '../../../components/charts/ScoreGauge';
+import { getHourlyAmount } from '../../../domain/money/parseAmount';
 import { useMoney } from '../../../hooks/useMoney';
 import { spacing } from '../../../theme';
 
@@ -64,6 +65,11 @@ export function ResultCard({ estimate }: { estimate: Estimate }): ReactNode {
             <Badge tone="warning" label={t('estimate.result.approximate')} />
           )}
         </View>
+        <AppText variant="caption" color="secondaryText">
+          {t('estimate.result.hourly', {
+            amount: money.formatAmount(getHourlyAmount(estimate.p50), estimate.currency),
+          })}
+        </AppText>
       </View>
       <PercentileBar
         percentiles={estimate}

@@ -10,6 +10,7 @@ import { HeadlineAmount } from '../../../components/HeadlineAmount';
 import { HeaderPill } from '../../../components/layout/HeaderPill';
 import { Notice } from '../../../components/Notice';
 import { formatNumber } from '../../../domain/money/formatAmount';
+import { getHourlyAmount } from '../../../domain/money/parseAmount';
 import {
   getRaisePercent,
   isNearP75,
@@ -82,6 +83,11 @@ export function AnchorCard({
             />
           )}
         </View>
+        <AppText variant="caption" color="onBrand">
+          {t('negotiation.anchor.hourly', {
+            amount: money.formatAmount(getHourlyAmount(amount), currency),
+          })}
+        </AppText>
         {caption ? (
           <AppText variant="caption" color="onBrand">
             {caption}

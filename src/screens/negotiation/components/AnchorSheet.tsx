@@ -7,6 +7,7 @@ import { AmountField } from '../../../components/form/AmountField';
 import { TextField } from '../../../components/form/TextField';
 import { BottomSheet } from '../../../components/modal/BottomSheet';
 import { formatNumber } from '../../../domain/money/formatAmount';
+import { getHourlyAmount } from '../../../domain/money/parseAmount';
 import { parsePercent } from '../../../domain/money/parsePercent';
 import {
   applyRaisePercent,
@@ -75,6 +76,7 @@ export function AnchorSheet({ basis, amount, onChange, onHidden }: AnchorSheetPr
           parsed.amount
             ? t('negotiation.anchor.parsed', {
                 amount: money.formatAmount(parsed.amount, currency),
+                hourlyAmount: money.formatAmount(getHourlyAmount(parsed.amount), currency),
               })
             : undefined
         }
