@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 /** The `YYYY-MM` month of `date` in the device's time zone. */
 export function getLocalMonth(date: Date): string {
-  return dayjs(date).format('YYYY-MM');
+  return `${date.getFullYear()}-${String(date.getMonth() + 1).padStart(2, '0')}`;
 }
 
 export function getStartOfNextMonth(date: Date): Date {

@@ -1,4 +1,4 @@
-import { createNextState, createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createNextState, weakMapMemoize } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import type { Resume, ResumeTemplateId } from '../api/generated';
 import type { vResume } from '../api/generated/valibot.gen';
@@ -12,6 +12,7 @@ import type { ResumeEdit } from '../domain/resume/edits';
 import { isTooLargeToSync } from '../domain/resume/limits';
 import { createUniqueName } from '../domain/resume/names';
 import { selectPermissions } from './entitlement';
+import type { AppRecord } from './records/recordTypes';
 import { selectRecord, selectRecords } from './records/selectors';
 import { saveRecord } from './records/writeRecords';
 import type { AppThunk, RootState } from './store';
@@ -19,13 +20,9 @@ import type { AppThunk, RootState } from './store';
 export type SaveResult = 'saved' | 'resumeLimit' | 'templateLocked' | 'readOnly' | 'tooLarge';
 
 /** Last edited first. */
-export const selectResumes = createSelector(
-  [(state: RootState) => selectRecords(state, 'resume')],
-  records =>
-    [...records].sort((left, right) =>
-      left.updatedAt + left.id < right.updatedAt + right.id ? 1 : -1,
-    ),
-);
+export function selectResumes(state: RootState): AppRecord<'resume'>[] {
+  return selectRecords(state, 'resume');
+}
 
 export function selectResume(state: RootState, id: string): Resume | undefined {
   return selectRecord(state, 'resume', id)?.data;
