@@ -76,4 +76,6 @@ express()
       serverTime: new Date(),
     });
   })
-  .listen(config.PORT, config.HOST, () => console.log('listening'));
+  .listen(config.PORT, config.HOST, () => {
+    console.log('listening');
+  });

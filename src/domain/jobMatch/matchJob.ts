@@ -6,7 +6,7 @@ import { classifySentence, splitPosting, type SectionKind } from './postingSecti
 
 export const MAX_POSTING_LENGTH = 20_000;
 /** With fewer skills, general ones aside, a single skill would decide the score. */
-export const MIN_POSTING_SKILL_COUNT = 3;
+const MIN_POSTING_SKILL_COUNT = 3;
 
 const WEIGHT_BY_SECTION = { required: 3, description: 2, preferred: 1, boilerplate: 0 };
 const REPEAT_WEIGHT = 0.5;

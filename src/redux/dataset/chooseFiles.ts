@@ -2,7 +2,7 @@ import type { Dataset, DatasetManifest } from '../../api/generated';
 
 export type FileName = keyof Dataset;
 
-export function listFileNames({ fileHashes }: DatasetManifest): FileName[] {
+function listFileNames({ fileHashes }: DatasetManifest): FileName[] {
   return Object.keys(fileHashes) as FileName[];
 }
 
