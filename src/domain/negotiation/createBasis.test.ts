@@ -13,6 +13,12 @@ test('converts the market and current pay to the currency of the offer, with the
   });
 });
 
+test('rounds converted current pay to whole units', () => {
+  const offer = buildOffer({ currency: 'EUR' });
+  const basis = createBasis(offerLocations, buildEstimate({ currentBase: '100000' }), offer);
+  expect(basis.currentPay).toBe('90909');
+});
+
 test('returns null when the currency of the offer has no rate', () => {
   expect(createBasis(offerLocations, estimate, buildOffer({ currency: 'CUP' }))).toBeNull();
 });
