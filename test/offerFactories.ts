@@ -42,7 +42,7 @@ export const berlin: City = {
   countryName: 'Germany',
   priceParity: { value: '0.7', scope: 'country', sourceName: 'Fixture parities', year: 2025 },
 };
-export const seoul = { ...buildPricedCity('Seoul', 'KRW', '800'), countryName: 'South Korea' };
+const seoul = { ...buildPricedCity('Seoul', 'KRW', '800'), countryName: 'South Korea' };
 export const jakarta = { ...buildPricedCity('Jakarta', 'IDR', '5000'), countryName: 'Indonesia' };
 export const cityWithoutIndex = buildPricedCity('Nome', 'USD', null);
 
