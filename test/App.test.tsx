@@ -35,7 +35,7 @@ it.each([
   expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
 });
 
-it('does not read the city table before Home is drawn', async () => {
+it('does not read the dataset before Home is drawn', async () => {
   const earlyReads = [];
   const observedDataset = new Proxy(bundledDataset, {
     get(dataset, fileName) {
@@ -48,5 +48,5 @@ it('does not read the city table before Home is drawn', async () => {
   render(<App services={services} windowMetrics={WINDOW_METRICS} />);
   await screen.findByText(/Software Engineer · Chicago/, {}, { timeout: 20_000 });
 
-  expect(earlyReads).not.toContain('cities');
+  expect(earlyReads).toEqual([]);
 });

@@ -10,7 +10,7 @@ export function NativeDocumentView({
 }: DocumentViewProps): ReactNode {
   return (
     <WebView
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       source={{ html: document.html }}
       style={styles.webView}
       javaScriptEnabled={false}

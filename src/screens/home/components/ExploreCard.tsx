@@ -5,6 +5,7 @@ import { Card, Divider } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { findNextTier } from '../../../domain/guidance/nextTier';
 import { useDataset } from '../../../hooks/useDataset';
+import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../redux/hooks';
 import type { AppRecord } from '../../../redux/records/recordTypes';
@@ -47,9 +48,10 @@ export function ExploreCard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFirstRender = useIsFirstRender();
   return (
     <Card isList>
-      {estimateRecord && <NextTierRow estimateRecord={estimateRecord} />}
+      {estimateRecord && !isFirstRender && <NextTierRow estimateRecord={estimateRecord} />}
       <ListRow
         icon="earth"
         title={t('home.costOfLiving.title')}
