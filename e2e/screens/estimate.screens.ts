@@ -8,7 +8,7 @@ import {
   swipeLeft,
   test,
 } from '../support/app';
-import { captureScreen, emulateSafeArea } from '../support/capture';
+import { captureScreen, emulateSafeArea, scrollToText } from '../support/capture';
 
 test.beforeEach(({ page }) => emulateSafeArea(page));
 
@@ -30,6 +30,10 @@ test('estimate form and result', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'See my estimate');
   await captureScreen(page, 'estimate-result', { isMain: true });
+  await scrollToText(page, 'How we got this');
+  await captureScreen(page, 'estimate-result-method');
+  await scrollToText(page, 'The same job elsewhere');
+  await captureScreen(page, 'estimate-result-end', { isMain: true });
   await pressButton(page, 'Back');
   await findInput(page, 'Job title').fill('Qwzx');
   await pressButton(page, 'See my estimate');

@@ -46,7 +46,6 @@ test('script', async ({ page }) => {
 
 test('saved scripts and plans', async ({ page }) => {
   await openSignedInApp(page, { records: buildFreeDemoRecords() });
-  await captureScreen(page, 'negotiation-home');
   await openTab(page, 'Estimates');
   await chooseOption(page, 'Scripts');
   await captureScreen(page, 'scripts');

@@ -4,19 +4,13 @@ import {
   buildProfileRecord,
   chooseCity,
   findInput,
-  findText,
   openSignedInApp,
   openTab,
   pressButton,
   test,
 } from '../support/app';
-import { captureScreen, emulateSafeArea } from '../support/capture';
+import { captureScreen, emulateSafeArea, scrollToText } from '../support/capture';
 import { buildLongOfferRecords, chooseOption, compareAllOffers } from '../support/offers';
-
-const scrollToText = (page, text) =>
-  findText(page, text)
-    .first()
-    .evaluate(element => element.scrollIntoView({ block: 'start' }));
 
 test.beforeEach(({ page }) => emulateSafeArea(page));
 
@@ -26,6 +20,9 @@ test('empty list and form', async ({ page }) => {
   await captureScreen(page, 'offers-empty');
   await pressButton(page, 'Add my current job');
   await captureScreen(page, 'offer-form', { isMain: true });
+  await pressButton(page, /: per year$/);
+  await captureScreen(page, 'pay-period');
+  await pressButton(page, 'Close');
   await findInput(page, 'Target bonus').fill('350');
   await chooseOption(page, 'Grant with vesting');
   await findInput(page, 'Total grant value').fill('120k');

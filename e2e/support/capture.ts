@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { findText } from './app';
 import { emulateFontScale } from './emulateFontScale';
 
 const ANIMATION_TIMEOUT_MS = 450;
@@ -26,6 +27,11 @@ export async function emulateSafeArea(page: Page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 }
+
+export const scrollToText = (page: Page, text: string) =>
+  findText(page, text)
+    .first()
+    .evaluate(element => element.scrollIntoView({ block: 'start' }));
 
 /** Saves the current state in both colour schemes and checks its accessibility. A main screen is also saved 320 points wide and with 200% text. */
 export async function captureScreen(page: Page, name: string, { isMain = false } = {}) {

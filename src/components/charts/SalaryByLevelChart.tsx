@@ -110,7 +110,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: radius.button,
     backgroundColor: colors.border,
   },
-  currentBar: { backgroundColor: colors.selected },
+  currentBar: { backgroundColor: colors.selected, borderWidth: 1, borderColor: colors.brand },
   highlightedBar: { backgroundColor: colors.brand },
   levelLabel: { width: 64, fontSize: 11 },
 }));

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     marginTop: -spacing.xs,
-    marginBottom: -spacing.sm,
+    marginBottom: -spacing.xs,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -1,11 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PAY_PERIODS } from '../../domain/money/parseAmount';
 import { useMoney } from '../../hooks/useMoney';
-import { Button } from '../Button';
 import { AmountField } from '../form/AmountField';
-import { OptionSheet } from '../modal/OptionSheet';
+import { PayPeriodButton } from '../form/PayPeriodButton';
 import type { JobForm } from './useJobForm';
 
 export function PayField({ form }: { form: JobForm }): ReactNode {
@@ -15,9 +13,7 @@ export function PayField({ form }: { form: JobForm }): ReactNode {
     field: { ref, value: pay, onChange, onBlur },
     fieldState,
   } = useController({ control: form.control, name: 'pay' });
-  const [isOpen, setIsOpen] = useState(false);
   const { amount } = money.parseAmount(pay.text, pay.currency, { period: pay.period });
-  const periodLabel = t(`fields.pay.periods.${pay.period}`);
   const hint = amount
     ? t(pay.period === 'hour' ? 'fields.pay.parsedHourly' : 'fields.pay.parsed', {
         amount: money.formatAmount(amount, pay.currency),
@@ -25,39 +21,19 @@ export function PayField({ form }: { form: JobForm }): ReactNode {
     : t('fields.pay.hint');
 
   return (
-    <>
-      <AmountField
-        ref={ref}
-        label={t('fields.pay.label')}
-        isOptional
-        currency={pay.currency}
-        value={pay.text}
-        onChangeText={text => onChange({ ...pay, text })}
-        onBlur={onBlur}
-        hint={hint}
-        error={fieldState.error?.message}
-        trailing={
-          <Button
-            variant="link"
-            icon="chevron-down"
-            label={periodLabel}
-            accessibilityLabel={`${t('fields.pay.periodTitle')}: ${periodLabel}`}
-            style={{ flexDirection: 'row-reverse' }}
-            onPress={() => setIsOpen(true)}
-          />
-        }
-      />
-      <OptionSheet
-        title={t('fields.pay.periodTitle')}
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
-        options={PAY_PERIODS.map(period => ({
-          value: period,
-          title: t(`fields.pay.periods.${period}`),
-        }))}
-        selectedValue={pay.period}
-        onSelect={period => onChange({ ...pay, period })}
-      />
-    </>
+    <AmountField
+      ref={ref}
+      label={t('fields.pay.label')}
+      isOptional
+      currency={pay.currency}
+      value={pay.text}
+      onChangeText={text => onChange({ ...pay, text })}
+      onBlur={onBlur}
+      hint={hint}
+      error={fieldState.error?.message}
+      trailing={
+        <PayPeriodButton period={pay.period} onChange={period => onChange({ ...pay, period })} />
+      }
+    />
   );
 }

@@ -28,6 +28,7 @@ export function HeroHeader({ overlap = 0, children }: HeroHeaderProps): ReactNod
 
 const styles = StyleSheet.create({
   header: {
+    gap: spacing.gap,
     paddingHorizontal: spacing.md,
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,

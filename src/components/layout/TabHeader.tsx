@@ -1,17 +1,23 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { HeroHeader } from './HeroHeader';
 
-interface TabHeaderProps {
+interface TabHeaderProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   action?: ReactNode;
   overlap?: number;
 }
 
-export function TabHeader({ title, subtitle, action, overlap }: TabHeaderProps): ReactNode {
+export function TabHeader({
+  title,
+  subtitle,
+  action,
+  overlap,
+  children,
+}: TabHeaderProps): ReactNode {
   return (
     <HeroHeader overlap={overlap}>
       <View style={styles.row}>
@@ -27,6 +33,7 @@ export function TabHeader({ title, subtitle, action, overlap }: TabHeaderProps):
         </View>
         {action}
       </View>
+      {children}
     </HeroHeader>
   );
 }
@@ -38,6 +45,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 });

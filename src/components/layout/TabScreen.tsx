@@ -9,7 +9,7 @@ import { useTabBarClearance } from './tabBarMetrics';
 
 interface TabScreenProps extends PropsWithChildren {
   header: ReactNode;
-  /** True when the content starts inside the header's `overlap`. */
+  /** True when the content starts inside the header's `overlap`. That header shows the sync notice. */
   isOverlapping?: boolean;
 }
 
@@ -27,7 +27,7 @@ export function TabScreen({ header, isOverlapping = false, children }: TabScreen
       >
         {header}
         <View style={[styles.content, !isOverlapping && styles.topPadding]}>
-          <SyncNotice />
+          {!isOverlapping && <SyncNotice />}
           {children}
         </View>
       </ScrollView>
@@ -106,5 +106,5 @@ const useStyles = createThemedStyles(colors => ({
   listHeader: { gap: spacing.gap, paddingBottom: spacing.gap },
   listTopMargin: { height: spacing.xs },
   separator: { height: spacing.gap },
-  footer: { paddingTop: spacing.sm },
+  footer: { paddingTop: spacing.gap, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -28,13 +28,11 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const insetStyle = {
-    marginTop: insets.top + spacing.lg,
-    paddingBottom: Math.max(insets.bottom, spacing.md),
-  };
+  const topInsetStyle = { marginTop: insets.top + spacing.sm };
+  const bottomInsetStyle = { paddingBottom: Math.max(insets.bottom, spacing.md) };
   return (
     <AppModal {...modalProps} position="bottom" accessibilityLabel={title}>
-      <View style={[styles.sheet, isFullHeight && styles.fullHeight, insetStyle]}>
+      <View style={[styles.sheet, isFullHeight && styles.fullHeight, topInsetStyle]}>
         <View style={styles.header}>
           <AppText role="heading" variant="heading" style={styles.title}>
             {title}
@@ -47,10 +45,13 @@ export function BottomSheet({
           />
         </View>
         {toolbar ? <View style={styles.section}>{toolbar}</View> : null}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.section, !footer && bottomInsetStyle]}
+        >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.section}>{footer}</View> : null}
+        {footer ? <View style={[styles.section, bottomInsetStyle]}>{footer}</View> : null}
       </View>
     </AppModal>
   );

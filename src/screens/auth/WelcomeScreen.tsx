@@ -11,7 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
+import { FIXED_LAYOUT_MAX_FONT_SCALE, spacing } from '../../theme';
 
 /** An illustration, labelled as such on screen. */
 const EXAMPLE_RESULT = {
@@ -42,7 +42,12 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
               {t('common.appName')}
             </AppText>
           </View>
-          <AppText role="heading" variant="display" color="onBrand">
+          <AppText
+            role="heading"
+            variant="display"
+            color="onBrand"
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+          >
             {t('auth.welcome.headline')}
           </AppText>
           <Card>
@@ -79,7 +84,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 0, paddingTop: 0 },
-  hero: { gap: spacing.lg, paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
+  hero: { gap: spacing.lg, paddingBottom: spacing.lg },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   exampleHeader: {
     flexDirection: 'row',
@@ -87,5 +92,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  benefits: { paddingHorizontal: spacing.lg },
+  benefits: { paddingHorizontal: spacing.md },
 });

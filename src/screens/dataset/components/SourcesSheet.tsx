@@ -25,12 +25,14 @@ function SourceEntry({ source }: { source: Attribution }): ReactNode {
         </View>
         <IconButton
           icon="open-in-new"
+          size={20}
+          color="link"
           accessibilityLabel={t('dataset.sources.open', { name })}
           onPress={() => void Linking.openURL(url).catch(() => setHasLinkError(true))}
         />
       </View>
       <AppText>{usedFor}</AppText>
-      <AppText variant="captionStrong" color="link">
+      <AppText variant="captionStrong" color="secondaryText">
         {t('dataset.sources.licence', { licence })}
       </AppText>
       {notice !== '' && (

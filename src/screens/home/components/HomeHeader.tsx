@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderPill } from '../../../components/layout/HeaderPill';
 import { TabHeader } from '../../../components/layout/TabHeader';
+import { SyncNotice } from '../../../components/SyncNotice';
 import { useServices } from '../../../context/ServicesContext';
 import { findCity } from '../../../domain/city/cities';
 import { FREE_LIMITS } from '../../../domain/entitlement/permissions';
@@ -52,6 +53,8 @@ export function HomeHeader(): ReactNode {
           />
         )
       }
-    />
+    >
+      <SyncNotice />
+    </TabHeader>
   );
 }

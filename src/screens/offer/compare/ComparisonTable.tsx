@@ -72,7 +72,7 @@ function OfferColumn({ rows, offer }: { rows: TableRow[]; offer: ComparedOffer }
       aria-label={[company, cityName, ...rowSummaries].join(', ')}
       style={[styles.column, offer.rank === 1 && styles.winnerColumn]}
     >
-      <View style={[styles.cell, { height: headerHeight }]}>
+      <View style={[styles.cell, styles.headerCell, { height: headerHeight }]}>
         <AppText variant="captionStrong" align="right" numberOfLines={3} style={nameStyle}>
           {shortenName(company, MAX_NAME_LENGTH)}
         </AppText>
@@ -134,6 +134,19 @@ export function ComparisonTable({
   const [contentWidth, setContentWidth] = useState(0);
   return (
     <>
+      {contentWidth > visibleWidth + spacing.sm && (
+        <View style={styles.scrollHint}>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            align="right"
+            style={styles.scrollHintText}
+          >
+            {t('offer.compare.scrollHint')}
+          </AppText>
+          <Icon name="arrow-right" size={16} />
+        </View>
+      )}
       <Card style={styles.table}>
         <View aria-hidden style={{ width: labelWidth, paddingTop: headerHeight }}>
           {rows.map(({ label }) => (
@@ -159,16 +172,18 @@ export function ComparisonTable({
           ))}
         </ScrollView>
       </Card>
-      {contentWidth > visibleWidth + spacing.sm && (
-        <AppText variant="caption" color="secondaryText" align="center">
-          {t('offer.compare.scrollHint')}
-        </AppText>
-      )}
     </>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  scrollHint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginBottom: -spacing.sm,
+  },
+  scrollHintText: { flex: 1 },
   table: { flexDirection: 'row', padding: 0, gap: 0, overflow: 'hidden' },
   columns: { flexGrow: 1 },
   column: { flexGrow: 1 },
@@ -179,23 +194,17 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },
+  headerCell: { justifyContent: 'flex-end', paddingBottom: spacing.sm },
   labelCell: { justifyContent: 'center', paddingLeft: spacing.gap, paddingRight: spacing.xs },
   rowBorder: { borderTopWidth: 1, borderTopColor: colors.border },
   lockedColumn: {
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
     backgroundColor: colors.inset,
   },
-  lockedHeader: {
-    position: 'absolute',
-    top: 0,
-    left: spacing.xs,
-    right: spacing.xs,
-    justifyContent: 'center',
-  },
+  lockedHeader: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   proPill: {
     paddingHorizontal: 10,
     paddingVertical: 3,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
 import type { ComparedOffer } from '../../../domain/offer/compareOffers';
+import { PAY_COMPONENTS } from '../../../domain/offer/compensation';
 import { shortenName } from '../../../domain/offer/shortenName';
 import { getVerdict } from '../../../domain/offer/verdict';
 import { useMoney } from '../../../hooks/useMoney';
@@ -28,6 +29,11 @@ export function VerdictCard({ offers, homeCurrency }: VerdictCardProps): ReactNo
   const approximateCityNames = new Set(
     offers.flatMap(({ city }) =>
       city?.priceParity && city.priceParity.scope !== 'city' ? city.name : [],
+    ),
+  );
+  const drawnComponents = PAY_COMPONENTS.filter(component =>
+    offers.some(
+      ({ compensation, purchasingPower }) => purchasingPower && compensation[component].gt(0),
     ),
   );
 
@@ -70,7 +76,7 @@ export function VerdictCard({ offers, homeCurrency }: VerdictCardProps): ReactNo
             </View>
           ),
       )}
-      {maxPower && <CompensationLegend />}
+      {maxPower && <CompensationLegend components={drawnComponents} />}
       {approximateCityNames.size > 0 && (
         <AppText variant="caption" color="secondaryText">
           {t('offer.compare.approximatePrices', { cities: [...approximateCityNames].join(', ') })}

@@ -50,13 +50,13 @@ export function CompensationBar({
 }
 
 interface CompensationLegendProps {
-  components?: readonly PayComponent[];
+  components: readonly PayComponent[];
   /** Follows each component's name. */
   getValueText?: (component: PayComponent) => string;
 }
 
 export function CompensationLegend({
-  components = PAY_COMPONENTS,
+  components,
   getValueText,
 }: CompensationLegendProps): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { City } from '../../../api/generated';
 import { CityField } from '../../../components/form/CityField';
 import { CurrencyField } from '../../../components/form/CurrencyField';
-import { SegmentedControl } from '../../../components/form/SegmentedControl';
+import { PayPeriodButton } from '../../../components/form/PayPeriodButton';
 import { findCity } from '../../../domain/city/cities';
-import { PAY_PERIODS } from '../../../domain/money/parseAmount';
+import type { PayPeriod } from '../../../domain/money/parseAmount';
 import { useDataset } from '../../../hooks/useDataset';
 import { OfferAmountField, OfferTextField } from './controlledFields';
 import type { OfferForm } from './useOfferForm';
@@ -36,6 +36,11 @@ export function JobSection({ form }: { form: OfferForm }): ReactNode {
 
   function changeCurrency(code: string): void {
     currency.field.onChange(code);
+    revalidateAmounts();
+  }
+
+  function changeBasePeriod(period: PayPeriod): void {
+    basePeriod.field.onChange(period);
     revalidateAmounts();
   }
 
@@ -77,16 +82,7 @@ export function JobSection({ form }: { form: OfferForm }): ReactNode {
         name="base"
         label={t('offer.form.base')}
         period={basePeriod.field.value}
-      />
-      <SegmentedControl
-        accessibilityLabel={t('fields.pay.periodTitle')}
-        values={PAY_PERIODS}
-        selectedValue={basePeriod.field.value}
-        getLabel={period => t(`fields.pay.periods.${period}`)}
-        onSelect={period => {
-          basePeriod.field.onChange(period);
-          revalidateAmounts();
-        }}
+        trailing={<PayPeriodButton period={basePeriod.field.value} onChange={changeBasePeriod} />}
       />
     </>
   );

@@ -14,7 +14,7 @@ export function RunningTotal({ form }: { form: OfferForm }): ReactNode {
   const currency = useWatch({ control: form.control, name: 'currency' });
   const compensation = useRunningCompensation(form);
   return (
-    <>
+    <View style={styles.total}>
       <View style={styles.row}>
         <AppText color="secondaryText">{t('offer.form.total')}</AppText>
         <AppText variant="title">
@@ -22,11 +22,12 @@ export function RunningTotal({ form }: { form: OfferForm }): ReactNode {
         </AppText>
       </View>
       {compensation && <CompensationBar compensation={compensation} height={6} />}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  total: { gap: spacing.xs, marginBottom: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

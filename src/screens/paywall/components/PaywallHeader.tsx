@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     marginTop: -spacing.sm,
-    marginHorizontal: -spacing.xs,
+    marginHorizontal: -spacing.sm,
   },
   restore: {
     minHeight: sizes.touchTarget,
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  text: { gap: spacing.xs, padding: spacing.sm },
+  text: { gap: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.gap,
     marginBottom: -spacing.sm,
   },
   link: {
