@@ -12,7 +12,7 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a button role, and pressed and disabled feedback. */
+/** The base of every control: a button role, and pressed and disabled feedback. A busy control is not dimmed. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
   return (
     <Pressable
@@ -21,7 +21,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
     />
   );

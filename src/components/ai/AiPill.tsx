@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Badge } from '../Badge';
 import { Touchable } from '../Touchable';
 
@@ -33,5 +33,10 @@ export function AiPill({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
 });

@@ -51,7 +51,9 @@ export function BottomSheet({
         >
           {children}
         </ScrollView>
-        {footer ? <View style={[styles.section, bottomInsetStyle]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.section, styles.footer, bottomInsetStyle]}>{footer}</View>
+        ) : null}
       </View>
     </AppModal>
   );
@@ -74,5 +76,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: spacing.sm,
   },
   title: { flex: 1 },
+  footer: { paddingTop: spacing.xs },
   section: { gap: spacing.gap, paddingHorizontal: spacing.md },
 }));

@@ -8,7 +8,12 @@ import type { OfferAction } from '../useOfferActions';
 const MENU_ITEMS = [
   { action: 'negotiate', titleKey: 'negotiation.write', icon: 'creation', tone: 'ai' },
   { action: 'edit', titleKey: 'common.edit', icon: 'pencil-outline', tone: 'brand' },
-  { action: 'duplicate', titleKey: 'offer.list.duplicate', icon: 'content-copy', tone: 'brand' },
+  {
+    action: 'duplicate',
+    titleKey: 'offer.list.duplicate',
+    icon: 'content-duplicate',
+    tone: 'brand',
+  },
   { action: 'delete', titleKey: 'common.delete', icon: 'trash-can-outline', tone: 'error' },
 ] as const;
 

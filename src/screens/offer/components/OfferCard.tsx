@@ -88,7 +88,7 @@ export function OfferCard({
           onPress={onOpenMenu}
           style={styles.menuButton}
         >
-          <Icon name="dots-vertical" />
+          <Icon name="dots-horizontal" color="text" />
         </SwipeTouchable>
       </View>
     </Card>
