@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -34,10 +35,12 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const marginVertical = Math.max(insets.top, insets.bottom) + spacing.gap;
   return (
     <AppModal {...modalProps} position="center" accessibilityLabel={title}>
       <ScrollView
-        style={styles.dialog}
+        style={[styles.dialog, { marginVertical }]}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
@@ -71,7 +74,6 @@ const useStyles = createThemedStyles(colors => ({
   dialog: {
     flexGrow: 0,
     marginHorizontal: spacing.lg,
-    marginVertical: spacing.xxl,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
