@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ButtonRow, buttonRowStyles } from '../../components/ButtonRow';
 import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
@@ -12,7 +13,6 @@ import { changeAnchor, formatScript } from '../../domain/negotiation/scriptText'
 import { useDraftRecord } from '../../hooks/useDraftRecord';
 import { useMoney } from '../../hooks/useMoney';
 import type { RootScreenProps } from '../../navigation/types';
-import { ButtonRow, buttonRowStyles } from '../resume/components/ButtonRow';
 import { AnchorCard } from './components/AnchorCard';
 import { BasisCard } from './components/BasisCard';
 import { SectionsCard } from './components/SectionsCard';
@@ -62,13 +62,13 @@ export function ScriptScreen({ route }: RootScreenProps<'Script'>): ReactNode {
             onPress={() =>
               copyText(formatScript(script, name => t(`negotiation.sections.${name}`)))
             }
-            style={buttonRowStyles.primary}
+            style={buttonRowStyles.button}
           />
           {isDraft && (
             <Button
               label={t('negotiation.save')}
               onPress={saveScript}
-              style={buttonRowStyles.primary}
+              style={buttonRowStyles.button}
             />
           )}
         </ButtonRow>

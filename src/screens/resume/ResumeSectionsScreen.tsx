@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -14,6 +15,7 @@ import {
   type ResumeSection,
 } from '../../domain/resume/sections';
 import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 import { ResumeScreen } from './components/ResumeScreen';
 import { ListControls } from './editor/ListControls';
 import { SECTION_ICONS } from './editor/sectionForms';
@@ -47,22 +49,22 @@ function CurrentSections(): ReactNode {
       {resume.sections.map((section, index) => (
         <Fragment key={section.kind}>
           {index > 0 && <Divider />}
-          <ListRow
-            title={getHeading(section)}
-            trailing={
-              <ListControls
-                name={getHeading(section)}
-                index={index}
-                count={resume.sections.length}
-                onMove={offset => edit(draft => moveElement(draft.sections, index, index + offset))}
-                onRemove={
-                  REQUIRED_SECTION_KINDS.includes(section.kind)
-                    ? undefined
-                    : () => removeSection(section, index)
-                }
-              />
-            }
-          />
+          <View style={styles.row}>
+            <AppText variant="label" style={styles.heading}>
+              {getHeading(section)}
+            </AppText>
+            <ListControls
+              name={getHeading(section)}
+              index={index}
+              count={resume.sections.length}
+              onMove={offset => edit(draft => moveElement(draft.sections, index, index + offset))}
+              onRemove={
+                REQUIRED_SECTION_KINDS.includes(section.kind)
+                  ? undefined
+                  : () => removeSection(section, index)
+              }
+            />
+          </View>
         </Fragment>
       ))}
     </Card>
@@ -109,3 +111,15 @@ export function ResumeSectionsScreen({ route }: RootScreenProps<'ResumeSections'
     </ResumeScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text the controls wrap below the heading, so that no word breaks.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: spacing.xs,
+  },
+  heading: { flexGrow: 1, flexShrink: 1 },
+});

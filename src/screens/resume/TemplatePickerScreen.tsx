@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow, buttonRowStyles } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -12,7 +13,6 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
 import { selectResume } from '../../redux/resumes';
 import { spacing } from '../../theme';
-import { ButtonRow, buttonRowStyles } from './components/ButtonRow';
 import { TemplateButton } from './components/TemplateButton';
 import { TemplateCard } from './components/TemplateCard';
 import { useSampleResume } from './hooks/useSampleResume';
@@ -39,7 +39,7 @@ export function TemplatePickerScreen({
               variant="secondary"
               label={t('resume.preview.title')}
               onPress={() => navigation.navigate('TemplatePreview', { templateId, resumeId })}
-              style={buttonRowStyles.secondary}
+              style={buttonRowStyles.button}
             />
             <TemplateButton templateId={templateId} resumeId={resumeId} popCount={1} />
           </ButtonRow>

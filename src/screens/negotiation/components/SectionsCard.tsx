@@ -122,7 +122,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.selected,
   },
   heading: { flex: 1, marginLeft: spacing.gap },
-  body: { gap: spacing.sm, marginLeft: NUMBER_SIZE + spacing.gap },
+  body: { gap: spacing.sm, marginBottom: spacing.xs, marginLeft: NUMBER_SIZE + spacing.gap },
   input: { minHeight: 150 },
   footer: {
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { draftBullet } from '../../../api/aiApi';
 import { Button } from '../../../components/Button';
+import { ButtonRow, buttonRowStyles } from '../../../components/ButtonRow';
 import { TextField } from '../../../components/form/TextField';
 import { Notice } from '../../../components/Notice';
 import { useServices } from '../../../context/ServicesContext';
@@ -11,7 +12,6 @@ import { findItem, type ItemAddress } from '../../../domain/resume/edits';
 import { isBlank } from '../../../domain/resume/sections';
 import { useAiDraft } from '../../../hooks/useAiDraft';
 import { useAppSelector } from '../../../redux/hooks';
-import { ButtonRow, buttonRowStyles } from '../components/ButtonRow';
 import { bindBullet } from '../editor/bindings';
 import { useResumeValue } from '../hooks/useResume';
 import { DraftSheet } from './DraftSheet';
@@ -59,14 +59,14 @@ export function BulletDraftSheet({ target, onDismissed }: BulletDraftSheetProps)
         label={t('resume.ai.number.skip')}
         isDisabled={!isOnline}
         onPress={skipNumber}
-        style={buttonRowStyles.primary}
+        style={buttonRowStyles.button}
       />
       <Button
         icon="creation"
         label={t('resume.ai.number.submit')}
         isDisabled={!isOnline || isBlank(suppliedNumber)}
         onPress={() => sendRequest(suppliedNumber)}
-        style={buttonRowStyles.primary}
+        style={buttonRowStyles.button}
       />
     </ButtonRow>
   );

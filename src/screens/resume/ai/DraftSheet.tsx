@@ -6,13 +6,13 @@ import { AiDraftStatus } from '../../../components/ai/AiDraftStatus';
 import { RemainingDrafts } from '../../../components/ai/RemainingDrafts';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow, buttonRowStyles } from '../../../components/ButtonRow';
 import { Icon } from '../../../components/Icon';
 import { BottomSheet } from '../../../components/modal/BottomSheet';
 import { showToast } from '../../../components/ToastHost';
 import { isBlank } from '../../../domain/resume/sections';
 import type { AiDraftState } from '../../../hooks/useAiDraft';
 import { spacing } from '../../../theme';
-import { ButtonRow, buttonRowStyles } from '../components/ButtonRow';
 import type { TextBinding } from '../hooks/useResumeText';
 import { DraftComparison } from './DraftComparison';
 import { useReplaceText } from './useReplaceText';
@@ -71,12 +71,12 @@ export function DraftSheet({
         variant="secondary"
         label={t(isBlank(original) ? 'resume.ai.discard' : 'resume.ai.keepOriginal')}
         onPress={rejectDraft}
-        style={buttonRowStyles.primary}
+        style={buttonRowStyles.button}
       />
       <Button
         label={t('resume.ai.useDraft')}
         onPress={() => setDecision('accepted')}
-        style={buttonRowStyles.secondary}
+        style={buttonRowStyles.button}
       />
     </ButtonRow>
   );

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { ButtonRow, buttonRowStyles } from '../../../components/ButtonRow';
 import { Notice, type LabelledAction } from '../../../components/Notice';
 import { useServices } from '../../../context/ServicesContext';
 import { buildFileName } from '../../../domain/resume/fileName';
 import { renderDocument } from '../../../domain/resume/render/renderDocument';
 import { selectResume } from '../../../redux/resumes';
 import { useResumeId } from '../hooks/useResume';
-import { ButtonRow, buttonRowStyles } from './ButtonRow';
 
 export function ExportFooter({ secondaryAction }: { secondaryAction?: LabelledAction }): ReactNode {
   const { t } = useTranslation();
@@ -45,14 +45,14 @@ export function ExportFooter({ secondaryAction }: { secondaryAction?: LabelledAc
       )}
       <ButtonRow>
         {secondaryAction && (
-          <Button {...secondaryAction} variant="secondary" style={buttonRowStyles.secondary} />
+          <Button {...secondaryAction} variant="secondary" style={buttonRowStyles.button} />
         )}
         <Button
           icon="export-variant"
           label={t(status === 'exporting' ? 'resume.export.progress' : 'resume.export.pdf')}
           isLoading={status === 'exporting'}
           onPress={() => void exportPdf()}
-          style={buttonRowStyles.primary}
+          style={buttonRowStyles.button}
         />
       </ButtonRow>
     </>

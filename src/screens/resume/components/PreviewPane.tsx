@@ -18,5 +18,5 @@ export function PreviewPane({
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.gap, paddingVertical: spacing.sm },
+  pane: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ResumeTemplateId } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { buttonRowStyles } from '../../../components/ButtonRow';
 import { useServices } from '../../../context/ServicesContext';
 import { canUseTemplate } from '../../../domain/entitlement/resumeAccess';
 import { usePermissions } from '../../../hooks/usePermissions';
@@ -11,7 +12,6 @@ import { useAppDispatch } from '../../../redux/hooks';
 import { addResume, changeTemplate } from '../../../redux/resumes';
 import { useNewResume } from '../hooks/useNewResume';
 import { useSaveFeedback } from '../hooks/useSaveFeedback';
-import { buttonRowStyles } from './ButtonRow';
 
 interface TemplateButtonProps {
   templateId: ResumeTemplateId;
@@ -49,7 +49,7 @@ export function TemplateButton({ templateId, resumeId, popCount }: TemplateButto
         template: t(`resume.templates.${templateId}.name`),
       })}
       onPress={applyTemplate}
-      style={buttonRowStyles.primary}
+      style={buttonRowStyles.button}
     />
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { createThemedStyles, useColors } from '../../../context/ThemeContext';
 import { countCharacters } from '../../../domain/resume/limits';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { radius, sizes, spacing, typography } from '../../../theme';
 
 interface CountedInputProps extends TextInputProps {
@@ -32,6 +33,7 @@ export function CountedInput({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const length = countCharacters(value);
   const excessLength = length - recommendedLength;
   const isTooLong = excessLength > 0;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { vResume } from '../../../api/generated/valibot.gen';
 import { Card, Divider } from '../../../components/Card';
 import { SegmentedControl } from '../../../components/form/SegmentedControl';
@@ -37,15 +38,19 @@ export function LayoutCard(): ReactNode {
         tone="neutral"
         title={t('resume.editor.paperSize')}
         trailing={
-          <SegmentedControl
-            accessibilityLabel={t('resume.editor.paperSize')}
-            values={vResume.entries.paperSize.options}
-            selectedValue={paperSize}
-            getLabel={size => t(`resume.paperSizes.${size}`)}
-            onSelect={size => edit(draft => void (draft.paperSize = size))}
-          />
+          <View style={styles.paperSize}>
+            <SegmentedControl
+              accessibilityLabel={t('resume.editor.paperSize')}
+              values={vResume.entries.paperSize.options}
+              selectedValue={paperSize}
+              getLabel={size => t(`resume.paperSizes.${size}`)}
+              onSelect={size => edit(draft => void (draft.paperSize = size))}
+            />
+          </View>
         }
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ paperSize: { minWidth: 128 } });

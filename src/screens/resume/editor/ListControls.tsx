@@ -80,7 +80,7 @@ export function ListElementCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.sm },
+  card: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.gap },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
   caption: { flex: 1 },
 });

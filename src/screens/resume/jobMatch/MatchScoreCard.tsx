@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { createThemedStyles, useColors } from '../../../context/ThemeContext';
-import { radius, spacing, tones } from '../../../theme';
+import { FIXED_LAYOUT_MAX_FONT_SCALE, radius, spacing, tones } from '../../../theme';
 
 const TONE_BY_STRENGTH = { strong: 'success', partial: 'brand', low: 'warning' } as const;
 
@@ -33,7 +33,12 @@ export function MatchScoreCard({
   return (
     <Card>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="amount">
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="amount"
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+        >
           {t('resume.match.score', { score })}
         </AppText>
         <Badge label={t(`resume.match.strength.${strength}`)} tone={tone} />

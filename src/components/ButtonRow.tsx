@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
+import { spacing } from '../theme';
 
 /** Places a secondary and a primary button side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
@@ -9,6 +9,5 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
 
 export const buttonRowStyles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  secondary: { flexGrow: 2 },
-  primary: { flexGrow: 1 },
+  button: { flexGrow: 1 },
 });
