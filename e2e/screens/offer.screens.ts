@@ -4,6 +4,7 @@ import {
   buildProfileRecord,
   chooseCity,
   findInput,
+  findText,
   openSignedInApp,
   openTab,
   pressButton,
@@ -22,7 +23,10 @@ test('empty list and form', async ({ page }) => {
   await captureScreen(page, 'offer-form', { isMain: true });
   await pressButton(page, /: per year$/);
   await captureScreen(page, 'pay-period');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'per hour');
+  await findInput(page, 'Base pay').fill('50');
+  await findText(page, '$104,000').waitFor();
+  await captureScreen(page, 'offer-form-hourly');
   await findInput(page, 'Target bonus').fill('350');
   await chooseOption(page, 'Grant with vesting');
   await findInput(page, 'Total grant value').fill('120k');
