@@ -19,6 +19,11 @@ test('related occupations pay more than the median of the estimate', () => {
   expect(Math.min(...medians)).toBeGreaterThan(Number(estimate.p50));
 });
 
+test('related occupations of a nurse exclude physicians', () => {
+  const titles = outlook.relatedOccupations.map(({ title }) => title);
+  expect(titles.join()).not.toMatch(/Psychiatrists|Physicians/);
+});
+
 test('the facts suggest only skills that the user does not list', () => {
   const facts = buildGuidanceFacts(bundledDataset, estimate, outlook, amount => amount);
   expect(facts.skills).toEqual([knownSkill]);

@@ -6,6 +6,8 @@ import { findRelatedOccupations } from '../title/matchTitle';
 import { findNextTier, removeSeniority } from './nextTier';
 
 const MAX_RELATED_COUNT = 4;
+/** A larger step usually means another profession, such as physician for a nurse. */
+const MAX_RELATED_PAY_RATIO = 1.6;
 
 /** Occupations whose median, at the same level and city, is higher. Most closely related first. */
 function listBetterPaidOccupations(
@@ -18,7 +20,8 @@ function listBetterPaidOccupations(
       const row = findBenchmark(dataset, { titleKey: code, level, cityId });
       if (row?.currency !== estimate.currency) return [];
       const increase = new Big(row.p50).minus(estimate.p50).round();
-      return increase.gt(0)
+      const isReachable = new Big(estimate.p50).times(MAX_RELATED_PAY_RATIO).gte(row.p50);
+      return increase.gt(0) && isReachable
         ? { title, median: row.p50, increase: increase.toFixed(), isApproximate: row.isApproximate }
         : [];
     })
