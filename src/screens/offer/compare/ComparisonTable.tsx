@@ -39,9 +39,13 @@ function useTableMetrics(): Record<
   };
 }
 
-function CellValue({ row, offer }: { row: TableRow; offer: ComparedOffer }): ReactNode {
+interface ColumnProps {
+  offer: ComparedOffer;
+  isWinner: boolean;
+}
+
+function CellValue({ row, offer, isWinner }: ColumnProps & { row: TableRow }): ReactNode {
   const text = row.getText(offer) ?? '—';
-  const isWinner = offer.rank === 1;
   if (row.emphasis === 'rank' && isWinner)
     return <Badge tone="success" icon="trophy" label={text} />;
   return (
@@ -55,7 +59,7 @@ function CellValue({ row, offer }: { row: TableRow; offer: ComparedOffer }): Rea
   );
 }
 
-function OfferColumn({ rows, offer }: { rows: TableRow[]; offer: ComparedOffer }): ReactNode {
+function OfferColumn({ rows, offer, isWinner }: ColumnProps & { rows: TableRow[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { rowHeight, headerHeight, nameWidth } = useTableMetrics();
@@ -70,7 +74,7 @@ function OfferColumn({ rows, offer }: { rows: TableRow[]; offer: ComparedOffer }
       accessible
       role="group"
       aria-label={[company, cityName, ...rowSummaries].join(', ')}
-      style={[styles.column, offer.rank === 1 && styles.winnerColumn]}
+      style={[styles.column, isWinner && styles.winnerColumn]}
     >
       <View style={[styles.cell, styles.headerCell, { height: headerHeight }]}>
         <AppText variant="captionStrong" align="right" numberOfLines={3} style={nameStyle}>
@@ -82,7 +86,7 @@ function OfferColumn({ rows, offer }: { rows: TableRow[]; offer: ComparedOffer }
       </View>
       {rows.map(row => (
         <View key={row.label} style={[styles.cell, styles.rowBorder, { height: rowHeight }]}>
-          <CellValue row={row} offer={offer} />
+          <CellValue row={row} offer={offer} isWinner={isWinner} />
         </View>
       ))}
     </View>
@@ -132,6 +136,7 @@ export function ComparisonTable({
   const { rowHeight, headerHeight, labelWidth } = useTableMetrics();
   const [visibleWidth, setVisibleWidth] = useState(Infinity);
   const [contentWidth, setContentWidth] = useState(0);
+  const hasRanking = offers.filter(offer => offer.rank !== null).length > 1;
   return (
     <>
       {contentWidth > visibleWidth + spacing.sm && (
@@ -165,7 +170,12 @@ export function ComparisonTable({
           contentContainerStyle={styles.columns}
         >
           {offers.map(offer => (
-            <OfferColumn key={offer.id} rows={rows} offer={offer} />
+            <OfferColumn
+              key={offer.id}
+              rows={rows}
+              offer={offer}
+              isWinner={hasRanking && offer.rank === 1}
+            />
           ))}
           {lockedOffers.map(offer => (
             <LockedColumn key={offer.id} {...offer} />
