@@ -6,6 +6,7 @@ import {
   findInput,
   findText,
   openApp,
+  openSignedInApp,
   pressButton,
   setBehavior,
   test,
@@ -46,4 +47,30 @@ test('unreadable storage', async ({ page }) => {
   await setBehavior(page, 'storage', 'unreadable');
   await page.reload();
   await captureScreen(page, 'storage-error');
+});
+
+test('full storage', async ({ page }) => {
+  await openSignedInApp(page);
+  await setBehavior(page, 'storage', 'full');
+  await page.reload();
+  await expect(findText(page, /couldn’t be saved on this phone/)).toBeVisible();
+  await captureScreen(page, 'storage-full');
+});
+
+test('damaged storage', async ({ page }) => {
+  await openSignedInApp(page);
+  await page.evaluate(() => {
+    const request = indexedDB.open('worthdial');
+    request.onsuccess = () => {
+      const [storeName] = request.result.objectStoreNames;
+      request.result
+        .transaction(storeName, 'readwrite')
+        .objectStore(storeName)
+        .put('{"truncated', 'record:estimate/1');
+    };
+  });
+  await page.waitForTimeout(500);
+  await page.reload();
+  await expect(findText(page, 'Set aside and continue')).toBeVisible();
+  await captureScreen(page, 'storage-damaged');
 });
