@@ -71,13 +71,15 @@ export async function authenticateAccessToken(
   dependencies: Dependencies,
 ): Promise<Caller> {
   const caller = await verifyToken('access', accessToken, dependencies);
-  const session =
-    caller &&
-    (await dependencies.database.sessions.findByPk(caller.sessionId, {
-      attributes: ['id'],
-      raw: true,
-    }));
-  if (!caller || !session)
+  // This runs on every request, and findByPk would deep-copy its options twice more than findAll.
+  const sessions = caller
+    ? await dependencies.database.sessions.findAll({
+        attributes: ['id'],
+        where: { id: caller.sessionId },
+        raw: true,
+      })
+    : [];
+  if (!caller || sessions.length === 0)
     throw new ApiError('token_invalid', 'The access token is missing, expired or revoked');
   return caller;
 }
