@@ -15,8 +15,18 @@ type CityTable = Pick<Dataset, 'cities'>;
 const MAX_RESULT_COUNT = 30;
 const METRO_WORDS = /\b(greater|metro|metropolitan|area|suburbs?|near)\b/g;
 
+/** Caches each lookup; indexing all cities at once would delay the first screen that needs one. */
+const lookupCaches = new WeakMap<City[], Map<string, City | undefined>>();
+
 export function findCity({ cities }: CityTable, cityId: string): City | undefined {
-  return cities.find(city => city.id === cityId);
+  const cache = lookupCaches.get(cities) ?? new Map<string, City | undefined>();
+  lookupCaches.set(cities, cache);
+  if (!cache.has(cityId))
+    cache.set(
+      cityId,
+      cities.find(city => city.id === cityId),
+    );
+  return cache.get(cityId);
 }
 
 /**

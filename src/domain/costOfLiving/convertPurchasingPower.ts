@@ -1,7 +1,7 @@
 import type Big from 'big.js';
 import type { BigSource } from 'big.js';
 import type { City, Dataset } from '../../api/generated';
-import { convertAmount, getCurrency, type Conversion } from '../money/currency';
+import { convertAmount, divideAmount, getCurrency, type Conversion } from '../money/currency';
 
 export type PurchasingPowerError = 'missingRate' | 'missingIndex';
 
@@ -39,7 +39,7 @@ export function convertPurchasingPower(
   );
   if (!local) return { error: 'missingRate' };
   return {
-    amount: local.amount.times(target.priceParity.value).div(city.priceParity.value),
+    amount: divideAmount(local.amount.times(target.priceParity.value), city.priceParity.value),
     rateDate: local.rateDate,
   };
 }
@@ -64,5 +64,5 @@ export function computePriceIndex(
     getCurrency(dataset, city.currency),
     getCurrency(dataset, homeCity.currency),
   );
-  return parity && parity.amount.times(100).div(homeCity.priceParity.value);
+  return parity && divideAmount(parity.amount.times(100), homeCity.priceParity.value);
 }

@@ -1,6 +1,14 @@
 import Big, { type BigSource } from 'big.js';
 import type { Currency, Dataset } from '../../api/generated';
 
+/** The time of a division grows with its decimal places. Amounts are stored with 10, and big.js defaults to 20. */
+const Quotient = Big();
+Quotient.DP = 10;
+
+export function divideAmount(amount: Big, divisor: BigSource): Big {
+  return new Big(new Quotient(amount).div(divisor));
+}
+
 export interface Conversion {
   amount: Big;
   /** The date of the older of the two rates; null when no rate was needed. */
@@ -26,7 +34,7 @@ export function convertAmount(amount: BigSource, from: Currency, to: Currency): 
   if (from.code === to.code) return { amount: new Big(amount), rateDate: null };
   if (!from.rate || !to.rate) return null;
   return {
-    amount: new Big(amount).times(to.rate.unitsPerUsd).div(from.rate.unitsPerUsd),
+    amount: divideAmount(new Big(amount).times(to.rate.unitsPerUsd), from.rate.unitsPerUsd),
     rateDate: from.rate.date < to.rate.date ? from.rate.date : to.rate.date,
   };
 }

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import type Big from 'big.js';
 import type { City, Dataset, Offer } from '../../api/generated';
 import { findCity } from '../city/cities';
 import {
@@ -8,7 +8,7 @@ import {
   REFERENCE_PRICES,
   type PurchasingPowerError,
 } from '../costOfLiving/convertPurchasingPower';
-import { convertAmount, getCurrency } from '../money/currency';
+import { convertAmount, divideAmount, getCurrency } from '../money/currency';
 import {
   computeBaseForTotal,
   computeCompensation,
@@ -16,10 +16,6 @@ import {
   sumAmounts,
   type Compensation,
 } from './compensation';
-
-/** Divides to 6 decimal places instead of 20, because the time of a division grows with its digits. */
-const BreakEvenAmount = Big();
-BreakEvenAmount.DP = 6;
 
 export interface OfferRecord {
   id: string;
@@ -102,15 +98,13 @@ function rankOffers(offers: ValuedOffer[]): ComparedOffer[] {
     .flatMap(({ purchasingPower }) => purchasingPower ?? [])
     .sort((left, right) => right.cmp(left));
   const [maxPower] = descendingPowers;
+  const roundedPowers = descendingPowers.map(power => power.toFixed(2));
   return offers.map(valued => {
     const { offer, compensation, purchasingPower } = valued;
     if (!purchasingPower || !maxPower) return { ...valued, rank: null, breakEvenBase: null };
-    const roundedPower = purchasingPower.round(2);
-    const rank = descendingPowers.findIndex(power => power.round(2).eq(roundedPower)) + 1;
+    const rank = roundedPowers.indexOf(purchasingPower.toFixed(2)) + 1;
     if (rank === 1) return { ...valued, rank, breakEvenBase: null };
-    const breakEvenTotal = new BreakEvenAmount(compensation.total)
-      .times(maxPower)
-      .div(purchasingPower);
+    const breakEvenTotal = divideAmount(compensation.total.times(maxPower), purchasingPower);
     const breakEvenBase = computeBaseForTotal(offer, breakEvenTotal, compensation);
     return { ...valued, rank, breakEvenBase };
   });
