@@ -27,7 +27,7 @@ function MessageToast({
   const styles = useStyles();
   if (!isVisible) return null;
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, !action && styles.passThrough]}>
       <AppText color="card" style={styles.message}>
         {text1}
       </AppText>
@@ -81,6 +81,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.text,
     boxShadow: shadows.floating,
   },
+  // A toast slides in across the tab bar and footer, and would swallow a tap on them.
+  passThrough: { pointerEvents: 'none' },
   message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.gap },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
 }));
