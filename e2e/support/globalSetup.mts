@@ -27,7 +27,9 @@ export default async function startTestEnvironment() {
     },
   };
   await build(config);
-  const previewServer = await preview(config);
+  // Without this header Vite compresses the 11 MB bundle again for every test.
+  const headers = { 'Content-Encoding': 'identity' };
+  const previewServer = await preview({ ...config, preview: { ...config.preview, headers } });
   process.env.E2E_API_URL = apiServer.url;
   process.env.E2E_APP_URL = `http://127.0.0.1:${previewPort}/phone.html`;
 
