@@ -77,7 +77,6 @@ export function ResumeScreen({
   return (
     <ResumeIdContext value={resumeId}>
       <DraftSheetProvider>
-        {' '}
         <Screen
           header={<ScreenHeader title={title} action={headerAction} />}
           isScrollable={!isViewer}
