@@ -1,7 +1,7 @@
 import type { AdSlot } from '../../src/services/adSlot';
 import type { GetBehavior } from '../behaviors';
 
-/** An ad source that can personalise. Its ad states which kind was requested. */
+/** An ad source that can personalize. Its ad states which kind was requested. */
 export function createPlaceholderAdSlot(getBehavior: GetBehavior): AdSlot {
   return {
     canPersonalize: true,
@@ -9,7 +9,7 @@ export function createPlaceholderAdSlot(getBehavior: GetBehavior): AdSlot {
       if (getBehavior('ads') === 'no-fill') return Promise.resolve(null);
       return Promise.resolve({
         headline: 'Test ad',
-        text: isPersonalized ? 'Personalised' : 'Not personalised',
+        text: isPersonalized ? 'Personalized' : 'Not personalized',
         url: 'https://example.com',
       });
     },

@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useColors } from '../context/ThemeContext';
-import { typography, type ColorName, type TextVariant } from '../theme';
+import { MAX_FONT_SCALE_BY_VARIANT, typography, type ColorName, type TextVariant } from '../theme';
+
+/** Limits the font scale of every `AppText` below it. */
+export const MaxFontScaleContext = createContext(Infinity);
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,8 +22,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = Math.min(
+    MAX_FONT_SCALE_BY_VARIANT[variant],
+    useContext(MaxFontScaleContext),
+  );
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       // The native `Text` ignores `aria-live`.
       accessibilityLiveRegion={liveRegion}

@@ -1,10 +1,20 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles } from '../context/ThemeContext';
-import { radius, shadows, sizes, spacing } from '../theme';
+import { radius, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
-import { useTabBarClearance } from './layout/tabBarMetrics';
+import { useTabBarOffset } from './layout/tabBarMetrics';
 import type { LabelledAction } from './Notice';
 import { Touchable } from './Touchable';
 
@@ -52,26 +62,51 @@ const toastConfig: ToastConfig = {
   message: (params: ToastConfigParams<{ action?: LabelledAction }>) => <MessageToast {...params} />,
 };
 
-/** The library's `avoidKeyboard` covers only iOS, and an edge-to-edge Android window does not resize. */
-export function ToastHost(): ReactNode {
+/** An object, so that a screen that loses focus can tell its own inset from that of the next screen. */
+type ToastInset = { height: number } | null;
+
+const SetToastInsetContext = createContext<Dispatch<SetStateAction<ToastInset>> | null>(null);
+
+/** Keeps toasts `height` points above the bottom edge while the calling screen is focused. */
+export function useToastInset(height: number): void {
+  const setInset = useContext(SetToastInsetContext);
+  useFocusEffect(
+    useCallback(() => {
+      const inset = { height };
+      setInset?.(inset);
+      return () => setInset?.(currentInset => (currentInset === inset ? null : currentInset));
+    }, [height, setInset]),
+  );
+}
+
+/** Draws toasts over `children`: above the keyboard, and above the focused screen's footer or the tab bar. */
+export function ToastHost({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
+  const [inset, setInset] = useState<ToastInset>(null);
+  const tabBarTop = useTabBarOffset() + sizes.tabBar;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <View style={styles.overlay}>
-        <Toast
-          config={toastConfig}
-          type="message"
-          position="bottom"
-          avoidKeyboard={false}
-          bottomOffset={useTabBarClearance() + spacing.sm}
-        />
-      </View>
-    </KeyboardAvoidingView>
+    <SetToastInsetContext value={setInset}>
+      {children}
+      {/* The library's `avoidKeyboard` covers only iOS, and an edge-to-edge Android window does not resize. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <View style={[styles.overlay, styles.clip, { marginBottom: inset?.height ?? tabBarTop }]}>
+          <Toast
+            config={toastConfig}
+            type="message"
+            position="bottom"
+            avoidKeyboard={false}
+            bottomOffset={spacing.gap}
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </SetToastInsetContext>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   overlay: { flex: 1, pointerEvents: 'box-none' },
+  // A toast slides in from below. Unclipped, it would intercept a tap on the footer or the tab bar.
+  clip: { overflow: 'hidden' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -79,9 +114,7 @@ const useStyles = createThemedStyles(colors => ({
     marginHorizontal: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.text,
-    boxShadow: shadows.floating,
   },
-  // A toast slides in across the tab bar and footer, and would swallow a tap on them.
   passThrough: { pointerEvents: 'none' },
   message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.gap },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },

@@ -39,10 +39,11 @@ export function AppShell(): ReactNode {
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <NavigationContainer theme={navigationTheme}>
-        <RootNavigator />
-      </NavigationContainer>
-      <ToastHost />
+      <ToastHost>
+        <NavigationContainer theme={navigationTheme}>
+          <RootNavigator />
+        </NavigationContainer>
+      </ToastHost>
     </ColorSchemeContext>
   );
 }

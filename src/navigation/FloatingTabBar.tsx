@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,42 +22,55 @@ const ICONS_BY_TAB: Record<keyof TabParams, { active: IconName; inactive: IconNa
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const bottomOffset = useTabBarOffset();
+
+  function selectTab({ key, name }: Route<string>): void {
+    // `useScrollToTop` listens for this event.
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
+
   return (
-    <View role="tablist" style={[styles.bar, { bottom: useTabBarOffset() }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
-        const isActive = index === state.index;
-        const color = isActive ? 'link' : 'secondaryText';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon
-              name={ICONS_BY_TAB[name][isActive ? 'active' : 'inactive']}
-              size={24}
-              color={color}
-            />
-            <AppText
-              variant={isActive ? 'captionStrong' : 'caption'}
-              color={color}
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={styles.label}
+    <>
+      <View style={[styles.backdrop, { height: bottomOffset + radius.sheet }]} />
+      <View role="tablist" style={[styles.bar, { bottom: bottomOffset }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const isActive = index === state.index;
+          const color = isActive ? 'link' : 'secondaryText';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isActive}
+              onPress={() => selectTab(route)}
+              style={styles.tab}
             >
-              {t(`common.tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon
+                name={ICONS_BY_TAB[name][isActive ? 'active' : 'inactive']}
+                size={24}
+                color={color}
+              />
+              <AppText
+                variant={isActive ? 'captionStrong' : 'caption'}
+                color={color}
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={styles.label}
+              >
+                {t(`common.tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  // Hides scrolled content between the bar and the bottom edge.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page },
   bar: {
     position: 'absolute',
     left: spacing.sm,

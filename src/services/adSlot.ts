@@ -24,7 +24,7 @@ export interface AdServices {
   requestTrackingPermission: () => Promise<boolean>;
 }
 
-/** A refused or failed permission request gives a non-personalised ad. */
+/** A refused or failed permission request gives a non-personalized ad. */
 export async function loadAdWithConsent({
   adSlot,
   requestTrackingPermission,

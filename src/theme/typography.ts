@@ -23,5 +23,23 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** The limit for text in fixed geometry, such as chart labels and the tab bar. */
+/** Body text doubles. Larger variants scale less, which keeps their order and their words unbroken. */
+export const MAX_FONT_SCALE_BY_VARIANT: Record<TextVariant, number> = {
+  amount: 1.3,
+  display: 1.35,
+  headline: 1.45,
+  title: 1.55,
+  heading: 1.7,
+  subheading: 1.8,
+  input: 1.8,
+  label: 2,
+  body: 2,
+  captionStrong: 2,
+  caption: 2,
+};
+
+/** The limit for headers, footers and dialogs, which must leave room for the content. */
+export const FIXED_AREA_MAX_FONT_SCALE = 1.4;
+
+/** The limit for text in fixed geometry, such as chart labels. */
 export const FIXED_LAYOUT_MAX_FONT_SCALE = 1.2;

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
+import { MAX_FONT_SCALE_BY_VARIANT } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { useInputStyles } from './inputStyles';
@@ -38,6 +39,7 @@ export function InputBox({
       ) : null}
       <TextInput
         placeholderTextColor={colors.secondaryText}
+        maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT.input}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);

@@ -5,6 +5,9 @@ import { radius, shadows, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
+/** The largest scale at which the five experience levels fit one row on a 360-point screen. */
+const MAX_FONT_SCALE = 1.3;
+
 interface SegmentedControlProps<TValue extends string> {
   accessibilityLabel: string;
   values: readonly TValue[];
@@ -36,6 +39,7 @@ export function SegmentedControl<TValue extends string>({
             <AppText
               variant={isSelected ? 'label' : 'body'}
               color={isSelected ? 'link' : 'secondaryText'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {getLabel(value)}
             </AppText>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { radius, sizes, spacing } from '../../theme';
+import { FIXED_LAYOUT_MAX_FONT_SCALE, radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -25,7 +25,11 @@ export function HeaderPill({
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.touchTarget}>
       <View style={styles.pill}>
         {icon && <Icon name={icon} size={16} color="brandDeep" />}
-        <AppText variant="captionStrong" color="brandDeep">
+        <AppText
+          variant="captionStrong"
+          color="brandDeep"
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+        >
           {label}
         </AppText>
       </View>

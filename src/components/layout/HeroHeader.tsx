@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, spacing } from '../../theme';
+import { FIXED_AREA_MAX_FONT_SCALE, radius, spacing } from '../../theme';
+import { MaxFontScaleContext } from '../AppText';
 import { BrandBackground } from '../BrandBackground';
 import { FocusedStatusBar } from './FocusedStatusBar';
 
@@ -21,7 +22,7 @@ export function HeroHeader({ overlap = 0, children }: HeroHeaderProps): ReactNod
   return (
     <BrandBackground style={[styles.header, insetStyle]}>
       <FocusedStatusBar />
-      {children}
+      <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
     </BrandBackground>
   );
 }

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
+import { FixedFooter } from './FixedFooter';
 import { KeyboardScrollView } from './KeyboardScrollView';
 
 interface ScreenProps extends PropsWithChildren {
@@ -34,7 +35,12 @@ export function Screen({
   const styles = useStyles();
   const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.gap);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the safe area, so the footer needs no padding for it.
+      keyboardVerticalOffset={footer ? spacing.gap - bottomInset : 0}
+      style={styles.screen}
+    >
       {header}
       {isScrollable ? (
         <KeyboardScrollView
@@ -51,7 +57,7 @@ export function Screen({
         <View style={[styles.screen, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+        <FixedFooter style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</FixedFooter>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { FIXED_AREA_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
+import { AppText, MaxFontScaleContext } from '../AppText';
 import { IconButton } from '../IconButton';
 
 interface ScreenHeaderProps {
@@ -25,29 +25,30 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
-      <View style={styles.side}>
-        {leading !== 'none' && (
-          <IconButton
-            icon={leading === 'back' ? 'chevron-left' : 'close'}
-            size={leading === 'back' ? 28 : 24}
-            accessibilityLabel={t(`common.${leading}`)}
-            onPress={onBack ?? (() => navigation.goBack())}
-          />
-        )}
+    <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+      <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+        <View style={styles.side}>
+          {leading !== 'none' && (
+            <IconButton
+              icon={leading === 'back' ? 'chevron-left' : 'close'}
+              size={leading === 'back' ? 28 : 24}
+              accessibilityLabel={t(`common.${leading}`)}
+              onPress={onBack ?? (() => navigation.goBack())}
+            />
+          )}
+        </View>
+        <AppText
+          role={title ? 'heading' : undefined}
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <View style={styles.side}>{action}</View>
       </View>
-      <AppText
-        role={title ? 'heading' : undefined}
-        variant="heading"
-        align="center"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      <View style={styles.side}>{action}</View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -1,8 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { HeroHeader } from './HeroHeader';
+
+/** Below this window width, the longest title fits beside its action only in a smaller variant. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface TabHeaderProps extends PropsWithChildren {
   title: string;
@@ -18,11 +21,12 @@ export function TabHeader({
   overlap,
   children,
 }: TabHeaderProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <HeroHeader overlap={overlap}>
       <View style={styles.row}>
         <View style={styles.text}>
-          <AppText role="heading" variant="title" color="onBrand">
+          <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} color="onBrand">
             {title}
           </AppText>
           {subtitle ? (
@@ -39,13 +43,6 @@ export function TabHeader({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 48,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
 });

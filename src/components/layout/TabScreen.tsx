@@ -1,10 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
 import { SyncNotice } from '../SyncNotice';
+import { FixedFooter } from './FixedFooter';
+import { HeroScrollView } from './HeroScrollView';
 import { useTabBarClearance } from './tabBarMetrics';
 
 interface TabScreenProps extends PropsWithChildren {
@@ -16,23 +18,15 @@ interface TabScreenProps extends PropsWithChildren {
 /** A tab whose header scrolls with its content. */
 export function TabScreen({ header, isOverlapping = false, children }: TabScreenProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const [isScrolled, setIsScrolled] = useState(false);
+  const clearance = useTabBarClearance();
   return (
-    <View style={styles.screen}>
-      <ScrollView
-        scrollEventThrottle={32}
-        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)}
-        contentContainerStyle={{ paddingBottom: useTabBarClearance() }}
-      >
-        {header}
-        <View style={[styles.content, !isOverlapping && styles.topPadding]}>
-          {!isOverlapping && <SyncNotice />}
-          {children}
-        </View>
-      </ScrollView>
-      {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
-    </View>
+    <HeroScrollView contentContainerStyle={{ paddingBottom: clearance }}>
+      {header}
+      <View style={[styles.content, !isOverlapping && styles.topPadding]}>
+        {!isOverlapping && <SyncNotice />}
+        {children}
+      </View>
+    </HeroScrollView>
   );
 }
 
@@ -62,11 +56,14 @@ export function TabListScreen<TItem extends { id: string }>({
 }: TabListScreenProps<TItem>): ReactNode {
   const styles = useStyles();
   const clearance = useTabBarClearance();
+  const listRef = useRef<FlashListRef<TItem>>(null);
+  useScrollToTop(listRef);
   return (
     <View style={styles.screen}>
       {header}
       <FlashList
         {...listProps}
+        ref={listRef}
         // Otherwise the list captures the first tap in a row's sheet while the keyboard is open.
         keyboardShouldPersistTaps="handled"
         keyExtractor={item => item.id}
@@ -86,7 +83,9 @@ export function TabListScreen<TItem extends { id: string }>({
         ListEmptyComponent={<>{emptyState}</>}
       />
       {footer ? (
-        <View style={[styles.content, styles.footer, { paddingBottom: clearance }]}>{footer}</View>
+        <FixedFooter style={[styles.content, styles.footer, { paddingBottom: clearance }]}>
+          {footer}
+        </FixedFooter>
       ) : null}
     </View>
   );
@@ -96,13 +95,6 @@ const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { gap: spacing.gap, paddingHorizontal: spacing.md },
   topPadding: { paddingTop: spacing.md },
-  statusBarBackdrop: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.brand,
-  },
   listHeader: { gap: spacing.gap, paddingBottom: spacing.gap },
   listTopMargin: { height: spacing.xs },
   separator: { height: spacing.gap },

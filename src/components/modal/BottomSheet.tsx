@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { radius, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { FIXED_AREA_MAX_FONT_SCALE, radius, spacing } from '../../theme';
+import { AppText, MaxFontScaleContext } from '../AppText';
 import { IconButton } from '../IconButton';
 import { AppModal, type ModalProps } from './AppModal';
 
@@ -34,7 +34,12 @@ export function BottomSheet({
     <AppModal {...modalProps} position="bottom" accessibilityLabel={title}>
       <View style={[styles.sheet, isFullHeight && styles.fullHeight, topInsetStyle]}>
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton
@@ -52,7 +57,9 @@ export function BottomSheet({
           {children}
         </ScrollView>
         {footer ? (
-          <View style={[styles.section, styles.footer, bottomInsetStyle]}>{footer}</View>
+          <View style={[styles.section, styles.footer, bottomInsetStyle]}>
+            <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          </View>
         ) : null}
       </View>
     </AppModal>
