@@ -1,7 +1,8 @@
 import type Big from 'big.js';
 import type { BigSource } from 'big.js';
 import type { City, Dataset } from '../../api/generated';
-import { convertAmount, divideAmount, getCurrency, type Conversion } from '../money/currency';
+import { convertAmount, getCurrency, type Conversion } from '../money/currency';
+import { scaleAmount } from '../money/scaleAmount';
 
 export type PurchasingPowerError = 'missingRate' | 'missingIndex';
 
@@ -39,17 +40,9 @@ export function convertPurchasingPower(
   );
   if (!local) return { error: 'missingRate' };
   return {
-    amount: divideAmount(local.amount.times(target.priceParity.value), city.priceParity.value),
+    amount: scaleAmount(local.amount, target.priceParity.value, city.priceParity.value),
     rateDate: local.rateDate,
   };
-}
-
-/**
- * Takes a result of `convertPurchasingPower` at `REFERENCE_PRICES` to `target` without another division,
- * which is slow on Hermes. Rounding to the stored precision removes the first division's remainder.
- */
-export function convertFromReferencePrices(amount: Big, target: PriceBasis): Big | null {
-  return target.priceParity && amount.times(target.priceParity.value).round(10);
 }
 
 /** The price level of `city` with `homeCity` at 100; null when a parity or rate is missing. */
@@ -64,5 +57,5 @@ export function computePriceIndex(
     getCurrency(dataset, city.currency),
     getCurrency(dataset, homeCity.currency),
   );
-  return parity && divideAmount(parity.amount.times(100), homeCity.priceParity.value);
+  return parity && scaleAmount(parity.amount, '100', homeCity.priceParity.value);
 }

@@ -1,13 +1,6 @@
 import Big, { type BigSource } from 'big.js';
 import type { Currency, Dataset } from '../../api/generated';
-
-/** The time of a division grows with its decimal places. Amounts are stored with 10, and big.js defaults to 20. */
-const Quotient = Big();
-Quotient.DP = 10;
-
-export function divideAmount(amount: Big, divisor: BigSource): Big {
-  return new Big(new Quotient(amount).div(divisor));
-}
+import { scaleAmount, STORED_FRACTION_DIGIT_COUNT } from './scaleAmount';
 
 export interface Conversion {
   amount: Big;
@@ -15,10 +8,19 @@ export interface Conversion {
   rateDate: string | null;
 }
 
+const indexCache = new WeakMap<Currency[], Map<string, Currency>>();
+
+function getCurrencyIndex(currencies: Currency[]): Map<string, Currency> {
+  const index =
+    indexCache.get(currencies) ?? new Map(currencies.map(currency => [currency.code, currency]));
+  indexCache.set(currencies, index);
+  return index;
+}
+
 /** A code that the dataset lacks, such as a retired one in a saved record, is displayable but has no rate. */
 export function getCurrency({ currencies }: Pick<Dataset, 'currencies'>, code: string): Currency {
   return (
-    currencies.find(currency => currency.code === code) ?? {
+    getCurrencyIndex(currencies).get(code) ?? {
       code,
       name: code,
       symbol: code,
@@ -34,12 +36,12 @@ export function convertAmount(amount: BigSource, from: Currency, to: Currency): 
   if (from.code === to.code) return { amount: new Big(amount), rateDate: null };
   if (!from.rate || !to.rate) return null;
   return {
-    amount: divideAmount(new Big(amount).times(to.rate.unitsPerUsd), from.rate.unitsPerUsd),
+    amount: scaleAmount(new Big(amount), to.rate.unitsPerUsd, from.rate.unitsPerUsd),
     rateDate: from.rate.date < to.rate.date ? from.rate.date : to.rate.date,
   };
 }
 
-/** The decimal string of storage and the wire, which holds at most 10 fraction digits. */
+/** The decimal string of storage and the wire. */
 export function serializeAmount(amount: Big): string {
-  return amount.round(10).toFixed();
+  return amount.round(STORED_FRACTION_DIGIT_COUNT).toFixed();
 }

@@ -3,12 +3,12 @@ import type { City, Dataset, Offer } from '../../api/generated';
 import { findCity } from '../city/cities';
 import {
   computePriceIndex,
-  convertFromReferencePrices,
   convertPurchasingPower,
   REFERENCE_PRICES,
   type PurchasingPowerError,
 } from '../costOfLiving/convertPurchasingPower';
-import { convertAmount, divideAmount, getCurrency } from '../money/currency';
+import { convertAmount, getCurrency } from '../money/currency';
+import { scaleAmount } from '../money/scaleAmount';
 import {
   computeBaseForTotal,
   computeCompensation,
@@ -69,6 +69,7 @@ function valueOffer(dataset: Dataset, { id, data: offer }: OfferRecord, home: Ci
   const localTotal = city && { amount: compensation.total, currency: offer.currency, city };
   const localFourYearTotal = localTotal && { ...localTotal, amount: sumAmounts(yearlyTotals) };
   const reference = localTotal && convertPurchasingPower(dataset, localTotal, REFERENCE_PRICES);
+  const adjusted = localTotal && convertPurchasingPower(dataset, localTotal, home);
   const adjustedFourYears =
     localFourYearTotal && convertPurchasingPower(dataset, localFourYearTotal, home);
   const converted = convertAmount(
@@ -86,7 +87,7 @@ function valueOffer(dataset: Dataset, { id, data: offer }: OfferRecord, home: Ci
     unrankedReason: reference ? (reference.error ?? null) : 'missingIndex',
     convertedTotal: converted?.amount ?? null,
     priceIndex: city ? computePriceIndex(dataset, city, home) : null,
-    adjustedTotal: reference?.amount ? convertFromReferencePrices(reference.amount, home) : null,
+    adjustedTotal: adjusted?.amount ?? null,
     adjustedFourYearTotal: adjustedFourYears?.amount ?? null,
     rateDates: [reference?.rateDate, converted?.rateDate],
   };
@@ -104,7 +105,11 @@ function rankOffers(offers: ValuedOffer[]): ComparedOffer[] {
     if (!purchasingPower || !maxPower) return { ...valued, rank: null, breakEvenBase: null };
     const rank = roundedPowers.indexOf(purchasingPower.toFixed(2)) + 1;
     if (rank === 1) return { ...valued, rank, breakEvenBase: null };
-    const breakEvenTotal = divideAmount(compensation.total.times(maxPower), purchasingPower);
+    const breakEvenTotal = scaleAmount(
+      compensation.total,
+      maxPower.toFixed(),
+      purchasingPower.toFixed(),
+    );
     const breakEvenBase = computeBaseForTotal(offer, breakEvenTotal, compensation);
     return { ...valued, rank, breakEvenBase };
   });

@@ -1,6 +1,7 @@
 import Big, { type BigSource } from 'big.js';
 import type { Offer } from '../../api/generated';
-import { getVestedAmount, VESTING_YEAR_INDEXES } from './vesting';
+import { scaleAmount } from '../money/scaleAmount';
+import { computeVestedAmounts, VESTING_YEAR_INDEXES } from './vesting';
 
 export const PAY_COMPONENTS = ['base', 'bonus', 'equity', 'perks'] as const;
 export type PayComponent = (typeof PAY_COMPONENTS)[number];
@@ -30,11 +31,12 @@ export function computeYearlyTotals(
   offer: Offer,
   { total, equity } = computeCompensation(offer),
 ): Big[] {
-  return VESTING_YEAR_INDEXES.map(yearIndex =>
-    total
-      .minus(equity)
-      .plus(offer.equityGrant ? getVestedAmount(offer.equityGrant, yearIndex) : equity)
-      .plus(yearIndex === 0 ? offer.signingBonus : 0),
+  const totalWithoutEquity = total.minus(equity);
+  const yearlyTotals = offer.equityGrant
+    ? computeVestedAmounts(offer.equityGrant).map(amount => totalWithoutEquity.plus(amount))
+    : VESTING_YEAR_INDEXES.map(() => total);
+  return yearlyTotals.map((yearlyTotal, yearIndex) =>
+    yearIndex === 0 ? yearlyTotal.plus(offer.signingBonus) : yearlyTotal,
   );
 }
 
@@ -46,6 +48,6 @@ export function computeBaseForTotal(
 ): Big {
   const baseAndBonus = targetTotal.minus(equity).minus(perks);
   return pay.bonusType === 'percent'
-    ? baseAndBonus.times(100).div(new Big(pay.bonusValue).plus(100))
+    ? scaleAmount(baseAndBonus, '100', new Big(pay.bonusValue).plus(100).toFixed())
     : baseAndBonus.minus(bonus);
 }

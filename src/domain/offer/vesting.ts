@@ -19,8 +19,10 @@ export function getVestingSchedule(vestingPercents: string[]): VestingSchedule {
   return presetSchedule ?? 'custom';
 }
 
-export function getVestedAmount({ value, vestingPercents }: EquityGrant, yearIndex: number): Big {
-  return new Big(value).times(vestingPercents[yearIndex] ?? 0).times(0.01);
+/** The value that vests in each of years 1 to 4. */
+export function computeVestedAmounts({ value, vestingPercents }: EquityGrant): Big[] {
+  const valuePerPercent = new Big(value).times(0.01);
+  return VESTING_YEAR_INDEXES.map(index => valuePerPercent.times(vestingPercents[index] ?? 0));
 }
 
 /** The four-year average, which is the same for every schedule. */
