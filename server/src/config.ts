@@ -22,8 +22,6 @@ const ConfigSchema = v.object({
   ...aiConfigEntries,
 });
 
-const DatasetConfigSchema = v.pick(ConfigSchema, ['DATABASE_URL', 'DATASET_DIRECTORY']);
-
 type Environment = Record<string, string | undefined>;
 export type Config = v.InferOutput<typeof ConfigSchema>;
 
@@ -46,9 +44,10 @@ export function parseConfig(environment: Environment): Config {
   return parseEnvironment(ConfigSchema, environment);
 }
 
-/** The settings of the dataset commands, which need no secrets. */
-export function parseDatasetConfig(
+/** Operator commands read only the settings that they use, so they need no secrets. */
+export function parseSetting<TName extends keyof Config>(
   environment: Environment,
-): v.InferOutput<typeof DatasetConfigSchema> {
-  return parseEnvironment(DatasetConfigSchema, environment);
+  name: TName,
+): Config[TName] {
+  return (parseEnvironment(v.pick(ConfigSchema, [name]), environment) as Config)[name];
 }

@@ -15,11 +15,18 @@ export interface ApiRequest<TResult> extends Pick<
   resultSchema?: v.GenericSchema<unknown, TResult>;
 }
 
-export type SessionEndReason = 'session_expired' | 'account_deleted';
+export type SessionEndReason = 'expired' | 'databaseRestored' | 'accountDeleted';
 
 interface Session {
   tokens: Tokens | null;
   pendingRefresh: Promise<void> | null;
+}
+
+function getSessionEndReason(error: unknown): SessionEndReason | null {
+  if (hasErrorCode(error, 'account_deleted')) return 'accountDeleted';
+  if (hasErrorCode(error, 'account_lost')) return 'databaseRestored';
+  if (!hasErrorCode(error, 'session_expired')) return null;
+  return error.details.wasDatabaseRestored ? 'databaseRestored' : 'expired';
 }
 
 /** Sends requests, rejects with `ApiError`, and owns the tokens of the current session. */
@@ -71,8 +78,10 @@ export class ApiClient {
       result = await this.sendWithRefresh(session, request);
     } catch (error) {
       this.assertCurrent(session);
-      if (hasErrorCode(error, 'session_expired')) this.onSessionEnd('session_expired');
-      if (hasErrorCode(error, 'account_deleted')) this.onSessionEnd('account_deleted');
+      const reason = getSessionEndReason(error);
+      if (reason) this.onSessionEnd(reason);
+      // Callers handle a lost account like any other sign-in that must be repeated.
+      if (hasErrorCode(error, 'account_lost')) throw new ApiError('session_expired', error.message);
       throw error;
     }
     this.assertCurrent(session);

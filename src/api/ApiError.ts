@@ -15,7 +15,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     message: string,
-    readonly details: { field?: string; retryAfterSeconds?: number } = {},
+    readonly details: Omit<ErrorResponse['error'], 'code' | 'message'> = {},
   ) {
     super(message);
   }
@@ -23,6 +23,11 @@ export class ApiError extends Error {
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Whether the account that sent the request is no longer the one on this device. */
+export function isAccountChangeError(error: unknown): boolean {
+  return hasErrorCode(error, 'cancelled', 'account_deleted');
 }
 
 export function convertHttpError(error: unknown): unknown {

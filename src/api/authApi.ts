@@ -1,7 +1,7 @@
 import type { ApiClient } from './ApiClient';
 import { hasErrorCode } from './ApiError';
-import type { RequestCodeData, VerifyCodeData, VerifyCodeResponse } from './generated';
-import { vVerifyCodeResponse } from './generated/valibot.gen';
+import type { RequestCodeData, User, VerifyCodeData, VerifyCodeResponse } from './generated';
+import { vUser, vVerifyCodeResponse } from './generated/valibot.gen';
 
 export function requestCode(api: ApiClient, data: RequestCodeData['body']): Promise<void> {
   return api.sendPublic({ method: 'post', url: '/auth/request-code', data });
@@ -17,6 +17,10 @@ export function verifyCode(
     data,
     resultSchema: vVerifyCodeResponse,
   });
+}
+
+export function getAccount(api: ApiClient): Promise<User> {
+  return api.send({ method: 'get', url: '/account', resultSchema: vUser });
 }
 
 export function revokeSession(api: ApiClient): Promise<void> {

@@ -1,41 +1,68 @@
-import { requestAccountDeletion, revokeSession, verifyCode } from '../api/authApi';
+import { ApiError, isAccountChangeError } from '../api/ApiError';
+import { getAccount, requestAccountDeletion, revokeSession, verifyCode } from '../api/authApi';
 import { accountCleared } from './actions';
 import { submitPendingReceipts } from './entitlement';
-import { signedIn } from './slice/accountSlice';
+import { selectUnsyncedCount } from './records/selectors';
+import { signedIn, userReceived } from './slice/accountSlice';
 import { appearanceChanged } from './slice/preferencesSlice';
 import type { AppThunk } from './store';
 import { computeClockOffset, resetSync } from './sync/syncRecords';
 
 /** Removes the account, its records and its tokens from this device. */
 export function eraseLocalAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api, accountStorage }) => {
+  return async (dispatch, _getState, { api, storageWriter }) => {
     dispatch(accountCleared());
-    await Promise.all([api.endSession(), accountStorage.erase()]);
+    await Promise.all([api.endSession(), storageWriter.eraseAccount()]);
   };
 }
 
 /**
- * Any other account starts from an erased device. The same account keeps its local records and syncs all
- * of them again, because its session also expires when the database is restored from a backup.
+ * The owner of the local records keeps them and syncs all of them again, because a restored database may
+ * lack them. If the restore lost the account itself, its owner returns with the same email and a new id.
+ * Any other account starts from an erased device.
  */
 export function signIn(email: string, code: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, services }) => {
-    const { user, tokens, serverTime } = await verifyCode(api, { email, code });
+    const previousUser = getState().account?.user;
+    const { user, tokens, serverTime, isPreviousUserLost } = await verifyCode(api, {
+      email,
+      code,
+      previousUser,
+    });
     const clockOffsetMs = computeClockOffset(serverTime, services);
-    const isSameAccount = getState().account?.user.id === user.id;
-    await dispatch(isSameAccount ? resetSync() : eraseLocalAccount());
+    const isOwner =
+      previousUser?.id === user.id || (isPreviousUserLost && previousUser?.email === user.email);
+    await dispatch(isOwner ? resetSync() : eraseLocalAccount());
     await api.startSession(tokens);
     dispatch(signedIn({ user, clockOffsetMs }));
   };
 }
 
+/**
+ * A user stored by 1.0.0 lacks `createdAt`, and one recovered from the keychain also lacks the email.
+ * A failure does not fail the sync, and the next one tries again.
+ */
+export function fetchMissingUserFields(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    if (getState().account?.user.createdAt) return;
+    try {
+      dispatch(userReceived(await getAccount(api)));
+    } catch (error) {
+      if (isAccountChangeError(error)) throw error;
+    }
+  };
+}
+
 /** The caller syncs first, and confirms the loss of any changes that remain unsynced. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api }) => {
+  return async (dispatch, getState, { api }) => {
+    const confirmedCount = selectUnsyncedCount(getState());
     // A receipt that stays unsent is erased with the account; Restore gets it from the store again.
     await dispatch(submitPendingReceipts()).catch(() => undefined);
     // Sign-out must work offline; the erased tokens then expire on the server.
     await revokeSession(api).catch(() => undefined);
+    if (selectUnsyncedCount(getState()) > confirmedCount)
+      throw new ApiError('session_expired', 'The restored database may lack the synced records');
     await dispatch(eraseLocalAccount());
   };
 }

@@ -5,10 +5,11 @@ import type { CoreServices } from '../services/types';
 import { eraseLocalAccount } from './account';
 import { DatasetStore } from './dataset/DatasetStore';
 import { statusChanged } from './slice/statusSlice';
-import { AccountStorage } from './storage/AccountStorage';
 import { loadStoredState } from './storage/loadStoredState';
+import { StorageWriter } from './storage/StorageWriter';
 import { createAppStore, type AppStore } from './store';
 import { SyncScheduler } from './sync/SyncScheduler';
+import { resetSync } from './sync/syncRecords';
 
 export interface Runtime {
   store: AppStore;
@@ -21,22 +22,25 @@ export interface Runtime {
 
 /** Rejects, without writing, when the device's storage cannot be read or fails validation. */
 export async function createRuntime(services: CoreServices): Promise<Runtime> {
-  const storedState = await loadStoredState(services.storage);
-
-  function reportStorageError(): void {
-    store.dispatch(statusChanged({ hasStorageError: true }));
-  }
+  const storedState = await loadStoredState(services);
 
   function handleSessionEnd(reason: SessionEndReason): void {
-    if (reason === 'account_deleted') store.dispatch(eraseLocalAccount()).catch(reportStorageError);
-    else store.dispatch(statusChanged({ isSessionExpired: true }));
+    if (reason === 'accountDeleted') {
+      store.dispatch(eraseLocalAccount()).catch(() => {
+        store.dispatch(statusChanged({ hasStorageError: true }));
+      });
+      return;
+    }
+    store.dispatch(statusChanged({ isSessionExpired: true }));
+    // The backup may lack synced records, so sign-out must ask before it erases them.
+    if (reason === 'databaseRestored') void store.dispatch(resetSync());
   }
 
   const api = new ApiClient(services, handleSessionEnd);
-  const accountStorage = new AccountStorage(services.storage, ({ hasError }) => {
+  const storageWriter = new StorageWriter(services.storage, ({ hasError }) => {
     store.dispatch(statusChanged({ hasStorageError: hasError }));
   });
-  const store = createAppStore(storedState, { services, api, accountStorage }, reportStorageError);
+  const store = createAppStore(storedState, { services, api, storageWriter });
   const persistor = await new Promise<Persistor>(resolve => {
     const instance = persistStore(store, null, () => resolve(instance));
   });
@@ -47,7 +51,7 @@ export async function createRuntime(services: CoreServices): Promise<Runtime> {
     sync: new SyncScheduler(store, services),
     datasetStore: new DatasetStore(api, services, findManifest(services.bundledDataset)),
     flushStorage: async () => {
-      await Promise.all([accountStorage.flush(), persistor.flush()]);
+      await Promise.all([storageWriter.flush(), persistor.flush()]);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode } from '../api/ApiError';
+import { ApiError, hasErrorCode, isAccountChangeError } from '../api/ApiError';
 import { submitReceipt } from '../api/entitlementApi';
 import type { Plan } from '../api/generated';
 import { getLocalMonth } from '../domain/dates';
@@ -38,7 +38,7 @@ function checkEntitlement(): AppThunk<Promise<void>> {
 export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(submitPendingReceipts()).catch((error: unknown) => {
-      if (hasErrorCode(error, 'cancelled', 'account_deleted')) throw error;
+      if (isAccountChangeError(error)) throw error;
     });
     await dispatch(checkEntitlement());
   };

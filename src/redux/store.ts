@@ -16,7 +16,7 @@ import { entitlementSlice } from './slice/entitlementSlice';
 import { preferencesSlice } from './slice/preferencesSlice';
 import { createRecordsState, isRecordsAction, reduceRecords } from './slice/recordsSlice';
 import { statusSlice } from './slice/statusSlice';
-import type { AccountStorage } from './storage/AccountStorage';
+import type { StorageWriter } from './storage/StorageWriter';
 import type { StoredState } from './storage/loadStoredState';
 import { PERSIST_CONFIG_KEY } from './storage/storageKeys';
 
@@ -32,7 +32,7 @@ const rootReducer = combineSlices(
 export interface ThunkContext {
   services: CoreServices;
   api: ApiClient;
-  accountStorage: AccountStorage;
+  storageWriter: StorageWriter;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -40,34 +40,35 @@ export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
 export type AppThunk<TResult = void> = ThunkAction<TResult, RootState, ThunkContext, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-function createStorageMiddleware(accountStorage: AccountStorage): Middleware<object, RootState> {
+function createStorageMiddleware(storageWriter: StorageWriter): Middleware<object, RootState> {
   return store => next => action => {
     const previousAccount = store.getState().account;
     const result = next(action);
     const { account } = store.getState();
     const records = isRecordsAction(action) ? action.payload.records : [];
     if (account && (account !== previousAccount || records.length > 0)) {
-      accountStorage.write(account, records);
+      storageWriter.writeAccount(account, records);
     }
     return result;
   };
 }
 
-export function createAppStore(
-  stored: StoredState,
-  context: ThunkContext,
-  onSettingsWriteError: () => void,
-): AppStore {
+export function createAppStore(stored: StoredState, context: ThunkContext): AppStore {
+  const { services, storageWriter } = context;
   const reducer = persistReducer<RootState>(
     {
       key: PERSIST_CONFIG_KEY,
       version: 1,
-      storage: context.services.storage,
+      // redux-persist never repeats a failed write, so its writes join the buffer that Retry flushes.
+      storage: {
+        getItem: (key: string) => services.storage.getItem(key),
+        removeItem: (key: string) => services.storage.removeItem(key),
+        setItem: (_key: string, json: string) => storageWriter.writeSettings(json),
+      },
       whitelist: ['entitlement', 'preferences'],
       getStoredState: () => Promise.resolve(stored.settings),
       // The default timeout rehydrates empty state after 5 s.
       timeout: 0,
-      writeFailHandler: onSettingsWriteError,
     },
     rootReducer,
   );
@@ -85,6 +86,6 @@ export function createAppStore(
         thunk: { extraArgument: context },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createStorageMiddleware(context.accountStorage)),
+      }).concat(createStorageMiddleware(storageWriter)),
   });
 }

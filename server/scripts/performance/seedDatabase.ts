@@ -40,6 +40,6 @@ export async function seedDatabase(
   );
   const signedInUsers = await users.findAll({ limit: SIGNED_IN_USER_COUNT, order: ['id'] });
   return Promise.all(
-    signedInUsers.map(async user => (await createSession(user.id, dependencies)).accessToken),
+    signedInUsers.map(async user => (await createSession(user, dependencies)).accessToken),
   );
 }

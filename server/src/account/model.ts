@@ -5,6 +5,7 @@ import {
   type ModelStatic,
   type Sequelize,
 } from 'sequelize';
+import type { User } from '../auth/schemas.ts';
 
 export interface UserRow extends Model<InferAttributes<UserRow>> {
   id: string;
@@ -18,4 +19,8 @@ export function defineUserModel(sequelize: Sequelize): ModelStatic<UserRow> {
     email: DataTypes.TEXT,
     createdAt: DataTypes.DATE,
   });
+}
+
+export function serializeUser({ id, email, createdAt }: UserRow): User {
+  return { id, email, createdAt: createdAt.toISOString() };
 }

@@ -7,7 +7,7 @@ import { computeKeyedHash } from '../auth/keyedHash.ts';
 
 /** A new table must cascade from `users`, be erased by `eraseAccount`, or hold no user data. */
 const TABLES_ERASED_EXPLICITLY = ['users', 'sign_in_codes', 'rate_limits'];
-const TABLES_WITHOUT_USER_DATA = ['migrations', 'dataset_releases', 'dataset_files'];
+const TABLES_WITHOUT_USER_DATA = ['migrations', 'dataset_releases', 'dataset_files', 'restores'];
 
 const server = useTestServer({
   overrides: {
@@ -48,6 +48,11 @@ async function createAccountWithData() {
   await server.requestCode(account.user.email);
   return account;
 }
+
+it('returns the calling user', async () => {
+  const { client, user } = await server.signIn();
+  expect((await client.get('/account')).body).toEqual(user);
+});
 
 it('covers every table in the schema', async () => {
   const cascadingTables = await selectNames(

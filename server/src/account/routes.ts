@@ -1,5 +1,18 @@
+import { User } from '../auth/schemas.ts';
 import { defineEndpoint, type Resource } from '../http/endpoint.ts';
 import { eraseAccount } from './eraseAccount.ts';
+import { serializeUser } from './model.ts';
+
+const getAccount = defineEndpoint({
+  operationId: 'getAccount',
+  summary: 'Get the calling user',
+  method: 'get',
+  path: '/account',
+  access: 'user',
+  result: User,
+  handle: async ({ caller }, { database }) =>
+    serializeUser(await database.users.findByPk(caller.userId, { rejectOnEmpty: true })),
+});
 
 const deleteAccount = defineEndpoint({
   operationId: 'deleteAccount',
@@ -10,4 +23,4 @@ const deleteAccount = defineEndpoint({
   handle: ({ caller }, dependencies) => eraseAccount(caller.userId, dependencies),
 });
 
-export const accountResource: Resource = { endpoints: [deleteAccount], schemas: {} };
+export const accountResource: Resource = { endpoints: [getAccount, deleteAccount], schemas: {} };

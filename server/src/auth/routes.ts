@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
+import { serializeUser } from '../account/model.ts';
 import { defineEndpoint, type Resource } from '../http/endpoint.ts';
 import { Timestamp } from '../http/schemas.ts';
+import { isUserLost } from '../restore/isUserLost.ts';
 import { Email, SignInCode, Tokens, User } from './schemas.ts';
 import { createSession, refreshSession } from './sessions.ts';
 import { redeemSignInCode, sendSignInCode } from './signInCodes.ts';
@@ -22,17 +24,28 @@ const verifyCode = defineEndpoint({
   method: 'post',
   path: '/auth/verify',
   access: 'signIn',
-  body: v.object({ email: Email, code: SignInCode }),
-  result: v.object({ user: User, tokens: Tokens, serverTime: Timestamp }),
-  async handle({ body: { email, code } }, dependencies) {
+  /** `previousUser` is the owner of the records that the device already holds. */
+  body: v.object({ email: Email, code: SignInCode, previousUser: v.optional(User) }),
+  result: v.object({
+    user: User,
+    tokens: Tokens,
+    serverTime: Timestamp,
+    isPreviousUserLost: v.optional(v.boolean()),
+  }),
+  async handle({ body: { email, code, previousUser } }, dependencies) {
     await redeemSignInCode(email, code, dependencies);
-    const now = dependencies.getCurrentTime();
-    const [user] = await dependencies.database.users.findCreateFind({
+    const { database, getCurrentTime } = dependencies;
+    const now = getCurrentTime();
+    const [user] = await database.users.findCreateFind({
       where: { email },
       defaults: { id: randomUUID(), email, createdAt: now },
     });
-    const tokens = await createSession(user.id, dependencies);
-    return { user: { id: user.id, email }, tokens, serverTime: now.toISOString() };
+    return {
+      user: serializeUser(user),
+      tokens: await createSession(user, dependencies),
+      serverTime: now.toISOString(),
+      isPreviousUserLost: previousUser && (await isUserLost(database, previousUser.createdAt)),
+    };
   },
 });
 

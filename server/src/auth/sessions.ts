@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Op } from 'sequelize';
+import type { UserRow } from '../account/model.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Caller } from '../http/endpoint.ts';
 import { ApiError } from '../http/errors.ts';
+import { isUserLost } from '../restore/isUserLost.ts';
 import { computeKeyedHash } from './keyedHash.ts';
 import type { Tokens } from './schemas.ts';
-import { signAccessToken, signRefreshToken, verifyToken } from './tokens.ts';
+import { signAccessToken, signRefreshToken, verifyToken, type Claims } from './tokens.ts';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
 
@@ -17,12 +19,31 @@ function getSessionExpiry({ getCurrentTime }: Dependencies): Date {
   return new Date(getCurrentTime().getTime() + SESSION_IDLE_TIMEOUT_MS);
 }
 
-export async function createSession(userId: string, dependencies: Dependencies): Promise<Tokens> {
-  const caller = { userId, sessionId: randomUUID() };
-  const refreshToken = await signRefreshToken(caller, randomUUID(), dependencies);
+async function createExpiryError(message: string, { database }: Dependencies): Promise<ApiError> {
+  const wasDatabaseRestored = (await database.restores.count()) > 0;
+  return new ApiError('session_expired', message, { wasDatabaseRestored });
+}
+
+/**
+ * A lost account has its own code, because app 1.0.0 answers `session_expired` with a sign-in that erases
+ * the records of any other user id. For a code that it does not know, it keeps them and retries.
+ */
+async function createMissingUserError(
+  { userCreatedAt }: Claims,
+  { database }: Dependencies,
+): Promise<ApiError> {
+  return (await isUserLost(database, userCreatedAt))
+    ? new ApiError('account_lost', 'The account of refreshToken is newer than the restored backup')
+    : new ApiError('account_deleted', 'The account of refreshToken was deleted');
+}
+
+export async function createSession(user: UserRow, dependencies: Dependencies): Promise<Tokens> {
+  const caller = { userId: user.id, sessionId: randomUUID() };
+  const claims = { ...caller, userCreatedAt: user.createdAt.toISOString() };
+  const refreshToken = await signRefreshToken(claims, randomUUID(), dependencies);
   await dependencies.database.sessions.create({
     id: caller.sessionId,
-    userId,
+    userId: user.id,
     tokenHash: hashToken(refreshToken, dependencies),
     previousTokenHash: null,
     expiresAt: getSessionExpiry(dependencies),
@@ -39,11 +60,15 @@ export async function refreshSession(
   dependencies: Dependencies,
 ): Promise<Tokens> {
   const { database, getCurrentTime } = dependencies;
-  const caller = await verifyToken('refresh', presentedToken, dependencies);
-  if (!caller) throw new ApiError('session_expired', 'refreshToken is invalid');
+  const presentedClaims = await verifyToken('refresh', presentedToken, dependencies);
+  if (!presentedClaims) throw await createExpiryError('refreshToken is invalid', dependencies);
+  const user = await database.users.findByPk(presentedClaims.userId);
+  if (!user) throw await createMissingUserError(presentedClaims, dependencies);
 
+  const caller = { userId: user.id, sessionId: presentedClaims.sessionId };
+  const claims = { ...caller, userCreatedAt: user.createdAt.toISOString() };
   const presentedHash = hashToken(presentedToken, dependencies);
-  const refreshToken = await signRefreshToken(caller, presentedHash, dependencies);
+  const refreshToken = await signRefreshToken(claims, presentedHash, dependencies);
   const [updatedCount] = await database.sessions.update(
     {
       tokenHash: hashToken(refreshToken, dependencies),
@@ -58,11 +83,8 @@ export async function refreshSession(
       },
     },
   );
-  if (updatedCount === 0) {
-    throw (await database.users.findByPk(caller.userId))
-      ? new ApiError('session_expired', 'refreshToken is expired or revoked')
-      : new ApiError('account_deleted', 'The account of refreshToken was deleted');
-  }
+  if (updatedCount === 0)
+    throw await createExpiryError('refreshToken is expired or revoked', dependencies);
   return { accessToken: await signAccessToken(caller, dependencies), refreshToken };
 }
 

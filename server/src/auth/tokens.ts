@@ -5,6 +5,11 @@ import type { Caller } from '../http/endpoint.ts';
 
 type TokenKind = 'access' | 'refresh';
 
+export interface Claims extends Caller {
+  /** Only in a refresh token, and not in one that release 1.0.0 issued. */
+  userCreatedAt?: string;
+}
+
 const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
 
 /** Importing a key costs more than using it, so each secret is imported once. */
@@ -22,8 +27,10 @@ function getSigningKey(secret: string): Promise<webcrypto.CryptoKey> {
   return key;
 }
 
-function createToken(kind: TokenKind, { userId, sessionId }: Caller): SignJWT {
-  return new SignJWT({ userId, sessionId }).setProtectedHeader({ alg: 'HS256' }).setAudience(kind);
+function createToken(kind: TokenKind, { userId, sessionId, userCreatedAt }: Claims): SignJWT {
+  return new SignJWT({ userId, sessionId, userCreatedAt })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setAudience(kind);
 }
 
 export async function signAccessToken(
@@ -43,11 +50,11 @@ export async function signAccessToken(
  * still identifies the user after the account and its rows are deleted.
  */
 export async function signRefreshToken(
-  caller: Caller,
+  claims: Required<Claims>,
   tokenId: string,
   { config }: Dependencies,
 ): Promise<string> {
-  return createToken('refresh', caller)
+  return createToken('refresh', claims)
     .setJti(tokenId)
     .sign(await getSigningKey(config.TOKEN_SECRET));
 }
@@ -57,14 +64,14 @@ export async function verifyToken(
   kind: TokenKind,
   token: string,
   { config, getCurrentTime }: Dependencies,
-): Promise<Caller | null> {
+): Promise<Claims | null> {
   try {
-    const { payload } = await jwtVerify<Caller>(token, await getSigningKey(config.TOKEN_SECRET), {
+    const { payload } = await jwtVerify<Claims>(token, await getSigningKey(config.TOKEN_SECRET), {
       algorithms: ['HS256'],
       audience: kind,
       currentDate: getCurrentTime(),
     });
-    return { userId: payload.userId, sessionId: payload.sessionId };
+    return payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

@@ -4,6 +4,7 @@ import { defineAiModels, type AiModels } from '../ai/model.ts';
 import { defineSessionModel, defineSignInCodeModel } from '../auth/models.ts';
 import { defineDatasetModels, type DatasetModels } from '../dataset/model.ts';
 import { defineEntitlementModels, type EntitlementModels } from '../entitlement/model.ts';
+import { defineRestoreModel } from '../restore/model.ts';
 import { defineRecordModel } from '../sync/model.ts';
 
 export interface Database extends AiModels, DatasetModels, EntitlementModels {
@@ -12,6 +13,7 @@ export interface Database extends AiModels, DatasetModels, EntitlementModels {
   signInCodes: ReturnType<typeof defineSignInCodeModel>;
   sessions: ReturnType<typeof defineSessionModel>;
   records: ReturnType<typeof defineRecordModel>;
+  restores: ReturnType<typeof defineRestoreModel>;
 }
 
 export async function connectToDatabase(databaseUrl: string): Promise<Sequelize> {
@@ -42,6 +44,7 @@ export async function openDatabase(databaseUrl: string): Promise<Database> {
     signInCodes: defineSignInCodeModel(sequelize),
     sessions: defineSessionModel(sequelize),
     records: defineRecordModel(sequelize),
+    restores: defineRestoreModel(sequelize),
     ...defineEntitlementModels(sequelize),
     ...defineDatasetModels(sequelize),
     ...defineAiModels(sequelize),

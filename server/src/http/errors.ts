@@ -11,6 +11,7 @@ const STATUS_BY_CODE = {
   token_invalid: 401,
   session_expired: 401,
   account_deleted: 401,
+  account_lost: 401,
   not_found: 404,
   record_limit_exceeded: 409,
   receipt_already_claimed: 409,
@@ -43,14 +44,17 @@ export const ErrorResponse = v.object({
     message: v.string(),
     field: v.optional(v.string()),
     retryAfterSeconds: v.optional(v.number()),
+    wasDatabaseRestored: v.optional(v.boolean()),
   }),
 });
+
+type ErrorDetails = Omit<v.InferOutput<typeof ErrorResponse>['error'], 'code' | 'message'>;
 
 export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: { field?: string; retryAfterSeconds?: number } = {},
+    readonly details: ErrorDetails = {},
   ) {
     super(message);
   }

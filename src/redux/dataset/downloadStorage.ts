@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { vDataset } from '../../api/generated/valibot.gen';
 import type { KeyValueStorage } from '../../services/storage';
+import { fromJson } from '../storage/fromJson';
 import type { FileName } from './chooseFiles';
 
 const KEY_PREFIX = 'dataset:';
@@ -45,7 +46,7 @@ export async function readDownloads(
 ): Promise<DownloadedFile[] | null> {
   const indexJson = await storage.getItem(INDEX_KEY);
   if (indexJson === null) return [];
-  const index = v.safeParse(v.pipe(v.string(), v.parseJson(), IndexSchema), indexJson);
+  const index = v.safeParse(fromJson(IndexSchema), indexJson);
   if (!index.success || index.output.bundledVersion !== bundledVersion) return null;
 
   const files: DownloadedFile[] = [];

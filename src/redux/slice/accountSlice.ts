@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import type { User } from '../../api/generated';
 import { vUser } from '../../api/generated/valibot.gen';
 import { accountCleared, pageReceived, pushAcknowledged, syncReset } from '../actions';
 
@@ -21,6 +22,7 @@ export const accountSlice = createSlice({
       ...payload,
       cursor: state?.cursor ?? null,
     }),
+    userReceived: (state, { payload }: PayloadAction<User>) => state && { ...state, user: payload },
   },
   extraReducers: builder => {
     builder
@@ -37,4 +39,4 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { signedIn } = accountSlice.actions;
+export const { signedIn, userReceived } = accountSlice.actions;

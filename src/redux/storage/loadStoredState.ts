@@ -1,26 +1,20 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../services/storage';
-import { PROFILE_ID } from '../profile';
+import type { CoreServices } from '../../services/types';
 import { StoredRecordSchema, type StoredRecord } from '../records/recordTypes';
 import { AccountSchema, type Account } from '../slice/accountSlice';
 import { EntitlementStateSchema } from '../slice/entitlementSlice';
 import { PreferencesSchema } from '../slice/preferencesSlice';
+import { fromJson } from './fromJson';
+import { recoverAccount } from './recoverAccount';
 import { splitIntoBatches } from './splitIntoBatches';
 import {
   ACCOUNT_KEY,
-  getRecordStorageKey,
+  PROFILE_KEY,
   QUARANTINE_KEY_PREFIX,
   RECORD_KEY_PREFIX,
   SETTINGS_KEY,
 } from './storageKeys';
-
-const PROFILE_KEY = getRecordStorageKey({ type: 'profile', id: PROFILE_ID });
-
-function fromJson<TOutput>(
-  schema: v.GenericSchema<unknown, TOutput>,
-): v.GenericSchema<string, TOutput> {
-  return v.pipe(v.string(), v.parseJson(), schema);
-}
 
 /** redux-persist serializes each slice separately, then the object that holds them. */
 const SettingsSchema = v.object({
@@ -46,7 +40,10 @@ export class InvalidStorageError extends Error {
 }
 
 /** Reads and validates everything before the store exists, so a failure can overwrite nothing. */
-export async function loadStoredState(storage: KeyValueStorage): Promise<StoredState> {
+export async function loadStoredState(
+  services: Pick<CoreServices, 'storage' | 'tokenStore'>,
+): Promise<StoredState> {
+  const { storage } = services;
   const recordKeys = (await storage.getAllKeys()).filter(key => key.startsWith(RECORD_KEY_PREFIX));
   const values: Record<string, string | null> = {};
   for (const keys of splitIntoBatches([ACCOUNT_KEY, SETTINGS_KEY, ...recordKeys])) {
@@ -72,7 +69,7 @@ export async function loadStoredState(storage: KeyValueStorage): Promise<StoredS
     settings: parseValue(SETTINGS_KEY, StoredSettings),
   };
   if (Object.keys(invalidEntries).length > 0) throw new InvalidStorageError(invalidEntries);
-  return state;
+  return { ...state, account: state.account ?? (await recoverAccount(services)) };
 }
 
 /** Moves invalid values to quarantine keys, and rewinds the cursor so that the server's copies are pulled. */

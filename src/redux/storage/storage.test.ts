@@ -4,6 +4,8 @@ import { createRuntime } from '../createRuntime';
 import { saveProfile, selectProfile } from '../profile';
 import { selectUnsyncedCount } from '../records/selectors';
 import { saveRecord } from '../records/writeRecords';
+import { receiptsQueued } from '../slice/entitlementSlice';
+import { appearanceChanged } from '../slice/preferencesSlice';
 import { InvalidStorageError, quarantineInvalidValues } from './loadStoredState';
 
 async function createDeviceWithEdit() {
@@ -83,4 +85,30 @@ it('stores and opens more records than one SQL statement can bind', async () => 
     store.dispatch(saveRecord('estimateUsage', String(index), { month: '2027-01' }));
   await flushStorage();
   expect(selectUnsyncedCount((await createRuntime(services)).store.getState())).toBe(1200);
+});
+
+describe('a failed write of the settings alone', () => {
+  async function failSettingsWrite(action) {
+    const device = await createSignedInDevice();
+    device.behaviors.storage = 'full';
+    device.store.dispatch(action);
+    await device.flushStorage();
+    return device;
+  }
+
+  it('is reported until a retry succeeds', async () => {
+    const { store, behaviors, flushStorage } = await failSettingsWrite(appearanceChanged('dark'));
+    expect(store.getState().status.hasStorageError).toBe(true);
+    behaviors.storage = 'working';
+    await flushStorage();
+    expect(store.getState().status.hasStorageError).toBe(false);
+  });
+
+  it('is written by the retry', async () => {
+    const { services, behaviors, flushStorage } = await failSettingsWrite(receiptsQueued(['a']));
+    behaviors.storage = 'working';
+    await flushStorage();
+    const { store } = await createRuntime(services);
+    expect(store.getState().entitlement.pendingReceipts).toEqual(['a']);
+  });
 });

@@ -1,5 +1,6 @@
-import { ApiError, hasErrorCode } from '../../api/ApiError';
+import { ApiError, isAccountChangeError } from '../../api/ApiError';
 import type { CoreServices } from '../../services/types';
+import { fetchMissingUserFields } from '../account';
 import { refreshEntitlement } from '../entitlement';
 import { selectUnsyncedRecords } from '../records/selectors';
 import { statusChanged } from '../slice/statusSlice';
@@ -89,6 +90,7 @@ export class SyncScheduler {
       if (isFullSync) {
         await dispatch(refreshEntitlement());
         await dispatch(pullChanges());
+        await dispatch(fetchMissingUserFields());
       }
       this.failureCount = 0;
       dispatch(
@@ -105,7 +107,7 @@ export class SyncScheduler {
   }
 
   private handleFailure(error: unknown): void {
-    if (hasErrorCode(error, 'cancelled', 'account_deleted')) return;
+    if (isAccountChangeError(error)) return;
     const apiError = error instanceof ApiError ? error : null;
     const backoffMs =
       Math.min(PUSH_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS) *

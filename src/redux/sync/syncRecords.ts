@@ -101,11 +101,11 @@ export function pullChanges(): AppThunk<Promise<void>> {
 
 /** Queues every synced record with its `updatedAt` unchanged, and rewinds the cursor. */
 export function resetSync(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { accountStorage }) => {
+  return (dispatch, getState, { storageWriter }) => {
     const records = selectAllStoredRecords(getState())
       .filter(record => record.syncStatus === 'synced')
       .map((record): StoredRecord => ({ ...record, syncStatus: 'pending' }));
     dispatch(syncReset({ records }));
-    return accountStorage.flush();
+    return storageWriter.flush();
   };
 }
