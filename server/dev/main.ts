@@ -21,9 +21,10 @@ const config = createDevConfig({
   ...process.env,
   DATABASE_URL: DEV_DATABASE_URL,
 });
-const aiStandIn = createAiStandIn(config);
+const releaseDependencies = await createDependencies(config);
+const aiStandIn = createAiStandIn(releaseDependencies);
 const dependencies = {
-  ...(await createDependencies(config)),
+  ...releaseDependencies,
   ...aiStandIn.dependencies,
   receiptVerifier: fakeReceiptVerifier,
   getCurrentTime: getRequestTime,

@@ -22,7 +22,7 @@ const putSettings = settings =>
     .send({ delayMs: 0, ...settings });
 
 beforeEach(async () => {
-  standIn = createAiStandIn(server.getDependencies().config);
+  standIn = createAiStandIn(server.getDependencies());
   await putSettings({}).expect(204);
 });
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isStorableText } from '../database/isStorableText.ts';
 import { Level, Timestamp } from '../http/schemas.ts';
 import { removeContactDetails } from './contactDetails.ts';
 
@@ -20,8 +21,8 @@ function defineDraftText(maxLength: number): v.GenericSchema<string> {
     v.trim(),
     v.minLength(1),
     v.maxLength(maxLength),
-    // A draft is saved in a synced record, and JSONB stores neither NUL nor a lone surrogate.
-    v.check(text => !/[\0\p{Surrogate}]/u.test(text), 'contains NUL or a lone surrogate'),
+    // A draft is saved in a synced record.
+    v.check(isStorableText, 'contains NUL or a lone surrogate'),
   );
 }
 

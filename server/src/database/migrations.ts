@@ -2,9 +2,9 @@ import { readdir } from 'node:fs/promises';
 import { parse } from 'node:path';
 import type { QueryInterface, Sequelize, Transaction } from 'sequelize';
 import { SequelizeStorage, Umzug, type RunnableMigration } from 'umzug';
+import { runWithLock } from './runWithLock.ts';
 
 const MIGRATIONS_DIRECTORY = new URL('../../migrations/', import.meta.url);
-const MIGRATION_LOCK_ID = 1;
 
 export type MigrationStep = (
   queryInterface: QueryInterface,
@@ -41,11 +41,5 @@ export function createMigrator(sequelize: Sequelize): Umzug {
 
 /** Holds an advisory lock, because Umzug takes none and several processes can start together. */
 export async function runMigrations(sequelize: Sequelize): Promise<void> {
-  await sequelize.transaction(async transaction => {
-    await sequelize.query('SELECT pg_advisory_xact_lock($1)', {
-      bind: [MIGRATION_LOCK_ID],
-      transaction,
-    });
-    await createMigrator(sequelize).up();
-  });
+  await runWithLock(sequelize, 'migrations', () => createMigrator(sequelize).up());
 }

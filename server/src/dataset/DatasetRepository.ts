@@ -1,12 +1,11 @@
 import type { Transaction } from 'sequelize';
 import type { Database } from '../database/openDatabase.ts';
+import { runWithLock } from '../database/runWithLock.ts';
 import { keepNewerRates } from './ecbRates.ts';
 import type { Currency } from './files/currencies.ts';
 import { createManifest, type DatasetManifest } from './manifest.ts';
 import type { DatasetReleaseRow } from './model.ts';
 import { DATASET_FORMAT, FILE_NAMES, type Dataset } from './schema.ts';
-
-const DATASET_LOCK_ID = 2;
 
 export interface ServedDataset {
   manifest: DatasetManifest;
@@ -87,14 +86,7 @@ export class DatasetRepository {
   private runExclusively<TResult>(
     run: (transaction: Transaction) => Promise<TResult>,
   ): Promise<TResult> {
-    const { sequelize } = this.database;
-    return sequelize.transaction(async transaction => {
-      await sequelize.query('SELECT pg_advisory_xact_lock($1)', {
-        bind: [DATASET_LOCK_ID],
-        transaction,
-      });
-      return run(transaction);
-    });
+    return runWithLock(this.database.sequelize, 'dataset', run);
   }
 
   private findRelease(transaction?: Transaction): Promise<DatasetReleaseRow | null> {

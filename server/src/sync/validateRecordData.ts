@@ -1,12 +1,12 @@
+import { isStorableText } from '../database/isStorableText.ts';
 import { ApiError } from '../http/errors.ts';
 import { parseInput } from '../http/parseInput.ts';
 import { schemaByRecordType, type RecordType } from './records/index.ts';
 
 const MAX_NESTING_DEPTH = 16;
-const JSONB_INCOMPATIBLE_CHARACTER = /[\0\p{Surrogate}]/u;
 
 function assertStorable(value: unknown, field: string, depth: number): void {
-  if (typeof value === 'string' && JSONB_INCOMPATIBLE_CHARACTER.test(value)) {
+  if (typeof value === 'string' && !isStorableText(value)) {
     throw new ApiError('invalid_request', `${field}: contains NUL or a lone surrogate`, { field });
   }
   if (typeof value !== 'object' || value === null) return;

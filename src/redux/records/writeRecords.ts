@@ -29,6 +29,7 @@ function writeRecord(type: RecordType, id: string, data: StoredRecord['data']): 
 /**
  * Writes to the device and queues the push. Unchanged data writes nothing. Top-level fields from a newer
  * app version are kept; to keep nested ones, spread the stored objects instead of rebuilding them.
+ * An omitted optional field keeps its stored value too, so pass it as undefined to clear it.
  */
 export function saveRecord<TType extends RecordType>(
   type: TType,

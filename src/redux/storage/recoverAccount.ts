@@ -26,7 +26,7 @@ async function readTokenUser({ tokenStore }: RecoveryServices): Promise<User | n
 
 /**
  * Rebuilds a quarantined account from the copy of its user, or from the keychain if that copy is
- * damaged too or predates the key. Returns null if no account is quarantined or its user is unknown.
+ * damaged too or, as in the storage of 1.0.0, absent. Returns null if no account is quarantined or its user is unknown.
  */
 export async function recoverAccount(services: RecoveryServices): Promise<Account | null> {
   const values = await services.storage.getMany([QUARANTINED_ACCOUNT_KEY, OWNER_KEY, PROFILE_KEY]);

@@ -24,9 +24,9 @@ function sendAndMeasureClock<TResponse extends { serverTime: string }>(
   return async (_dispatch, getState, { services }) => {
     const sentAt = services.getCurrentTime().getTime();
     const response = await sendRequest();
-    const isPrompt =
+    const isLatencyLow =
       Math.abs(services.getCurrentTime().getTime() - sentAt) <= MAX_CLOCK_SAMPLE_LATENCY_MS;
-    const clockOffsetMs = isPrompt
+    const clockOffsetMs = isLatencyLow
       ? computeClockOffset(response.serverTime, services)
       : (getState().account?.clockOffsetMs ?? 0);
     return { ...response, clockOffsetMs };
@@ -53,12 +53,7 @@ function pushOneRecord(record: StoredRecord): AppThunk<Promise<void>> {
     try {
       const response = await dispatch(sendAndMeasureClock(() => pushRecord(api, record)));
       const records = isUnchanged() ? [markSynced(response.record)] : [];
-      dispatch(
-        pushAcknowledged({
-          records,
-          clockOffsetMs: response.clockOffsetMs,
-        }),
-      );
+      dispatch(pushAcknowledged({ records, clockOffsetMs: response.clockOffsetMs }));
     } catch (error) {
       if (!hasErrorCode(error, 'invalid_request', 'body_too_large', 'record_limit_exceeded'))
         throw error;
@@ -87,14 +82,7 @@ export function pullChanges(): AppThunk<Promise<void>> {
           isNewerThanLocal(remote, selectStoredRecord(getState(), remote.type, remote.id)),
         )
         .map(markSynced);
-      dispatch(
-        pageReceived({
-          records,
-          cursor,
-          hasMore,
-          clockOffsetMs: page.clockOffsetMs,
-        }),
-      );
+      dispatch(pageReceived({ records, cursor, hasMore, clockOffsetMs: page.clockOffsetMs }));
     }
   };
 }
