@@ -170,6 +170,27 @@ it('replaces a synced record with a later revision', async () => {
   expect(selectProfile(store.getState()).title).toBe('Remote');
 });
 
+it('keeps a synced record when the pull returns an earlier revision', async () => {
+  const { store, sync, handlers } = await createDeviceWithProfile();
+  handlers['GET /sync'] = () =>
+    buildPage([{ ...buildRemoteProfile(buildProfile({ title: 'Earlier' })), revision: 4 }], 5);
+  await sync.syncNow();
+  expect(selectProfile(store.getState())).toEqual(buildProfile());
+});
+
+it('replaces a refused edit with a later edit from another device', async () => {
+  const { store, sync, handlers } = await createSignedInDevice();
+  handlers['PUT /sync'] = () => buildErrorResponse(400, 'invalid_request');
+  handlers['GET /sync'] = () =>
+    buildPage(
+      [buildRemoteProfile(buildProfile({ title: 'Remote' }), '2027-01-10T12:00:01.000Z')],
+      5,
+    );
+  store.dispatch(saveProfile(buildProfile({ title: 'Local' })));
+  await sync.syncNow();
+  expect(selectProfile(store.getState()).title).toBe('Remote');
+});
+
 it('keeps an edit that is made while an older version is being pulled', async () => {
   const { store, sync, handlers } = await createSignedInDevice();
   const pull = holdResponse(handlers, 'GET /sync', () =>
