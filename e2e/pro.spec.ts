@@ -22,6 +22,7 @@ import {
   findAdBanner,
   returnToForeground,
   setClockPastExpiry,
+  signOut,
 } from './support/account';
 
 test('a purchase removes ads and unlocks advanced templates @check-11', async ({ page }) => {
@@ -102,9 +103,7 @@ test('Restore refuses another account’s purchase', async ({ page }) => {
   await seedAccount(getApiUrl(), { email, records: [buildProfileRecord()] });
   await openSignedInApp(page);
   await buyProFromHome(page);
-  await openTab(page, 'Settings');
-  await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
   await signIn(page, email);
   await pressButton(page, 'Remove ads');
   await pressButton(page, 'Restore');

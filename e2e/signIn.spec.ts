@@ -8,19 +8,12 @@ import {
   getApiUrl,
   openApp,
   openSignedInApp,
-  openTab,
   pressButton,
   requestCode,
   setBehavior,
   test,
 } from './support/app';
-
-async function editProfileTitle(page, title) {
-  await openTab(page, 'Settings');
-  await pressButton(page, /^Profile/);
-  await findInput(page, 'Job title').fill(title);
-  await pressButton(page, 'Save profile');
-}
+import { editProfileTitle, signOut } from './support/account';
 
 test('a wrong code is refused with its cause', async ({ page }) => {
   const email = createEmail();
@@ -63,8 +56,7 @@ test('an edit made after the sign-in expired survives a restart and syncs after 
 test('signing out pushes pending changes first', async ({ page }) => {
   const { listServerRecords } = await openSignedInApp(page);
   await editProfileTitle(page, 'Pharmacist');
-  await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await expect(findText(page, 'Know what your work is worth.')).toBeVisible();
   expect(await listServerRecords('profile')).toMatchObject([{ data: { title: 'Pharmacist' } }]);
@@ -74,8 +66,7 @@ test('signing out offline asks before erasing unsynced changes', async ({ page }
   await openSignedInApp(page);
   await setBehavior(page, 'network', 'offline');
   await editProfileTitle(page, 'Pharmacist');
-  await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await expect(findText(page, /1 change hasn’t synced yet/)).toBeVisible();
 });

@@ -8,7 +8,7 @@ const PLANS: PlanOffer[] = [
   { plan: 'annual', price: '47.99', currency: 'USD' },
   { plan: 'monthly', price: '7.99', currency: 'USD' },
 ];
-const STORE_LATENCY_MS = 50;
+export const STORE_LATENCY_MS = 50;
 
 /** A store whose receipts the dev server accepts. It remembers its purchases until the app restarts. */
 export class FakeBilling implements Billing {

@@ -20,10 +20,19 @@ test('sign-in and profile setup', async ({ page }) => {
   await openApp(page);
   await captureScreen(page, 'welcome', { isMain: true });
   await pressButton(page, 'Sign in with email');
+  await captureScreen(page, 'sign-in', { isMain: true });
   await pressButton(page, 'Send code');
   await captureScreen(page, 'sign-in-invalid');
   await findInput(page, 'Email').fill(email);
+  await setBehavior(page, 'network', 'offline');
   await pressButton(page, 'Send code');
+  await captureScreen(page, 'sign-in-offline');
+  await setBehavior(page, 'network', 'online');
+  await pressButton(page, 'Send code');
+  await pressButton(page, 'Send a new code');
+  await expect(findText(page, 'We sent a new code.')).toBeVisible();
+  await findInput(page, 'Six-digit code').fill('482');
+  await captureScreen(page, 'sign-in-code');
   await findInput(page, 'Six-digit code').fill('000000');
   await captureScreen(page, 'sign-in-code-error', { isMain: true });
 
@@ -40,6 +49,14 @@ test('sign-in and profile setup', async ({ page }) => {
   await captureScreen(page, 'profile-setup-location');
   await pressButton(page, 'Continue');
   await captureScreen(page, 'profile-setup-pay');
+});
+
+test('launch', async ({ page }) => {
+  // Without listeners, the storage read stays pending.
+  await page.addInitScript(() => (IDBRequest.prototype.addEventListener = () => undefined));
+  await openApp(page);
+  await expect(page.locator('[role=progressbar]')).toBeVisible();
+  await captureScreen(page, 'launch');
 });
 
 test('unreadable storage', async ({ page }) => {
@@ -72,5 +89,5 @@ test('damaged storage', async ({ page }) => {
   await page.waitForTimeout(500);
   await page.reload();
   await expect(findText(page, 'Set aside and continue')).toBeVisible();
-  await captureScreen(page, 'storage-damaged');
+  await captureScreen(page, 'storage-damaged', { isMain: true });
 });

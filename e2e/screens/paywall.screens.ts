@@ -1,4 +1,5 @@
-import { findAdBanner } from '../support/account';
+import { STORE_LATENCY_MS } from '../../dev/standIns/FakeBilling';
+import { findAdBanner, returnToForeground } from '../support/account';
 import { expect, findText, openSignedInApp, pressButton, setBehavior, test } from '../support/app';
 import { captureScreen, emulateSafeArea } from '../support/capture';
 
@@ -23,6 +24,25 @@ test('purchase', async ({ page }) => {
   await pressButton(page, 'Continue with Annual');
   await expect(findText(page, 'We’re confirming your purchase')).toBeVisible();
   await captureScreen(page, 'paywall-pending');
+
+  await page.unrouteAll();
+  await returnToForeground(page);
+  await expect(findText(page, 'You have Pro')).toBeVisible();
+  await captureScreen(page, 'paywall-subscribed');
+});
+
+test('plans loading', async ({ page }) => {
+  await openSignedInApp(page);
+  // Without its latency timer, the fake store never answers.
+  await page.evaluate(latencyMs => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs?: number) =>
+        delayMs === latencyMs ? 0 : startTimer(callback, delayMs),
+    });
+  }, STORE_LATENCY_MS);
+  await pressButton(page, 'Remove ads');
+  await captureScreen(page, 'paywall-loading');
 });
 
 test('no ad source and no store', async ({ page }) => {

@@ -31,6 +31,8 @@ test('profile edit and expired sign-in', async ({ page }) => {
   await captureScreen(page, 'profile-edit', { isMain: true });
   await findInput(page, 'Job title').fill('Pharmacist');
   await pressButton(page, 'Save profile');
+  await findText(page, 'Sync paused').waitFor();
+  await captureScreen(page, 'settings-sign-in-expired');
   await openTab(page, 'Home');
   await findText(page, /Your sign-in has expired/)
     .first()
@@ -56,5 +58,5 @@ test('update required', async ({ page }) => {
   );
   await page.reload();
   await findText(page, 'Update Worthdial').waitFor();
-  await captureScreen(page, 'update-required');
+  await captureScreen(page, 'update-required', { isMain: true });
 });

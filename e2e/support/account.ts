@@ -25,15 +25,25 @@ export async function setClockPastExpiry(page: Page, client, dayCount: number) {
   await returnToForeground(page);
 }
 
+export async function editProfileTitle(page: Page, title: string) {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Profile/);
+  await findInput(page, 'Job title').fill(title);
+  await pressButton(page, 'Save profile');
+}
+
+export async function signOut(page: Page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
 /** Edits the profile's title while the server refuses every push, and ends on Settings. */
 export async function refuseProfileChange(page: Page, title: string) {
   const error = { code: 'invalid_request', message: 'Refused by the test' };
   await page.route('**/api/sync/profile/*', route =>
     route.fulfill({ status: 400, json: { error } }),
   );
-  await openTab(page, 'Settings');
-  await pressButton(page, /^Profile/);
-  await findInput(page, 'Job title').fill(title);
-  await pressButton(page, 'Save profile');
+  await editProfileTitle(page, title);
   await pressButton(page, 'Sync now');
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../theme';
-import { AppText } from './AppText';
+import { FIXED_AREA_MAX_FONT_SCALE, spacing, type Tone } from '../theme';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
@@ -13,6 +13,7 @@ interface ListRowProps {
   tone?: Tone;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -22,6 +23,7 @@ export function ListRow({
   icon,
   tone,
   trailing,
+  isSelected,
   onPress,
 }: ListRowProps): ReactNode {
   const content = (
@@ -37,11 +39,17 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {trailing === undefined ? onPress && <Icon name="chevron-right" /> : trailing}
+      <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+        {trailing === undefined ? onPress && <Icon name="chevron-right" /> : trailing}
+      </MaxFontScaleContext>
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   ) : (

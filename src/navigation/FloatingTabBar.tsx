@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { useTabBarOffset } from '../components/layout/tabBarMetrics';
+import { useIsNarrowWindow } from '../components/layout/useIsNarrowWindow';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radius, shadows, sizes, spacing } from '../theme';
@@ -23,6 +24,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const bottomOffset = useTabBarOffset();
+  const fontSize = useIsNarrowWindow() ? 10 : 11;
 
   function selectTab({ key, name }: Route<string>): void {
     // `useScrollToTop` listens for this event.
@@ -56,7 +58,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
                 color={color}
                 allowFontScaling={false}
                 numberOfLines={1}
-                style={styles.label}
+                style={{ fontSize }}
               >
                 {t(`common.tabs.${name}`)}
               </AppText>
@@ -84,5 +86,4 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: shadows.floating,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  label: { fontSize: 11 },
 }));

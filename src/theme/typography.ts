@@ -2,7 +2,6 @@ import type { TextStyle } from 'react-native';
 
 export const fonts = {
   regular: 'Poppins-Regular',
-  medium: 'Poppins-Medium',
   semibold: 'Poppins-SemiBold',
   bold: 'Poppins-Bold',
 } as const;
@@ -38,7 +37,7 @@ export const MAX_FONT_SCALE_BY_VARIANT: Record<TextVariant, number> = {
   caption: 2,
 };
 
-/** The limit for headers, footers and dialogs, which must leave room for the content. */
+/** The limit for headers, footers, dialogs and row actions, which must leave room for the content. */
 export const FIXED_AREA_MAX_FONT_SCALE = 1.4;
 
 /** The limit for text in fixed geometry, such as chart labels. */

@@ -29,7 +29,12 @@ export function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
-      style={[styles.box, isFocused && !isInvalid && styles.focused, isInvalid && styles.invalid]}
+      style={[
+        styles.box,
+        isFocused && !isInvalid && styles.focused,
+        isInvalid && styles.invalid,
+        inputProps.readOnly && styles.readOnly,
+      ]}
     >
       {icon && <Icon name={icon} size={20} />}
       {prefix ? (

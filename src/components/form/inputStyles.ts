@@ -15,6 +15,7 @@ export const useInputStyles = createThemedStyles(colors => ({
   },
   focused: { borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}` },
   invalid: { borderColor: colors.error },
+  readOnly: { backgroundColor: colors.inset },
   // No lineHeight: iOS misplaces the baseline of a single-line input that has one.
   input: {
     flex: 1,

@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 /** A scroll view that reveals its focused input, and the hint below it, after the keyboard has shrunk it. */
 export function KeyboardScrollView({
   ref,
+  onScroll,
   ...scrollViewProps
 }: ScrollViewProps & { ref?: Ref<ScrollView | null> }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -39,7 +40,10 @@ export function KeyboardScrollView({
       innerViewRef={contentRef as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
-      onScroll={event => (viewport.current.offset = event.nativeEvent.contentOffset.y)}
+      onScroll={event => {
+        viewport.current.offset = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
       onLayout={event => (viewport.current.height = event.nativeEvent.layout.height)}
     />
   );

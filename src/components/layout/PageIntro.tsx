@@ -1,15 +1,21 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 
-export function PageIntro({ title, text }: { title: string; text: string }): ReactNode {
+interface PageIntroProps extends PropsWithChildren {
+  title: string;
+  text: string;
+}
+
+export function PageIntro({ title, text, children }: PageIntroProps): ReactNode {
   return (
     <View style={styles.intro}>
       <AppText role="heading" variant="headline">
         {title}
       </AppText>
       <AppText color="secondaryText">{text}</AppText>
+      {children}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   type ScrollView,
@@ -34,6 +34,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.gap);
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -45,6 +46,8 @@ export function Screen({
       {isScrollable ? (
         <KeyboardScrollView
           ref={scrollRef}
+          onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs)}
+          style={[styles.scrollView, isScrolled && styles.scrolled]}
           contentContainerStyle={[
             styles.content,
             { paddingBottom: spacing.md + (footer ? 0 : bottomInset) },
@@ -65,6 +68,8 @@ export function Screen({
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
+  scrollView: { borderTopWidth: 1, borderTopColor: colors.page },
+  scrolled: { borderTopColor: colors.border },
   content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,

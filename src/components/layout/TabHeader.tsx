@@ -1,11 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { HeroHeader } from './HeroHeader';
-
-/** Below this window width, the longest title fits beside its action only in a smaller variant. */
-const MIN_REGULAR_WIDTH = 360;
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface TabHeaderProps extends PropsWithChildren {
   title: string;
@@ -21,7 +19,7 @@ export function TabHeader({
   overlap,
   children,
 }: TabHeaderProps): ReactNode {
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <HeroHeader overlap={overlap}>
       <View style={styles.row}>

@@ -31,6 +31,7 @@ export function OptionList<TValue extends string>({
           <ListRow
             title={title}
             subtitle={subtitle}
+            isSelected={value === selectedValue}
             trailing={value === selectedValue ? <Icon name="check-circle" color="link" /> : null}
             onPress={() => onSelect(value)}
           />

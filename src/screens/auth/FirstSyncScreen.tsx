@@ -19,20 +19,26 @@ export function FirstSyncScreen({ navigation }: RootScreenProps<'FirstSync'>): R
     state => state.status,
   );
   const errorCode = isOnline ? syncErrorCode : 'offline';
+  const hasFailed = errorCode !== null && !isSyncing;
   const action = isSessionExpired
     ? { label: t('status.signInAgain'), onPress: () => navigation.navigate('SignIn') }
     : { label: t('common.retry'), onPress: () => void sync.syncNow() };
   return (
     <Screen
-      header={<TabHeader title={t('common.appName')} />}
+      header={
+        <TabHeader
+          title={t('common.appName')}
+          subtitle={hasFailed ? undefined : t('status.firstSync.loading')}
+        />
+      }
       contentStyle={{ paddingTop: spacing.md }}
     >
-      {errorCode && !isSyncing ? (
+      {hasFailed ? (
         <EmptyState
           icon="cloud-off-outline"
           tone="warning"
           title={t('status.firstSync.failedTitle')}
-          text={describeErrorCode(errorCode, t)}
+          text={isOnline ? describeErrorCode(errorCode, t) : t('common.errors.offlineRetry')}
           action={action}
         >
           <SignOutLink />

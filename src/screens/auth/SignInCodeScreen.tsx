@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/ApiError';
 import { requestCode } from '../../api/authApi';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PageIntro } from '../../components/layout/PageIntro';
 import { Screen } from '../../components/layout/Screen';
@@ -13,6 +14,7 @@ import { describeError } from '../../i18n/describeError';
 import type { RootScreenProps } from '../../navigation/types';
 import { signIn } from '../../redux/account';
 import { useAppDispatch } from '../../redux/hooks';
+import { FIXED_AREA_MAX_FONT_SCALE } from '../../theme';
 import { CODE_LENGTH, CodeInput } from './components/CodeInput';
 
 export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): ReactNode {
@@ -68,7 +70,11 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
         />
       }
     >
-      <PageIntro title={t('auth.code.title')} text={t('auth.code.text', { email })} />
+      <PageIntro title={t('auth.code.title')} text={t('auth.code.text')}>
+        <AppText variant="label" maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}>
+          {email}
+        </AppText>
+      </PageIntro>
       <CodeInput
         code={code}
         isInvalid={errorText !== null && code === ''}

@@ -39,7 +39,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
       navigation.navigate('SignInCode', { email });
     } catch (error) {
       setError('root', {
-        message: hasErrorCode(error, 'offline') ? t('auth.email.offline') : describeError(error, t),
+        message: hasErrorCode(error, 'offline')
+          ? t('common.errors.offlineRetry')
+          : describeError(error, t),
       });
     }
   });

@@ -7,11 +7,12 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PercentileBar } from '../../components/charts/PercentileBar';
 import { HeroHeader } from '../../components/layout/HeroHeader';
+import { HeroScrollView } from '../../components/layout/HeroScrollView';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
 import type { RootScreenProps } from '../../navigation/types';
-import { FIXED_LAYOUT_MAX_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 /** An illustration, labelled as such on screen. */
 const EXAMPLE_RESULT = {
@@ -24,7 +25,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
   const { t } = useTranslation();
   return (
     <Screen
-      contentStyle={styles.content}
+      isScrollable={false}
       footer={
         <>
           <Button label={t('auth.welcome.signIn')} onPress={() => navigation.navigate('SignIn')} />
@@ -34,58 +35,49 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
         </>
       }
     >
-      <HeroHeader>
-        <View style={styles.hero}>
-          <View style={styles.brand}>
-            <Logo size={40} />
-            <AppText variant="title" color="onBrand">
-              {t('common.appName')}
+      <HeroScrollView contentContainerStyle={styles.content}>
+        <HeroHeader>
+          <View style={styles.hero}>
+            <Logo />
+            <AppText role="heading" variant="display" color="onBrand">
+              {t('auth.welcome.headline')}
             </AppText>
+            <Card>
+              <View style={styles.exampleHeader}>
+                <AppText variant="label">{t('auth.welcome.example')}</AppText>
+                <BandBadge band="fair" />
+              </View>
+              <PercentileBar {...EXAMPLE_RESULT} />
+            </Card>
           </View>
-          <AppText
-            role="heading"
-            variant="display"
-            color="onBrand"
-            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
-          >
-            {t('auth.welcome.headline')}
-          </AppText>
-          <Card>
-            <View style={styles.exampleHeader}>
-              <AppText variant="label">{t('auth.welcome.example')}</AppText>
-              <BandBadge band="fair" />
-            </View>
-            <PercentileBar {...EXAMPLE_RESULT} />
-          </Card>
+        </HeroHeader>
+        <View style={styles.benefits}>
+          <ListRow
+            icon="chart-box-outline"
+            title={t('auth.welcome.payTitle')}
+            subtitle={t('auth.welcome.payText')}
+          />
+          <ListRow
+            icon="file-document-check-outline"
+            tone="ai"
+            title={t('auth.welcome.resumeTitle')}
+            subtitle={t('auth.welcome.resumeText')}
+          />
+          <ListRow
+            icon="scale-balance"
+            tone="success"
+            title={t('auth.welcome.offerTitle')}
+            subtitle={t('auth.welcome.offerText')}
+          />
         </View>
-      </HeroHeader>
-      <View style={styles.benefits}>
-        <ListRow
-          icon="chart-box-outline"
-          title={t('auth.welcome.payTitle')}
-          subtitle={t('auth.welcome.payText')}
-        />
-        <ListRow
-          icon="file-document-check-outline"
-          tone="ai"
-          title={t('auth.welcome.resumeTitle')}
-          subtitle={t('auth.welcome.resumeText')}
-        />
-        <ListRow
-          icon="scale-balance"
-          tone="success"
-          title={t('auth.welcome.offerTitle')}
-          subtitle={t('auth.welcome.offerText')}
-        />
-      </View>
+      </HeroScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 0, paddingTop: 0 },
+  content: { gap: spacing.gap, paddingBottom: spacing.md },
   hero: { gap: spacing.lg, paddingBottom: spacing.lg },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   exampleHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Plan } from '../../api/generated';
+import { MaxFontScaleContext } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
@@ -12,7 +14,7 @@ import { usePermissions } from '../../hooks/usePermissions';
 import type { RootScreenProps } from '../../navigation/types';
 import { selectHasPendingReceipt } from '../../redux/entitlement';
 import { useAppSelector } from '../../redux/hooks';
-import { spacing } from '../../theme';
+import { FIXED_AREA_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
 import { BenefitsTable } from './components/BenefitsTable';
 import { PaywallHeader } from './components/PaywallHeader';
 import { PLAN_OPTION_HEIGHT, PlanPicker } from './components/PlanPicker';
@@ -20,6 +22,9 @@ import { RenewalTerms } from './components/RenewalTerms';
 import { StatusCard } from './components/StatusCard';
 import { usePlans } from './usePlans';
 import { usePurchaseActions } from './usePurchaseActions';
+
+/** The window height, at the default font scale, at which both plans fit below the benefits. */
+const MIN_HEIGHT_FOR_BENEFITS_FIRST = 760;
 
 /** Opens above the screen that reached a limit, which stays mounted with its input. */
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
@@ -29,6 +34,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const hasPendingReceipt = useAppSelector(selectHasPendingReceipt);
   const { plans, reloadPlans } = usePlans();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('annual');
+  const { height, fontScale } = useWindowDimensions();
   const actions = usePurchaseActions(closePaywall);
   const { runningAction, errorMessage } = actions;
 
@@ -37,19 +43,19 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  function renderOffer(): { content: ReactNode; footer: ReactNode } {
+  function renderOffer(): { status?: ReactNode; options?: ReactNode; footer: ReactNode } {
     if (isPro) {
       return {
-        content: <StatusCard status="subscribed" />,
+        status: <StatusCard status="subscribed" />,
         footer: <Button label={t('common.done')} onPress={closePaywall} />,
       };
     }
     if (hasPendingReceipt && runningAction !== 'purchase') {
       return {
-        content: <StatusCard status="pending" />,
+        status: <StatusCard status="pending" />,
         footer: (
           <Button
-            label={t('common.retry')}
+            label={t('paywall.checkAgain')}
             isLoading={runningAction !== null}
             onPress={actions.resubmitReceipts}
           />
@@ -58,25 +64,25 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     }
     if (plans.status === 'failed') {
       return {
-        content: <StatusCard status="failed" />,
+        status: <StatusCard status="failed" />,
         footer: <Button label={t('common.retry')} onPress={reloadPlans} />,
       };
     }
     if (plans.status === 'loading') {
       return {
-        content: [0, 1].map(index => <Skeleton key={index} height={PLAN_OPTION_HEIGHT} />),
-        footer: null,
+        options: [0, 1].map(index => <Skeleton key={index} height={PLAN_OPTION_HEIGHT} />),
+        footer: <Skeleton height={sizes.control} />,
       };
     }
     const offer = plans.offers.find(({ plan }) => plan === selectedPlan) ?? plans.offers[0];
     if (!offer) {
       return {
-        content: <StatusCard status="noPlans" />,
+        status: <StatusCard status="noPlans" />,
         footer: <Button label={t('paywall.continueFree')} onPress={closePaywall} />,
       };
     }
     return {
-      content: (
+      options: (
         <PlanPicker offers={plans.offers} selectedPlan={offer.plan} onSelect={setSelectedPlan} />
       ),
       footer: (
@@ -93,7 +99,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     };
   }
 
-  const { content, footer } = renderOffer();
+  const { status, options, footer } = renderOffer();
+  const isBenefitsFirst = height / fontScale >= MIN_HEIGHT_FOR_BENEFITS_FIRST;
   const message = t(`paywall.reasons.${isPro ? 'upgrade' : route.params.reason}`, {
     ...FREE_LIMITS,
     date: formatDayOfMonth(getStartOfNextMonth(now)),
@@ -103,16 +110,18 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
       contentStyle={{ paddingTop: spacing.md }}
       header={<PaywallHeader message={message} actions={actions} />}
       footer={
-        footer && (
-          <>
-            {errorMessage && !isPro && <Notice tone="error" message={errorMessage} />}
-            {footer}
-          </>
-        )
+        <>
+          {errorMessage && !isPro && <Notice tone="error" message={errorMessage} />}
+          {footer}
+        </>
       }
     >
-      <BenefitsTable />
-      {content}
+      <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+        {status}
+        {!isBenefitsFirst && options}
+        <BenefitsTable />
+        {isBenefitsFirst && options}
+      </MaxFontScaleContext>
     </Screen>
   );
 }

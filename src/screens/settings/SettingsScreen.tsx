@@ -92,6 +92,7 @@ export function SettingsScreen(): ReactNode {
           icon="tray-arrow-up"
           title={t('settings.export.label')}
           subtitle={t('settings.export.hint')}
+          trailing={null}
           onPress={exportData}
         />
       </Card>
@@ -117,6 +118,7 @@ export function SettingsScreen(): ReactNode {
           icon="logout"
           tone="neutral"
           title={t('settings.signOut.label')}
+          trailing={null}
           onPress={() => setOpenDialog('signOut')}
         />
         <Divider />
@@ -124,6 +126,7 @@ export function SettingsScreen(): ReactNode {
           icon="account-remove-outline"
           tone="error"
           title={t('settings.deleteAccount.label')}
+          trailing={null}
           onPress={() => setOpenDialog('deleteAccount')}
         />
       </Card>

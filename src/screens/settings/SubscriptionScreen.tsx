@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/ToastHost';
 import { useServices } from '../../context/ServicesContext';
@@ -59,9 +59,14 @@ export function SubscriptionScreen({ navigation }: RootScreenProps<'Subscription
       </Card>
       {isGranted && <Notice message={t('settings.subscription.grantedNote')} />}
       <BenefitsTable />
-      <AppText variant="caption" color="secondaryText">
-        {t('paywall.terms.sections.downgrade.text')}
-      </AppText>
+      <Card isList>
+        <ListRow
+          icon="text-box-outline"
+          title={t('paywall.terms.title')}
+          subtitle={t('settings.subscription.termsHint')}
+          onPress={() => navigation.navigate('SubscriptionTerms')}
+        />
+      </Card>
     </Screen>
   );
 }

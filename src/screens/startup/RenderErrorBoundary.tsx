@@ -1,20 +1,17 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/layout/Screen';
+import { BlockingScreen } from './BlockingScreen';
 
 function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen contentStyle={{ justifyContent: 'center' }}>
-      <EmptyState
-        icon="restart-alert"
-        tone="warning"
-        title={t('status.renderError.title')}
-        text={t('status.renderError.text')}
-        action={{ label: t('status.renderError.restart'), onPress: onRestart }}
-      />
-    </Screen>
+    <BlockingScreen
+      icon="restart-alert"
+      tone="warning"
+      title={t('status.renderError.title')}
+      text={t('status.renderError.text')}
+      action={{ label: t('status.renderError.restart'), onPress: onRestart }}
+    />
   );
 }
 

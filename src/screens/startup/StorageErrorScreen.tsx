@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/layout/Screen';
+import { BlockingScreen } from './BlockingScreen';
 
 interface StorageErrorScreenProps {
   /** 0 when the storage could not be read at all. */
@@ -17,28 +16,24 @@ export function StorageErrorScreen({
   onQuarantine,
 }: StorageErrorScreenProps): ReactNode {
   const { t } = useTranslation();
-  const hasInvalidValues = invalidValueCount > 0;
+  const retryAction = { label: t('common.retry'), onPress: onRetry };
+  const summary = {
+    icon: 'database-alert-outline',
+    tone: 'warning',
+    title: t('status.storage.title'),
+  } as const;
+  if (invalidValueCount === 0) {
+    return (
+      <BlockingScreen {...summary} text={t('status.storage.readFailed')} action={retryAction} />
+    );
+  }
   return (
-    <Screen contentStyle={{ justifyContent: 'center' }}>
-      <EmptyState
-        icon="database-alert-outline"
-        tone="warning"
-        title={t('status.storage.title')}
-        text={
-          hasInvalidValues
-            ? t('status.storage.invalid', { count: invalidValueCount })
-            : t('status.storage.readFailed')
-        }
-        action={{ label: t('common.retry'), onPress: onRetry }}
-      >
-        {hasInvalidValues && (
-          <Button
-            variant="secondary"
-            label={t('status.storage.quarantine')}
-            onPress={onQuarantine}
-          />
-        )}
-      </EmptyState>
-    </Screen>
+    <BlockingScreen
+      {...summary}
+      text={t('status.storage.invalid', { count: invalidValueCount })}
+      action={{ label: t('status.storage.quarantine'), onPress: onQuarantine }}
+    >
+      <Button variant="link" {...retryAction} />
+    </BlockingScreen>
   );
 }

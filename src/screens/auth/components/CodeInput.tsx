@@ -26,8 +26,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactN
             style={[
               inputStyles.box,
               styles.cell,
-              isInvalid && inputStyles.invalid,
-              index === code.length && inputStyles.focused,
+              isInvalid ? inputStyles.invalid : index === code.length && inputStyles.focused,
             ]}
           >
             <AppText variant="title" maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>

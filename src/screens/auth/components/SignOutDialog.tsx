@@ -8,6 +8,8 @@ import { describeError } from '../../../i18n/describeError';
 import { signOut } from '../../../redux/account';
 import { selectUnsyncedCount } from '../../../redux/records/selectors';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 /** Syncs before signing out, and asks a second time if changes would be lost. */
 export function SignOutDialog({ isVisible, onClose }: ModalProps): ReactNode {
   const { t } = useTranslation();
@@ -20,9 +22,13 @@ export function SignOutDialog({ isVisible, onClose }: ModalProps): ReactNode {
     setIsBusy(true);
     if (!hasUnsyncedChanges && selectUnsyncedCount(store.getState()) > 0) await sync.syncNow();
     const remainingCount = selectUnsyncedCount(store.getState());
-    if (remainingCount > unsyncedCount) setUnsyncedCount(remainingCount);
-    else
+    if (remainingCount > unsyncedCount) {
+      // Offline, the sync fails at once, and a double tap would also confirm the erasure.
+      await new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+      setUnsyncedCount(remainingCount);
+    } else {
       await store.dispatch(signOut()).catch((error: unknown) => showToast(describeError(error, t)));
+    }
     setIsBusy(false);
   }
 

@@ -1,61 +1,60 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, type AppTextProps } from '../../../components/AppText';
+import { AppText, MaxFontScaleContext } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { FREE_LIMITS, PRO_AI_DRAFTS_PER_DAY } from '../../../domain/entitlement/permissions';
-import { spacing } from '../../../theme';
+import { FIXED_AREA_MAX_FONT_SCALE, spacing } from '../../../theme';
 
 const BENEFITS = ['estimates', 'resumes', 'templates', 'comparison', 'aiDrafts', 'ads'] as const;
 const LIMITS = { ...FREE_LIMITS, proAiDraftsPerDay: PRO_AI_DRAFTS_PER_DAY };
-
-/** Above this scale, "Unlimited" is wider than its column. */
-const MAX_FONT_SCALE = 1.4;
-
-function Cell(props: AppTextProps): ReactNode {
-  return <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
-}
 
 export function BenefitsTable(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Card isList style={styles.table}>
-      <View aria-hidden style={styles.row}>
-        <View style={[styles.cell, styles.nameCell]} />
-        <Cell variant="caption" color="secondaryText" style={[styles.cell, styles.freeCell]}>
-          {t('paywall.free')}
-        </Cell>
-        <Cell variant="captionStrong" color="link" style={[styles.cell, styles.proCell]}>
-          {t('common.pro')}
-        </Cell>
-      </View>
-      {BENEFITS.map(benefit => {
-        const name = t(`paywall.benefits.${benefit}.name`);
-        const free = t(`paywall.benefits.${benefit}.free`, LIMITS);
-        const pro = t(`paywall.benefits.${benefit}.pro`, LIMITS);
-        return (
-          <View
-            key={benefit}
-            accessible
-            role="group"
-            aria-label={t('paywall.benefitSummary', { name, free, pro })}
-            style={[styles.row, styles.bodyRow]}
-          >
-            <Cell variant="caption" style={[styles.cell, styles.nameCell]}>
-              {name}
-            </Cell>
-            <Cell variant="caption" color="secondaryText" style={[styles.cell, styles.freeCell]}>
-              {free}
-            </Cell>
-            <Cell variant="captionStrong" style={[styles.cell, styles.proCell]}>
-              {pro}
-            </Cell>
-          </View>
-        );
-      })}
-    </Card>
+    <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+      <Card isList style={styles.table}>
+        <View aria-hidden style={styles.row}>
+          <View style={[styles.cell, styles.nameCell]} />
+          <AppText variant="caption" color="secondaryText" style={[styles.cell, styles.freeCell]}>
+            {t('paywall.free')}
+          </AppText>
+          <AppText variant="captionStrong" color="link" style={[styles.cell, styles.proCell]}>
+            {t('common.pro')}
+          </AppText>
+        </View>
+        {BENEFITS.map(benefit => {
+          const name = t(`paywall.benefits.${benefit}.name`);
+          const free = t(`paywall.benefits.${benefit}.free`, LIMITS);
+          const pro = t(`paywall.benefits.${benefit}.pro`, LIMITS);
+          return (
+            <View
+              key={benefit}
+              accessible
+              role="group"
+              aria-label={t('paywall.benefitSummary', { name, free, pro })}
+              style={[styles.row, styles.bodyRow]}
+            >
+              <AppText variant="caption" style={[styles.cell, styles.nameCell]}>
+                {name}
+              </AppText>
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                style={[styles.cell, styles.freeCell]}
+              >
+                {free}
+              </AppText>
+              <AppText variant="captionStrong" style={[styles.cell, styles.proCell]}>
+                {pro}
+              </AppText>
+            </View>
+          );
+        })}
+      </Card>
+    </MaxFontScaleContext>
   );
 }
 

@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { HeroHeader } from '../../../components/layout/HeroHeader';
 import { Touchable } from '../../../components/Touchable';
 import { useColors } from '../../../context/ThemeContext';
-import { FIXED_LAYOUT_MAX_FONT_SCALE, sizes, spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import type { PurchaseActions } from '../usePurchaseActions';
 
 interface PaywallHeaderProps {
@@ -42,17 +42,10 @@ export function PaywallHeader({ message, actions }: PaywallHeaderProps): ReactNo
         </Touchable>
       </View>
       <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant="display"
-          color="onBrand"
-          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
-        >
+        <AppText role="heading" variant="display" color="onBrand">
           {t('paywall.title')}
         </AppText>
-        <AppText color="onBrand" maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>
-          {message}
-        </AppText>
+        <AppText color="onBrand">{message}</AppText>
       </View>
     </HeroHeader>
   );

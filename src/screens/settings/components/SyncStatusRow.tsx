@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -5,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../context/ServicesContext';
+import { formatDate } from '../../../domain/dates';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { describeErrorCode } from '../../../i18n/describeError';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUnsyncedCount } from '../../../redux/records/selectors';
@@ -30,14 +33,21 @@ function getSyncState(
   return unsyncedCount > 0 ? 'unsynced' : 'synced';
 }
 
-function describeLastSync(status: StatusState, t: TFunction): string | undefined {
-  if (status.syncErrorCode) return describeErrorCode(status.syncErrorCode, t);
+function describeLastSync(status: StatusState, now: Date, t: TFunction): string | undefined {
+  if (status.syncErrorCode && !status.isSessionExpired)
+    return describeErrorCode(status.syncErrorCode, t);
   if (!status.lastSyncedAt) return undefined;
-  return t('settings.sync.lastSynced', { time: dayjs(status.lastSyncedAt).format('D MMM, HH:mm') });
+  const syncedAt = dayjs(status.lastSyncedAt);
+  const time = syncedAt.isSame(now, 'day')
+    ? syncedAt.format('h:mm\u00A0A')
+    : formatDate(syncedAt.toDate());
+  return t('settings.sync.lastSync', { time });
 }
 
 export function SyncStatusRow(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useCurrentTime();
   const { sync } = useServices();
   const status = useAppSelector(state => state.status);
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
@@ -46,14 +56,22 @@ export function SyncStatusRow(): ReactNode {
     <ListRow
       {...APPEARANCE_BY_SYNC_STATE[syncState]}
       title={t(`settings.sync.states.${syncState}`, { count: unsyncedCount })}
-      subtitle={describeLastSync(status, t)}
+      subtitle={describeLastSync(status, now, t)}
       trailing={
-        <Button
-          variant="link"
-          label={t('settings.sync.syncNow')}
-          isDisabled={status.isSyncing || !status.isOnline || status.isSessionExpired}
-          onPress={() => void sync.syncNow()}
-        />
+        status.isSessionExpired ? (
+          <Button
+            variant="link"
+            label={t('settings.sync.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        ) : (
+          <Button
+            variant="link"
+            label={t('settings.sync.syncNow')}
+            isDisabled={status.isSyncing || !status.isOnline}
+            onPress={() => void sync.syncNow()}
+          />
+        )
       }
     />
   );
