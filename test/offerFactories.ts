@@ -39,6 +39,7 @@ export const chicago = buildCity();
 export const newYork = buildPricedCity('New York', 'USD', '1.25');
 export const berlin: City = {
   ...buildPricedCity('Berlin', 'EUR', null),
+  countryIso3: 'DEU',
   countryName: 'Germany',
   priceParity: { value: '0.7', scope: 'country', sourceName: 'Fixture parities', year: 2025 },
 };

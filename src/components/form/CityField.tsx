@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { City } from '../../api/generated';
-import { useServices } from '../../context/ServicesContext';
-import { findCity, searchCities, suggestCities } from '../../domain/city/cities';
+import { findCity } from '../../domain/city/cities';
 import { useDataset } from '../../hooks/useDataset';
-import type { Option } from '../modal/OptionSheet';
-import { SearchSheet } from '../modal/SearchSheet';
+import { CitySheet, getCityTitle } from './CitySheet';
 import { SelectField } from './SelectField';
 
 interface CityFieldProps {
@@ -16,40 +14,11 @@ interface CityFieldProps {
   error?: string;
 }
 
-function describeArea({ areaKind, name, regionName, countryName }: City): string {
-  return areaKind || ['', name].includes(regionName)
-    ? countryName
-    : `${regionName}, ${countryName}`;
-}
-
 export function CityField({ cityId, onChange, label, ...fieldProps }: CityFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { locale } = useServices();
-  const dataset = useDataset();
   const [isOpen, setIsOpen] = useState(false);
-  const city = findCity(dataset, cityId);
+  const city = findCity(useDataset(), cityId);
   const fieldLabel = label ?? t('fields.city.label');
-
-  function getTitle({ areaKind, name }: City): string {
-    return areaKind ? t('dataset.city.elsewhere', { name }) : name;
-  }
-
-  function toOption(option: City, isTown = false): Option<string> {
-    const area =
-      option.areaKind === 'country' ? t('dataset.city.countryWide') : describeArea(option);
-    return {
-      value: option.id,
-      title: getTitle(option),
-      subtitle: isTown ? t('dataset.city.coversTown', { area }) : area,
-    };
-  }
-
-  function findOptions(query: string): Option<string>[] {
-    return query.trim() === ''
-      ? suggestCities(dataset, city, locale.getTimeZone()).map(option => toOption(option))
-      : searchCities(dataset, query).map(match => toOption(match.city, match.isTown));
-  }
-
   return (
     <>
       <SelectField
@@ -57,21 +26,17 @@ export function CityField({ cityId, onChange, label, ...fieldProps }: CityFieldP
         label={fieldLabel}
         icon="map-marker-outline"
         placeholder={t('fields.city.placeholder')}
-        valueText={city && (city.areaKind ? getTitle(city) : `${city.name}, ${city.countryName}`)}
+        valueText={
+          city && (city.areaKind ? getCityTitle(city, t) : `${city.name}, ${city.countryName}`)
+        }
         onPress={() => setIsOpen(true)}
       />
-      <SearchSheet
+      <CitySheet
         title={fieldLabel}
-        searchLabel={t('fields.city.search')}
-        noResultsText={t('fields.city.noResults')}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
-        selectedValue={cityId}
-        findOptions={findOptions}
-        onSelect={id => {
-          const selectedCity = findCity(dataset, id);
-          if (selectedCity) onChange(selectedCity);
-        }}
+        selectedCity={city}
+        onSelect={onChange}
       />
     </>
   );

@@ -27,7 +27,8 @@ it.each([
   ['72.500 €', '72500'],
   ['7,5', '7.5'],
 ])('reads %s as %s in a German locale', (text, expected) => {
-  expect(parseText(text, { separators: german })).toEqual({ amount: expected });
+  const currency = buildCurrency({ code: 'EUR', name: 'Euro', symbol: '€' });
+  expect(parseText(text, { separators: german, currency })).toEqual({ amount: expected });
 });
 
 it.each([
@@ -36,6 +37,7 @@ it.each([
   ['12 lakh', 'invalid'],
   ['1,2,3', 'invalid'],
   ['1e5', 'invalid'],
+  ['£85,000', 'otherCurrency'],
   ['0', 'notPositive'],
   ['100000001', 'tooLarge'],
 ])('refuses %s as %s', (text, expected) => {

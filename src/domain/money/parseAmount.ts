@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { Currency } from '../../api/generated';
 import { serializeAmount } from './currency';
+import { findOtherCurrencyCode } from './findOtherCurrencyCode';
 import { parseNumber, type NumberSeparators } from './parseNumber';
 
 export const PAY_PERIODS = ['year', 'month', 'hour'] as const;
@@ -12,7 +13,7 @@ export function getHourlyAmount(annualAmount: string): Big {
   return new Big(annualAmount).div(PERIOD_COUNT_PER_YEAR.hour);
 }
 
-export type AmountError = 'invalid' | 'ambiguous' | 'notPositive' | 'tooLarge';
+export type AmountError = 'invalid' | 'ambiguous' | 'otherCurrency' | 'notPositive' | 'tooLarge';
 
 /** `amount` is null for blank text. */
 export type ParsedAmount =
@@ -31,6 +32,7 @@ export function parseAmount(
   { currency, separators, period = 'year', isZeroAllowed = false }: AmountOptions,
 ): ParsedAmount {
   if (text.trim() === '') return { amount: null };
+  if (findOtherCurrencyCode(text, currency)) return { error: 'otherCurrency' };
   const { value, error } = parseNumber(text, separators, {
     units: [currency.code, currency.symbol],
     hasThreeFractionDigits: currency.minorUnitCount === 3,

@@ -9,7 +9,7 @@ import {
   offerLocations,
 } from '../../../test/offerFactories';
 import { compareOffers } from './compareOffers';
-import { getVerdict } from './verdict';
+import { findFourYearWinners, getVerdict } from './verdict';
 
 const fixtureDataset = buildFixtureDataset(offerLocations);
 const runComparison = (
@@ -102,6 +102,25 @@ describe('verdict', () => {
     expect(findVerdict([newYorkOffer, chicagoOffer])).toMatchObject({
       highestPaying: { id: 'newYork' },
     });
+  });
+
+  it.each([
+    ['102999', true],
+    ['103000', false],
+  ])('gives a lead of %s over 100,000 in another city isClose %s', (base, isClose) => {
+    expect(findVerdict([buildOfferRecord('lead', { base }), newYorkOffer])).toMatchObject({
+      isClose,
+    });
+  });
+
+  it('does not call a lead within one city close', () => {
+    const records = [buildOfferRecord('lead', { base: '100001' }), buildOfferRecord('other')];
+    expect(findVerdict(records)).toMatchObject({ isClose: false });
+  });
+
+  it('finds another four-year winner when a signing bonus outweighs the annual lead', () => {
+    const records = [chicagoOffer, buildOfferRecord('signing', { signingBonus: '50000' })];
+    expect(findFourYearWinners(runComparison(records).offers)).toMatchObject([{ id: 'signing' }]);
   });
 
   it('reports a tie', () => {

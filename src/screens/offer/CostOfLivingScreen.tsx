@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
+import type { City } from '../../api/generated';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { AmountField } from '../../components/form/AmountField';
 import { CityField } from '../../components/form/CityField';
-import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { findCity } from '../../domain/city/cities';
@@ -19,7 +17,7 @@ import { selectProfile } from '../../redux/profile';
 import { spacing } from '../../theme';
 import { EquivalentAmountCard } from './components/EquivalentAmountCard';
 import { PriceLevelsCard } from './components/PriceLevelsCard';
-import { ResultPanel } from './components/ResultPanel';
+import { MessagePanel } from './components/ResultPanel';
 
 export function CostOfLivingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +25,7 @@ export function CostOfLivingScreen(): ReactNode {
   const money = useMoney();
   const profile = useAppSelector(selectProfile);
   const [from, setFrom] = useState(() => findCity(dataset, profile?.cityId ?? ''));
-  const [to, setTo] = useState<typeof from>();
+  const [to, setTo] = useState<City>();
   const currency = from?.currency ?? profile?.currency ?? 'USD';
   const [amountText, setAmountText] = useState(
     profile?.currency === currency ? money.formatInput(profile.currentBase, currency) : '',
@@ -45,43 +43,48 @@ export function CostOfLivingScreen(): ReactNode {
     setTo(from);
   }
 
+  function describeAmount(formattedAmount: string): string {
+    return from
+      ? t('offer.costOfLiving.parsedAmount', { amount: formattedAmount, city: from.name })
+      : formattedAmount;
+  }
+
+  function describeNextStep(): string {
+    if (!from) return t('offer.costOfLiving.chooseCities');
+    return to
+      ? t('offer.costOfLiving.enterAmount')
+      : t('offer.costOfLiving.chooseCity', { city: from.name });
+  }
+
   return (
     <Screen header={<ScreenHeader title={t('offer.costOfLiving.title')} />}>
       {from && to && amount ? (
         <EquivalentAmountCard amount={amount} from={from} to={to} />
       ) : (
-        <ResultPanel>
-          <Icon name="earth" size={32} color="onBrand" />
-          <AppText variant="heading" color="onBrand">
-            {t('offer.costOfLiving.promptTitle')}
-          </AppText>
-          <AppText color="onBrand">{t('offer.costOfLiving.prompt')}</AppText>
-        </ResultPanel>
+        <MessagePanel
+          icon="earth"
+          title={t('offer.costOfLiving.promptTitle')}
+          text={describeNextStep()}
+        />
       )}
-      <Card>
-        <AmountField
-          label={t('offer.costOfLiving.amount')}
-          currency={currency}
-          value={amountText}
-          onChangeText={setAmountText}
-          hint={amount ? `${money.formatAmount(amount, currency)} · ${currency}` : undefined}
-          error={error && describeAmountError(error, maxAmount, t)}
-        />
-        <CityField
-          label={t('offer.costOfLiving.from')}
-          cityId={from?.id ?? ''}
-          onChange={setFrom}
-        />
-        <Button
-          variant="link"
-          icon="swap-vertical"
-          label={t('offer.costOfLiving.swap')}
-          isDisabled={!from || !to}
-          onPress={swapCities}
-          style={styles.swapButton}
-        />
-        <CityField label={t('offer.costOfLiving.to')} cityId={to?.id ?? ''} onChange={setTo} />
-      </Card>
+      <AmountField
+        label={t('offer.costOfLiving.amount')}
+        currency={currency}
+        value={amountText}
+        onChangeText={setAmountText}
+        hint={amount ? describeAmount(money.formatAmount(amount, currency)) : undefined}
+        error={error && describeAmountError(error, maxAmount, t)}
+      />
+      <CityField label={t('offer.costOfLiving.from')} cityId={from?.id ?? ''} onChange={setFrom} />
+      <Button
+        variant="link"
+        icon="swap-vertical"
+        label={t('offer.costOfLiving.swap')}
+        isDisabled={!from || !to}
+        onPress={swapCities}
+        style={styles.swapButton}
+      />
+      <CityField label={t('offer.costOfLiving.to')} cityId={to?.id ?? ''} onChange={setTo} />
       {from && to && <PriceLevelsCard homeCity={from} otherCities={[to]} />}
     </Screen>
   );

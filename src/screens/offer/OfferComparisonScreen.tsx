@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { CityField } from '../../components/form/CityField';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Notice } from '../../components/Notice';
@@ -12,9 +11,9 @@ import { useDataset } from '../../hooks/useDataset';
 import { usePermissions } from '../../hooks/usePermissions';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
-import { selectOffers } from '../../redux/offers';
-import { selectProfile } from '../../redux/profile';
+import { selectHomeCityId, selectOffers } from '../../redux/offers';
 import { ComparisonView } from './compare/ComparisonView';
+import { HomeCityButton } from './compare/HomeCityButton';
 
 export function OfferComparisonScreen({
   navigation,
@@ -22,12 +21,18 @@ export function OfferComparisonScreen({
 }: RootScreenProps<'OfferComparison'>): ReactNode {
   const { t } = useTranslation();
   const offers = useAppSelector(selectOffers);
-  const profile = useAppSelector(selectProfile);
-  const [homeCityId, setHomeCityId] = useState(profile?.cityId ?? '');
   const dataset = useDataset();
+  const homeCity = findCity(dataset, useAppSelector(selectHomeCityId));
   const maxOfferCount = usePermissions().maxComparedOfferCount;
-  const homeCity = findCity(dataset, homeCityId);
-  const records = route.params.offerIds.flatMap(id => offers.find(offer => offer.id === id) ?? []);
+  const { offerIds } = route.params;
+  const records = useMemo(
+    () => offerIds.flatMap(id => offers.find(offer => offer.id === id) ?? []),
+    [offerIds, offers],
+  );
+  const comparison = useMemo(
+    () => homeCity && compareOffers(dataset, records, { homeCity, maxOfferCount }),
+    [dataset, records, homeCity, maxOfferCount],
+  );
   const header = <ScreenHeader title={t('offer.compare.title')} />;
 
   if (records.length < 2) {
@@ -43,9 +48,7 @@ export function OfferComparisonScreen({
     );
   }
 
-  const rankedOffers =
-    homeCity && compareOffers(dataset, records, { homeCity, maxOfferCount }).offers;
-  const bestOfferId = rankedOffers?.find(({ offer }) => !offer.isCurrentJob)?.id;
+  const bestOfferId = comparison?.offers.find(({ offer }) => !offer.isCurrentJob)?.id;
   return (
     <Screen
       header={header}
@@ -57,13 +60,9 @@ export function OfferComparisonScreen({
         />
       }
     >
-      <CityField
-        label={t('offer.compare.homeCity')}
-        cityId={homeCityId}
-        onChange={city => setHomeCityId(city.id)}
-      />
-      {homeCity ? (
-        <ComparisonView records={records} homeCity={homeCity} />
+      <HomeCityButton homeCity={homeCity} />
+      {homeCity && comparison ? (
+        <ComparisonView comparison={comparison} homeCity={homeCity} />
       ) : (
         <Notice message={t('offer.compare.chooseHomeCity')} />
       )}

@@ -1,12 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import type { Offer } from '../../api/generated';
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { DiscardPrompt } from '../../components/modal/DiscardPrompt';
-import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/ToastHost';
 import { useServices } from '../../context/ServicesContext';
 import type { RootScreenProps } from '../../navigation/types';
@@ -19,18 +18,22 @@ import { BonusSection } from './form/BonusSection';
 import { OfferTextField } from './form/controlledFields';
 import { EquitySection } from './form/EquitySection';
 import { JobSection } from './form/JobSection';
+import { OfferFormFooter } from './form/OfferFormFooter';
+import type { OfferFormOutput } from './form/offerFormSchema';
+import type { OfferFormValues } from './form/offerFormValues';
 import { PerksSection } from './form/PerksSection';
-import { RunningTotal } from './form/RunningTotal';
 import { useOfferForm } from './form/useOfferForm';
 
 export function OfferFormScreen({ navigation, route }: RootScreenProps<'OfferForm'>): ReactNode {
-  const { offerId, isCurrentJob = false } = route.params ?? {};
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { store } = useServices();
   const profile = useAppSelector(selectProfile);
   // Read once, so that a sync during the edit changes nothing under the user's input.
-  const [record] = useState(() => selectRecord(store.getState(), 'offer', offerId ?? ''));
+  const [record] = useState(() =>
+    selectRecord(store.getState(), 'offer', route.params?.offerId ?? ''),
+  );
+  const isCurrentJob = record?.data.isCurrentJob ?? route.params?.isCurrentJob ?? false;
   const newOffer: Partial<Offer> = isCurrentJob
     ? {
         company: t('offer.form.currentJobName'),
@@ -40,34 +43,43 @@ export function OfferFormScreen({ navigation, route }: RootScreenProps<'OfferFor
       }
     : { currency: profile?.currency };
   const form = useOfferForm(record?.data ?? newOffer);
-  const { isDirty, isSubmitted, isSubmitting, isSubmitSuccessful, errors } = form.formState;
-  const newTitle = t(isCurrentJob ? 'offer.form.currentJobTitle' : 'offer.form.newTitle');
+  const { isDirty, isSubmitSuccessful } = form.formState;
+  const scrollRef = useRef<ScrollView>(null);
+  const offerTitle = t(record ? 'offer.form.editTitle' : 'offer.form.newTitle');
 
-  const submit = form.handleSubmit(fields => {
+  // The form opens from the list and from the comparison. It leaves once the discard prompt is off.
+  useEffect(() => {
+    if (isSubmitSuccessful) navigation.goBack();
+  }, [isSubmitSuccessful, navigation]);
+
+  function saveOffer(fields: OfferFormOutput): void {
     Keyboard.dismiss();
     if (!record) dispatch(createOffer({ ...fields, isCurrentJob }));
     else if (isDirty) dispatch(saveRecord('offer', record.id, { ...record.data, ...fields }));
-    navigation.popTo('Tabs', { screen: 'Offers' });
-    showToast(t('offer.form.saved'));
-  });
+    showToast(t(isCurrentJob ? 'offer.form.currentJobSaved' : 'offer.form.saved'));
+  }
+
+  /** React Hook Form focuses the first invalid input; these two errors belong to no input. */
+  function revealError({ cityId, customPercents }: FieldErrors<OfferFormValues>): void {
+    if (cityId) scrollRef.current?.scrollTo({ y: 0 });
+    else if (customPercents) form.setFocus('customPercents.3');
+  }
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
-        <ScreenHeader title={record ? t('offer.form.editTitle') : newTitle} leading="close" />
+        <ScreenHeader
+          title={isCurrentJob ? t('offer.form.currentJobTitle') : offerTitle}
+          leading="close"
+        />
       }
       footer={
-        <>
-          {isSubmitted && Object.keys(errors).length > 0 ? (
-            <Notice tone="error" message={t('offer.form.hasErrors')} />
-          ) : null}
-          <RunningTotal form={form} />
-          <Button
-            label={t('offer.form.save')}
-            isDisabled={isSubmitting || isSubmitSuccessful}
-            onPress={() => void submit()}
-          />
-        </>
+        <OfferFormFooter
+          form={form}
+          saveLabel={t(isCurrentJob ? 'offer.form.saveCurrentJob' : 'offer.form.save')}
+          onSave={() => void form.handleSubmit(saveOffer, revealError)()}
+        />
       }
     >
       <JobSection form={form} />
@@ -82,7 +94,7 @@ export function OfferFormScreen({ navigation, route }: RootScreenProps<'OfferFor
         isOptional
         multiline
       />
-      <DiscardPrompt isDirty={isDirty} />
+      <DiscardPrompt isDirty={isDirty && !isSubmitSuccessful} />
     </Screen>
   );
 }

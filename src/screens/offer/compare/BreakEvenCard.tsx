@@ -31,7 +31,7 @@ export function BreakEvenCard({ offers }: { offers: ComparedOffer[] }): ReactNod
                   })}
                 </AppText>
               </View>
-              <AppText variant="subheading" color="link">
+              <AppText variant="subheading">
                 {money.formatWholeAmount(breakEvenBase, offer.currency)}
               </AppText>
             </View>

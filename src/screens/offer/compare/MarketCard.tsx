@@ -21,16 +21,16 @@ export function MarketCard({ offers }: { offers: ComparedOffer[] }): ReactNode {
   const estimates = useAppSelector(selectEstimates).map(record => record.data);
   const positions = offers.flatMap(({ id, offer }) => {
     const position = findMarketPosition(dataset, offer, estimates);
-    return position ? [{ id, company: offer.company, ...position }] : [];
+    return position ? [{ id, offer, ...position }] : [];
   });
   if (positions.length === 0) return null;
   return (
     <SectionCard title={t('offer.compare.marketTitle')}>
-      {positions.map(({ id, company, estimate, base, score, rateDate }, index) => (
+      {positions.map(({ id, offer, estimate, base, score, rateDate }, index) => (
         <Fragment key={id}>
           {index > 0 && <Divider />}
           <View>
-            <AppText variant="label">{company}</AppText>
+            <AppText variant="label">{offer.company}</AppText>
             <AppText variant="caption" color="secondaryText">
               {[
                 t('offer.compare.marketText', {
@@ -49,7 +49,7 @@ export function MarketCard({ offers }: { offers: ComparedOffer[] }): ReactNode {
           <PercentileBar
             percentiles={estimate}
             pay={base}
-            payKind="offer"
+            payKind={offer.isCurrentJob ? 'current' : 'offer'}
             currency={money.getCurrency(estimate.currency)}
           />
         </Fragment>

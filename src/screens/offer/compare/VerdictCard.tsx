@@ -1,104 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Divider } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
-import type { ComparedOffer } from '../../../domain/offer/compareOffers';
+import type { ComparedOffer, Comparison } from '../../../domain/offer/compareOffers';
 import { PAY_COMPONENTS } from '../../../domain/offer/compensation';
-import { shortenName } from '../../../domain/offer/shortenName';
 import { getVerdict } from '../../../domain/offer/verdict';
 import { useMoney } from '../../../hooks/useMoney';
 import { spacing } from '../../../theme';
-import { CompensationBar, CompensationLegend } from '../components/CompensationBar';
+import { CompensationLegend } from '../components/CompensationBar';
 import { SectionCard } from '../components/SectionCard';
+import { describeVerdict, listVerdictNotes } from './describeVerdict';
+import { OfferBarRow } from './OfferBarRow';
 
-const MAX_NAME_LENGTH = 28;
+function UnrankedNotice({ offer, city, unrankedReason }: ComparedOffer): ReactNode {
+  const { t } = useTranslation();
+  if (!unrankedReason) return null;
+  const reason =
+    unrankedReason === 'missingRate'
+      ? t('offer.missingRate', { from: offer.currency, to: city?.currency })
+      : t('offer.missingIndex', { city: city?.name ?? t('offer.compare.itsCity') });
+  return (
+    <Notice
+      tone="warning"
+      message={t('offer.compare.unranked', { company: offer.company, reason })}
+    />
+  );
+}
 
-const getName = ({ offer }: ComparedOffer): string => shortenName(offer.company, MAX_NAME_LENGTH);
+function LockedNotice({ offers, lockedOffers }: Comparison): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (lockedOffers.length === 0) return null;
+  return (
+    <Notice
+      tone="brand"
+      icon="lock-outline"
+      message={t('offer.compare.lockedNotice', {
+        count: lockedOffers.length,
+        company: lockedOffers[0]?.company,
+        maxCount: offers.length,
+      })}
+      action={{
+        label: t('offer.compare.seePro'),
+        onPress: () => navigation.navigate('Paywall', { reason: 'comparison' }),
+      }}
+    />
+  );
+}
 
 interface VerdictCardProps {
-  offers: ComparedOffer[];
+  comparison: Comparison;
   homeCurrency: string;
 }
 
-export function VerdictCard({ offers, homeCurrency }: VerdictCardProps): ReactNode {
+export function VerdictCard({ comparison, homeCurrency }: VerdictCardProps): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
+  const { offers } = comparison;
   const verdict = getVerdict(offers);
-  const maxPower = offers[0]?.purchasingPower;
-  const approximateCityNames = new Set(
-    offers.flatMap(({ city }) =>
-      city?.priceParity && city.priceParity.scope !== 'city' ? city.name : [],
-    ),
-  );
-  const drawnComponents = PAY_COMPONENTS.filter(component =>
-    offers.some(
-      ({ compensation, purchasingPower }) => purchasingPower && compensation[component].gt(0),
-    ),
-  );
-
-  function describeVerdict(): string {
-    if (verdict.kind === 'none') return t('offer.compare.noVerdict');
-    if (verdict.kind === 'tie') {
-      const names = verdict.winners.map(getName);
-      return t('offer.compare.tie', { first: names.slice(0, -1).join(', '), last: names.at(-1) });
-    }
-    const company = getName(verdict.winner);
-    if (!verdict.margin) return t('offer.compare.winnerWithoutMargin', { company });
-    const amount = money.formatWholeAmount(verdict.margin, homeCurrency);
-    const runnerUp = getName(verdict.runnerUp);
-    return offers.length > 2
-      ? t('offer.compare.winnerOfMany', { company, amount, runnerUp })
-      : t('offer.compare.winner', { company, amount });
-  }
-
+  const hasVerdict = verdict.kind !== 'none';
+  const rankedOffers = hasVerdict ? offers.filter(offer => offer.rank !== null) : [];
+  const maxPower = Number(rankedOffers[0]?.purchasingPower);
+  const margin = verdict.kind === 'winner' ? verdict.margin : null;
+  const marginText = margin && money.formatWholeAmount(margin, homeCurrency);
+  const notes = listVerdictNotes(verdict, rankedOffers, t);
   return (
-    <SectionCard title={describeVerdict()} text={t('offer.compare.basis')}>
-      {offers.map(
-        ({ id, offer, city, compensation, purchasingPower, adjustedTotal }) =>
-          purchasingPower &&
-          maxPower && (
-            <View key={id} style={styles.offer}>
-              <View style={styles.labels}>
-                <AppText variant="captionStrong" style={styles.name}>
-                  {shortenName(offer.company, MAX_NAME_LENGTH)} · {city?.name}
-                </AppText>
-                {adjustedTotal && (
-                  <AppText variant="captionStrong">
-                    {money.formatWholeAmount(adjustedTotal, homeCurrency)}
-                  </AppText>
-                )}
-              </View>
-              <CompensationBar
-                compensation={compensation}
-                widthFraction={purchasingPower.div(maxPower).toNumber()}
-              />
-            </View>
-          ),
+    <SectionCard
+      title={describeVerdict(verdict, { offerCount: offers.length, marginText }, t)}
+      text={t(hasVerdict ? 'offer.compare.basis' : 'offer.compare.noVerdictText')}
+    >
+      {hasVerdict && (
+        <View style={styles.chart}>
+          {rankedOffers.map(offer => (
+            <OfferBarRow
+              key={offer.id}
+              offer={offer}
+              amountText={
+                offer.adjustedTotal && money.formatWholeAmount(offer.adjustedTotal, homeCurrency)
+              }
+              widthFraction={Number(offer.purchasingPower) / maxPower}
+            />
+          ))}
+        </View>
       )}
-      {maxPower && <CompensationLegend components={drawnComponents} />}
-      {approximateCityNames.size > 0 && (
-        <AppText variant="caption" color="secondaryText">
-          {t('offer.compare.approximatePrices', { cities: [...approximateCityNames].join(', ') })}
-        </AppText>
-      )}
-      {verdict.kind === 'winner' && verdict.highestPaying && (
-        <Notice
-          tone="brand"
-          icon="lightbulb-outline"
-          message={t('offer.compare.costOfLivingReason', {
-            company: getName(verdict.highestPaying),
-            city: verdict.highestPaying.city?.name,
-            winnerCity: verdict.winner.city?.name,
-          })}
+      {hasVerdict && (
+        <CompensationLegend
+          components={PAY_COMPONENTS.filter(component =>
+            rankedOffers.some(({ compensation }) => compensation[component].gt(0)),
+          )}
         />
       )}
+      {offers.map(offer => (
+        <UnrankedNotice key={offer.id} {...offer} />
+      ))}
+      <LockedNotice {...comparison} />
+      {notes.length > 0 && <Divider />}
+      {notes.map(({ icon, text }) => (
+        <View key={icon} style={styles.note}>
+          <Icon name={icon} size={18} color="link" />
+          <AppText variant="caption" color="secondaryText" style={styles.noteText}>
+            {text}
+          </AppText>
+        </View>
+      ))}
     </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  offer: { gap: spacing.xs },
-  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  name: { flex: 1 },
+  chart: { marginVertical: -6 },
+  note: { flexDirection: 'row', gap: spacing.sm },
+  noteText: { flex: 1 },
 });

@@ -2,9 +2,16 @@ import type Big from 'big.js';
 import type { TFunction } from 'i18next';
 import type { ComparedOffer } from '../../../domain/offer/compareOffers';
 import { PAY_COMPONENTS, sumAmounts } from '../../../domain/offer/compensation';
+import { findWinners } from '../../../domain/offer/verdict';
 import { VESTING_YEAR_INDEXES } from '../../../domain/offer/vesting';
 import type { Money } from '../../../hooks/useMoney';
-import type { TableRow } from './ComparisonTable';
+
+export interface TableRow {
+  label: string;
+  /** Null when the figure is not available. */
+  getText: (offer: ComparedOffer) => string | null;
+  emphasis?: 'total' | 'result' | 'rank';
+}
 
 interface TableRows {
   annualRows: TableRow[];
@@ -30,6 +37,7 @@ export function buildTableRows(
     label: t('offer.compare.rows.converted', { currency: homeCurrency }),
     getText: offer => formatHomeAmount(offer.convertedTotal),
   };
+  const hasRanking = findWinners(offers).length > 0;
   const hasForeignCurrency = offers.some(({ offer }) => offer.currency !== homeCurrency);
 
   return {
@@ -56,7 +64,8 @@ export function buildTableRows(
       },
       {
         label: t('offer.compare.rows.rank'),
-        getText: offer => offer.rank?.toString() ?? t('offer.compare.notRanked'),
+        getText: offer =>
+          hasRanking && offer.rank ? String(offer.rank) : t('offer.compare.notRanked'),
         emphasis: 'rank',
       },
     ],
@@ -80,7 +89,7 @@ export function buildTableRows(
       {
         label: t('offer.compare.rows.adjusted'),
         getText: offer => formatHomeAmount(offer.adjustedFourYearTotal),
-        emphasis: 'total',
+        emphasis: 'result',
       },
     ],
   };

@@ -39,7 +39,7 @@ export function CompensationBar({
           style={[
             styles.segment,
             {
-              flexGrow: compensation[component].times(100).div(compensation.total).toNumber(),
+              flexGrow: (100 * Number(compensation[component])) / Number(compensation.total),
               backgroundColor: colors[COLOR_BY_COMPONENT[component]],
             },
           ]}
@@ -67,7 +67,8 @@ export function CompensationLegend({
         <View key={component} style={styles.legendItem}>
           <View style={[styles.dot, { backgroundColor: colors[COLOR_BY_COMPONENT[component]] }]} />
           <AppText variant="caption" color="secondaryText">
-            {t(`offer.components.${component}`)} {getValueText?.(component)}
+            {t(`offer.components.${component}`)}
+            {getValueText && ` ${getValueText(component)}`}
           </AppText>
         </View>
       ))}

@@ -12,7 +12,7 @@ import { formatDate } from '../../../domain/dates';
 import { convertAmount } from '../../../domain/money/currency';
 import { useDataset } from '../../../hooks/useDataset';
 import { useMoney } from '../../../hooks/useMoney';
-import { ResultPanel } from './ResultPanel';
+import { MessagePanel, ResultPanel } from './ResultPanel';
 
 interface EquivalentAmountCardProps {
   /** In the currency of `from`. */
@@ -32,7 +32,13 @@ export function EquivalentAmountCard({ amount, from, to }: EquivalentAmountCardP
   );
   if (result.error) {
     const city = from.priceParity ? to.name : from.name;
-    return <Notice tone="warning" message={t('offer.missingIndex', { city })} />;
+    return (
+      <MessagePanel
+        icon="map-marker-question-outline"
+        title={t('offer.costOfLiving.missingIndexTitle', { city })}
+        text={t('offer.costOfLiving.missingIndexText')}
+      />
+    );
   }
 
   const amountText = money.formatWholeAmount(result.amount, to.currency);

@@ -80,6 +80,19 @@ export function OfferCard({
             components={PAY_COMPONENTS.filter(component => compensation[component].gt(0))}
             getValueText={component => money.formatCompactAmount(compensation[component], currency)}
           />
+          {offer.notes ? (
+            <View style={styles.notes}>
+              <Icon name="note-text-outline" size={16} />
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                numberOfLines={2}
+                style={styles.body}
+              >
+                {offer.notes}
+              </AppText>
+            </View>
+          ) : null}
         </SwipeTouchable>
       </View>
       <View style={styles.menu}>
@@ -103,6 +116,7 @@ const useStyles = createThemedStyles(colors => ({
   summary: { gap: 6, paddingVertical: spacing.md, paddingRight: spacing.md },
   heading: { paddingRight: spacing.xl },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  notes: { flexDirection: 'row', gap: spacing.xs },
   menu: { position: 'absolute', top: 6, right: 0 },
   menuButton: {
     width: sizes.touchTarget,

@@ -10,8 +10,9 @@ export function OfferShortcuts({ hasCurrentJob }: { hasCurrentJob: boolean }): R
     <ChipGroup>
       {!hasCurrentJob && (
         <Chip
-          icon="briefcase-outline"
-          label={t('offer.list.addCurrentJob')}
+          icon="plus"
+          label={t('offer.list.current')}
+          accessibilityLabel={t('offer.list.addCurrentJob')}
           onPress={() => navigation.navigate('OfferForm', { isCurrentJob: true })}
         />
       )}

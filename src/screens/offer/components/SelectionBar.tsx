@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { usePermissions } from '../../../hooks/usePermissions';
 import { spacing } from '../../../theme';
 
 interface SelectionBarProps {
@@ -19,14 +20,21 @@ export function SelectionBar({
   onClear,
 }: SelectionBarProps): ReactNode {
   const { t } = useTranslation();
+  const maxCount = usePermissions().maxComparedOfferCount;
   if (offerCount < 2) return <AppText color="secondaryText">{t('offer.list.addHint')}</AppText>;
   const isAllSelected = selectedCount === offerCount;
+
+  function describeSelection(): string {
+    if (selectedCount < 2) return t('offer.list.selectHint');
+    return selectedCount > maxCount
+      ? t('offer.list.overLimit', { maxCount })
+      : t('offer.list.selectedCount', { count: selectedCount });
+  }
+
   return (
     <View style={styles.bar}>
       <AppText aria-live="polite" color="secondaryText" style={styles.status}>
-        {selectedCount < 2
-          ? t('offer.list.selectHint')
-          : t('offer.list.selectedCount', { count: selectedCount })}
+        {describeSelection()}
       </AppText>
       <Button
         variant="link"

@@ -71,7 +71,10 @@ export function EquitySection({ form }: { form: OfferForm }): ReactNode {
   });
   const currency = useWatch({ control: form.control, name: 'currency' });
   return (
-    <SectionCard title={t('offer.form.equity')}>
+    <SectionCard
+      title={t('offer.form.equity')}
+      text={currency === 'USD' ? undefined : t('offer.form.equityHint')}
+    >
       <SegmentedControl
         accessibilityLabel={t('offer.form.equity')}
         values={EQUITY_TYPES}

@@ -60,6 +60,7 @@ export function JobSection({ form }: { form: OfferForm }): ReactNode {
         placeholder={t('offer.form.companyPlaceholder')}
         icon="domain"
         autoCapitalize="words"
+        autoCorrect={false}
         returnKeyType="done"
       />
       <CityField

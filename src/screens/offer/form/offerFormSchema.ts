@@ -40,6 +40,19 @@ function createTextSchema(limits: TextSchema, message: string): TextSchema {
   );
 }
 
+function createNameSchema(
+  limits: TextSchema,
+  blankMessage: string,
+  lengthMessage: string,
+): TextSchema {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty(blankMessage),
+    createTextSchema(limits, lengthMessage),
+  );
+}
+
 function createPercentSchema(
   money: Money,
   range: v.GenericSchema<number>,
@@ -106,7 +119,11 @@ export function createOfferFormSchemas(
     }),
   );
   const allFields = v.object({
-    company: createTextSchema(vCompanyName, t('offer.form.companyLength')),
+    company: createNameSchema(
+      vCompanyName,
+      t('offer.form.companyRequired'),
+      t('offer.form.companyLength'),
+    ),
     cityId: v.message(vCityId, t('fields.city.required')),
     currency: v.string(),
     basePeriod: v.picklist(PAY_PERIODS),
@@ -118,7 +135,11 @@ export function createOfferFormSchemas(
     customPercents: isGrant && vestingSchedule === 'custom' ? customPercents : v.array(hiddenText),
     perks: v.array(
       v.object({
-        name: createTextSchema(vPerkName, t('offer.form.perkNameLength')),
+        name: createNameSchema(
+          vPerkName,
+          t('offer.form.perkNameRequired'),
+          t('offer.form.perkNameLength'),
+        ),
         value: amount,
       }),
     ),
