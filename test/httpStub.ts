@@ -13,7 +13,7 @@ export const buildPage = (records = [], cursor = 0) => ({
 const defaultHandlers = {
   'POST /auth/verify': ({ body }) => ({
     data: {
-      user: { id: `id-${body.email}`, email: body.email },
+      user: { id: `id-${body.email}`, email: body.email, createdAt: SERVER_TIME },
       tokens: { accessToken: `access-${body.email}`, refreshToken: `refresh-${body.email}` },
       serverTime: SERVER_TIME,
     },

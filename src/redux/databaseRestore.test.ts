@@ -1,8 +1,10 @@
-import { createSignedInDevice } from '../../test/createTestDevice';
+import { createSignedInDevice, createTestDevice } from '../../test/createTestDevice';
 import { buildProfile } from '../../test/factories';
+import releasedValues from '../../test/fixtures/deviceStorage-1.0.0.json';
 import { buildErrorResponse, buildPage } from '../../test/httpStub';
 import { pullRecords } from '../api/syncApi';
 import { signIn, signOut } from './account';
+import { createRuntime } from './createRuntime';
 import { saveProfile, selectProfile } from './profile';
 import { selectUnsyncedCount } from './records/selectors';
 
@@ -70,7 +72,10 @@ it('uploads the records of a lost account when its email signs in again', async 
 });
 
 it('completes a user stored by 1.0.0, so that the server can tell its deletion from a loss', async () => {
-  const { store, sync, handlers, requests } = await createSyncedDevice();
+  const { services, memory, handlers, requests } = createTestDevice();
+  await memory.setMany(releasedValues);
+  await services.tokenStore.saveTokens({ accessToken: 'access', refreshToken: 'refresh' });
+  const { store, sync } = await createRuntime(services);
   const user = { ...store.getState().account.user, createdAt: '2026-12-01T00:00:00.000Z' };
   handlers['GET /account'] = () => ({ data: user });
   await sync.syncNow();
