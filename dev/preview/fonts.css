@@ -3,10 +3,6 @@
   src: url('../../src/assets/fonts/Poppins-Regular.ttf');
 }
 @font-face {
-  font-family: Poppins-Medium;
-  src: url('../../src/assets/fonts/Poppins-Medium.ttf');
-}
-@font-face {
   font-family: Poppins-SemiBold;
   font-weight: 100 900;
   src: url('../../src/assets/fonts/Poppins-SemiBold.ttf');
