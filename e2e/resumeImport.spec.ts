@@ -60,7 +60,7 @@ test('unplaced text, a long bullet and a 16th job are resolved before saving', a
   expect(data.experience[14].organization).toBe('Employer 16');
 });
 
-test('an import over the record limit is saved once an entry is unticked', async ({ page }) => {
+test('an import over the record limit is saved once an entry is unchecked', async ({ page }) => {
   const { listServerRecords } = await openImport(page);
   const projects = Array(17).fill({ name: 'Survey', description: 'word '.repeat(1_900) });
   await chooseFile(page, 'resume.json', JSON.stringify({ basics: { name: 'Zoë' }, projects }));

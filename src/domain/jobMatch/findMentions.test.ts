@@ -1,7 +1,7 @@
 import { bundledDataset } from '../../services/bundledDataset';
 import { findMentions } from './findMentions';
 
-const findInLine = line => findMentions(bundledDataset.skills, line);
+const findInLine = line => findMentions(bundledDataset.skills, line).map(mention => mention.name);
 
 it.each([
   ['JS, Postgres and GA4', ['JavaScript', 'PostgreSQL', 'Google Analytics']],

@@ -12,15 +12,13 @@ function isNegated(line: string, { start }: TermMatch): boolean {
   return /\b(?:no |non[- ])$/i.test(line.slice(Math.max(0, start - 5), start));
 }
 
-/** Gives the name of the skill for each mention in `line`, in order and with repeats. */
-export function findMentions(skills: SkillsFile, line: string): string[] {
+/** Gives each mention of a skill in `line`, in order and with repeats. */
+export function findMentions(skills: SkillsFile, line: string): TermMatch[] {
   const { ambiguousTerms, caseSensitiveTerms } = getLexicon(skills);
-  return findTerms(skills, line)
-    .filter((match, index, matches) => {
-      if (isInAddress(line, match) || isNegated(line, match)) return false;
-      const spelling = getOwnValue(caseSensitiveTerms, match.termKey);
-      if (spelling) return line.slice(match.start, match.end) === spelling;
-      return !ambiguousTerms.includes(match.termKey) || isSkillInContext(line, matches, index);
-    })
-    .map(match => match.name);
+  return findTerms(skills, line).filter((match, index, matches) => {
+    if (isInAddress(line, match) || isNegated(line, match)) return false;
+    const spelling = getOwnValue(caseSensitiveTerms, match.termKey);
+    if (spelling) return line.slice(match.start, match.end) === spelling;
+    return !ambiguousTerms.includes(match.termKey) || isSkillInContext(line, matches, index);
+  });
 }

@@ -12,8 +12,9 @@ Preferred qualifications
 
 const runMatch = (posting, resume = {}) =>
   matchJob(bundledDataset, posting, { text: '', skills: [], ...resume }).match;
-const listNames = skills => skills.map(skill => skill.name);
-const listMissingNames = (posting, resume) => listNames(runMatch(posting, resume).missingSkills);
+const listNames = requirements => requirements.map(({ names }) => names.join(' or '));
+const listMissingNames = (posting, resume) =>
+  listNames(runMatch(posting, resume).missingRequirements);
 
 it('orders skills as required, described, then preferred', () => {
   expect(listMissingNames(NURSE_POSTING)).toEqual([
@@ -46,13 +47,31 @@ it('scores the weighted share of the skills in the text and the skill list', () 
     text: 'Registered Nurse',
     skills: ['basic life support'],
   });
-  expect(listNames(match.matchedSkills)).toEqual(['RN license', 'BLS']);
+  expect(listNames(match.matchedRequirements)).toEqual(['RN license', 'BLS']);
   expect(match.score).toBe(54); // (3 + 3) of (3 + 3 + 2 + 2 + 1)
 });
 
 it('scores 100 when every skill is matched through an alias', () => {
   const resume = { skills: ['Google Analytics 4', 'search engine optimization', 'AdWords'] };
   expect(runMatch('You own GA4, SEO and Google Ads.', resume).score).toBe(100);
+});
+
+it('scores 100 with one skill of each choice', () => {
+  expect(
+    runMatch('AWS or Azure. Python or Java. SQL', { skills: ['Azure', 'Python', 'SQL'] }).score,
+  ).toBe(100);
+});
+
+it('counts a missing choice as one requirement', () => {
+  expect(runMatch('AWS or Azure. Python. SQL', { skills: ['Python', 'SQL'] }).score).toBe(66);
+});
+
+it('counts a choice that is repeated in another order once', () => {
+  expect(listMissingNames('AWS or Azure. Azure or AWS')).toEqual(['AWS or Azure']);
+});
+
+it('still asks for a skill that is also named outside its choice', () => {
+  expect(listMissingNames('AWS or Azure. AWS is required', { skills: ['Azure'] })).toEqual(['AWS']);
 });
 
 it('accepts an ambiguous name in the skill list', () => {

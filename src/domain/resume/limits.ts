@@ -10,8 +10,9 @@ import {
 } from '../../api/generated/valibot.gen';
 import type { ItemSectionKind } from './sections';
 
-/** Writing rules: longer text is stored and printed, and the editor and the ATS check flag it. */
+/** A longer bullet is stored as a draft, and blocks the PDF export of an editable resume. */
 export const MAX_BULLET_LENGTH = 200;
+/** A longer summary is stored and printed, and the editor and the ATS check flag it. */
 export const MAX_SUMMARY_LENGTH = 600;
 
 /** The bounds that the record schema declares. */

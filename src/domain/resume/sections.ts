@@ -1,5 +1,6 @@
 import type { Resume, ResumeItem, ResumeSectionKind } from '../../api/generated';
 import { vResumeSectionKind } from '../../api/generated/valibot.gen';
+import { joinTexts } from '../text/joinTexts';
 
 export type ResumeSection = Resume['sections'][number];
 export type ItemSectionKind = Exclude<ResumeSectionKind, 'summary'>;
@@ -49,6 +50,10 @@ export function getHeading({ kind, heading }: ResumeSection): string {
 
 export function listItems(resume: Resume): ResumeItem[] {
   return ITEM_SECTION_KINDS.flatMap(kind => resume[kind]);
+}
+
+export function formatItemName({ title, organization }: ResumeItem): string {
+  return joinTexts([title, organization], ', ');
 }
 
 export function createItem(id: string): ResumeItem {

@@ -6,6 +6,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { ResumeScreen } from './components/ResumeScreen';
 import { BoundTextField, type InputOptions } from './editor/BoundTextField';
 import { LinkList } from './editor/LinkList';
+import { useFocusChain } from './hooks/useFocusChain';
 import { bindProperty } from './hooks/useResumeText';
 
 const FIELDS: [ContactField, InputOptions][] = [
@@ -22,12 +23,14 @@ const FIELDS: [ContactField, InputOptions][] = [
 export function ResumeContactScreen({ route }: RootScreenProps<'ResumeContact'>): ReactNode {
   const { t } = useTranslation();
   const { resumeId, focusedField } = route.params;
+  const getFocusProps = useFocusChain();
   return (
     <ResumeScreen resumeId={resumeId} title={t('resume.contact.title')}>
-      {FIELDS.map(([field, options]) => (
+      {FIELDS.map(([field, options], index) => (
         <BoundTextField
           key={field}
           {...options}
+          {...getFocusProps(field, FIELDS[index + 1]?.[0])}
           label={field}
           autoFocus={field === focusedField}
           binding={bindProperty(resume => resume.contact, field, STORAGE_LIMITS.lineLength)}

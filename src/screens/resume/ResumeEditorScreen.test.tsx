@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import { createSignedInDevice } from '../../../test/createTestDevice';
 import { buildPage } from '../../../test/httpStub';
 import { renderApp } from '../../../test/renderApp';
-import { buildLongResume, buildResume } from '../../../test/resumeFactories';
+import { buildJob, buildLongResume, buildResume } from '../../../test/resumeFactories';
 import { resumeRoutes } from '../../navigation/routes/resumeRoutes';
 import { deleteRecord, saveRecord } from '../../redux/records/writeRecords';
 import { selectResume } from '../../redux/resumes';
@@ -45,6 +46,23 @@ it('saves a pasted bullet of 230 characters whole and shows its excess', async (
   expect(getResume().experience[0].bullets[0].text).toBe(text);
   expect(screen.getByText('30 characters too long')).toBeTruthy();
   expect(screen.getByText(`…${'x'.repeat(30)}`)).toBeTruthy();
+});
+
+it('splits a long bullet into its sentences', async () => {
+  const sentences = [`Led ${'a'.repeat(120)}.`, `Cut ${'b'.repeat(120)}.`];
+  const experience = [buildJob({ bullets: [sentences.join(' ')] })];
+  const { getResume } = await openEditor(buildResume({ experience }));
+  await act(async () => fireEvent.press(screen.getByLabelText('Split into 2 bullets')));
+  expect(getResume().experience[0].bullets.map(bullet => bullet.text)).toEqual(sentences);
+});
+
+it('restores a cleared job posting with Undo', async () => {
+  const showToast = jest.spyOn(Toast, 'show');
+  const { getResume } = await openEditor(buildResume(), 'JobMatch');
+  await typeText(screen.getByLabelText('Job posting'), 'Nurse wanted');
+  await act(async () => fireEvent.press(screen.getByLabelText('Clear posting')));
+  await act(async () => showToast.mock.lastCall[0].props.action.onPress());
+  expect(getResume().jobPosting).toBe('Nurse wanted');
 });
 
 it('keeps text beyond the storage limit in its input, with an error', async () => {

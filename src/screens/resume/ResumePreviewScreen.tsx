@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import type { RootScreenProps } from '../../navigation/types';
-import { useAppSelector } from '../../redux/hooks';
 import { selectResume } from '../../redux/resumes';
 import { DocumentPage } from './components/DocumentPage';
 import { ExportFooter } from './components/ExportFooter';
+import { PageCountBadge } from './components/PageCountBadge';
 import { PreviewPane } from './components/PreviewPane';
 import { ResumeMenu } from './components/ResumeMenu';
 import { ResumeScreen } from './components/ResumeScreen';
+import { useFocusedSelector } from './hooks/useFocusedSelector';
 import { useResumeAccess } from './hooks/useResumeAccess';
 
 export function ResumePreviewScreen({
@@ -17,7 +18,7 @@ export function ResumePreviewScreen({
 }: RootScreenProps<'ResumePreview'>): ReactNode {
   const { t } = useTranslation();
   const { resumeId } = route.params;
-  const resume = useAppSelector(state => selectResume(state, resumeId));
+  const resume = useFocusedSelector(state => selectResume(state, resumeId));
   const { isEditable, canChangeTemplate } = useResumeAccess(resumeId);
   const editAction = {
     label: t('common.edit'),
@@ -44,7 +45,6 @@ export function ResumePreviewScreen({
         <PreviewPane
           caption={t('resume.preview.caption', {
             template: t(`resume.templates.${resume.templateId}.name`),
-            paperSize: t(`resume.paperSizes.${resume.paperSize}`),
           })}
         >
           {!isEditable && (
@@ -57,6 +57,7 @@ export function ResumePreviewScreen({
               action={unlockAction}
             />
           )}
+          <PageCountBadge resume={resume} />
           <DocumentPage resume={resume} />
         </PreviewPane>
       )}

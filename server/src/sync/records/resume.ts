@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { RecordId } from '../../http/schemas.ts';
 
 // The editor saves each keystroke, so these are storage bounds: empty and half-filled values are
-// valid, and the writing rules (200 characters a bullet, 600 a summary) belong to the ATS check.
+// valid. The app enforces the limit of 200 characters a bullet when it exports a PDF.
 const ResumeName = v.pipe(v.string(), v.minLength(1), v.maxLength(80));
 const ResumeLine = v.pipe(v.string(), v.maxLength(500));
 const ResumeText = v.pipe(v.string(), v.maxLength(10_000));

@@ -1,7 +1,7 @@
 import type { BulletFacts, Resume, ResumeItem, SummaryFacts } from '../../../api/generated';
 import { vBulletFacts, vSummaryFacts } from '../../../api/generated/valibot.gen';
+import { joinTexts } from '../../text/joinTexts';
 import { countYearsWorked, sortNewestFirst } from '../dates';
-import { joinTexts } from '../render/buildOutline';
 import { isBlank, isItemEmpty } from '../sections';
 import { listSkills } from '../skills';
 

@@ -17,6 +17,7 @@ import { checkBullet, findPlaceholder, getOpeningWord } from './textRules';
 
 /** Most serious first. */
 export const ATS_RULES = [
+  'longBullet',
   'missingName',
   'missingEmail',
   'invalidEmail',
@@ -28,7 +29,6 @@ export const ATS_RULES = [
   'nonStandardHeading',
   'emptySection',
   'longSummary',
-  'longBullet',
   'unquantifiedBullet',
   'weakOpening',
   'repeatedOpening',

@@ -1,9 +1,8 @@
 import type { Resume, ResumeSectionKind } from '../../../api/generated';
+import { joinTexts } from '../../text/joinTexts';
 import { insertSection, parseKeywords, splitLines } from '../edits';
-import { joinTexts } from '../render/buildOutline';
-import { createItem, createSection, isBlank, SECTION_KINDS } from '../sections';
+import { createItem, createSection, formatItemName, isBlank, SECTION_KINDS } from '../sections';
 import { addSkills } from '../skills';
-import { formatItemName } from './review';
 
 const CONTACT_FIELDS = ['fullName', 'headline', 'email', 'phone', 'location'] as const;
 

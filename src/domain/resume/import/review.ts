@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import type { Resume, ResumeImportResult, ResumeItem } from '../../../api/generated';
 import { vResume, vResumeItem } from '../../../api/generated/valibot.gen';
+import { joinTexts } from '../../text/joinTexts';
 import type { OmittedValue } from '../jsonResume/ObjectReader';
 import { readJsonResume } from '../jsonResume/readJsonResume';
 import { SECTION_MAPPINGS } from '../jsonResume/sectionMappings';
 import { getMaxItemCount, isTooLargeToSync } from '../limits';
-import { joinTexts } from '../render/buildOutline';
 import { DEFAULT_HEADINGS, ITEM_SECTION_KINDS, listItems } from '../sections';
 
 /** Text of the imported file that the resume does not hold yet. */
@@ -21,11 +21,12 @@ export interface ImportReview {
   /** Holds every job that was found, which may be more than a stored resume can. */
   resume: Resume;
   pendingTexts: PendingText[];
-  /** Long bullets that the user chose to keep unchanged. */
-  acceptedBulletIds: string[];
+  /** Long bullets that the user chose to shorten after saving. */
+  deferredBulletIds: string[];
 }
 
 export const MAX_JOB_COUNT = getMaxItemCount('experience');
+const KEY_SEPARATOR = ' › ';
 
 function formatValue(value: unknown): string {
   if (typeof value === 'string') return value;
@@ -34,23 +35,41 @@ function formatValue(value: unknown): string {
   return joinTexts(Object.values(value).map(formatValue), '\n');
 }
 
-function findHeading(path: string): string {
-  const [key] = path.split(/[.[]/);
+function findSectionHeading(key: string | undefined): string | undefined {
   const kind = ITEM_SECTION_KINDS.find(candidate => SECTION_MAPPINGS[candidate].key === key);
-  return kind ? DEFAULT_HEADINGS[kind] : '';
+  return kind && DEFAULT_HEADINGS[kind];
+}
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Gives "Experience › Start date" for the JSON Resume keys "work › startDate". */
+function formatKeyPath(path: string): string {
+  const formatKey = (key: string): string =>
+    capitalizeText(key.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase());
+  return path
+    .split(KEY_SEPARATOR)
+    .filter(key => key !== 'basics')
+    .map(key => findSectionHeading(key) ?? formatKey(key))
+    .join(KEY_SEPARATOR);
 }
 
 /** `settings` apply unless the file is the app's own export, which has its own. */
 export function createReview(
-  { resume: source, unplacedTexts }: ResumeImportResult,
+  { format, resume: source, unplacedTexts }: ResumeImportResult,
   settings: Pick<Resume, 'name' | 'templateId' | 'paperSize'>,
   createId: () => string,
 ): ImportReview {
   const { resume, omittedValues } = readJsonResume(source, createId, { maxJobCount: Infinity });
   const texts = [
-    ...unplacedTexts.map(unplaced => ({ ...unplaced, reason: 'unplaced' as const })),
+    ...unplacedTexts.map(({ heading, text }) => ({
+      heading: format === 'json' ? formatKeyPath(heading) : capitalizeText(heading),
+      text,
+      reason: 'unplaced' as const,
+    })),
     ...omittedValues.map(({ path, value, reason }) => ({
-      heading: findHeading(path),
+      heading: findSectionHeading(path.split(/[.[]/)[0]) ?? '',
       text: formatValue(value),
       reason,
     })),
@@ -58,7 +77,7 @@ export function createReview(
   return {
     resume: source.meta ? resume : { ...resume, ...settings },
     pendingTexts: texts.map(text => ({ ...text, id: createId() })),
-    acceptedBulletIds: [],
+    deferredBulletIds: [],
   };
 }
 
@@ -89,8 +108,4 @@ export function isWithinStorageLimits(resume: Resume): boolean {
   return (
     v.is(vResume, { ...resume, experience: [] }) && v.is(v.array(vResumeItem), resume.experience)
   );
-}
-
-export function formatItemName({ title, organization }: ResumeItem): string {
-  return joinTexts([title, organization], ', ');
 }

@@ -1,4 +1,5 @@
 import type { Resume, ResumeItem } from '../../../api/generated';
+import { joinTexts } from '../../text/joinTexts';
 import { formatDateRange } from '../dates';
 import {
   getHeading,
@@ -44,13 +45,6 @@ export interface Outline {
   headline: string;
   contactRows: OutlineContactDetail[][];
   sections: OutlineSection[];
-}
-
-export function joinTexts(texts: string[], separator: string): string {
-  return texts
-    .map(text => text.trim())
-    .filter(Boolean)
-    .join(separator);
 }
 
 function splitParagraphs(text: string): OutlineLine[] {

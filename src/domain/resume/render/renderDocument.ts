@@ -1,9 +1,9 @@
 import type { Resume } from '../../../api/generated';
+import { joinTexts } from '../../text/joinTexts';
 import { PAPER_SIZES } from '../paperSizes';
 import { TEMPLATES, type Template } from '../templates';
 import {
   buildOutline,
-  joinTexts,
   type Outline,
   type OutlineEntry,
   type OutlineLine,

@@ -1,5 +1,6 @@
 import type { Resume } from '../../../api/generated';
-import { buildOutline, joinTexts, type OutlineEntry, type OutlineLine } from './buildOutline';
+import { joinTexts } from '../../text/joinTexts';
+import { buildOutline, type OutlineEntry, type OutlineLine } from './buildOutline';
 
 function renderLine({ label, text }: OutlineLine): string {
   return joinTexts([label, text], ': ');

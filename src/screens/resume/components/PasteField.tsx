@@ -4,7 +4,7 @@ import { TextField, type TextFieldProps } from '../../../components/form/TextFie
 
 /** A field for a whole document. It scrolls, so that long text leaves its error in view. */
 export function PasteField(props: TextFieldProps): ReactNode {
-  return <TextField {...props} multiline autoCorrect={false} style={styles.input} />;
+  return <TextField autoCorrect={false} {...props} multiline style={styles.input} />;
 }
 
 const styles = StyleSheet.create({ input: { height: 220 } });

@@ -11,6 +11,7 @@ import { ImproveButton } from '../ai/DraftButtons';
 import { useResumeText } from '../hooks/useResumeText';
 import { bindBullet } from './bindings';
 import { CountedInput } from './CountedInput';
+import { SplitBulletButton } from './SplitBulletButton';
 
 interface BulletFieldProps {
   address: ItemAddress;
@@ -24,9 +25,10 @@ export function BulletField({ address, bulletId, label, autoFocus }: BulletField
   const { createId } = useServices();
   const { discardPrompt, ...text } = useResumeText(bindBullet(address, bulletId, createId));
   const [rule] = checkBullet(text.value, address.kind);
+  const isTooLong = rule === 'longBullet';
   return (
     <View style={styles.row}>
-      <View style={styles.input}>
+      <View style={[styles.input, isTooLong && styles.fullWidth]}>
         <CountedInput
           {...text}
           aria-label={label}
@@ -35,13 +37,14 @@ export function BulletField({ address, bulletId, label, autoFocus }: BulletField
               ? 'resume.bullets.coursePlaceholder'
               : 'resume.bullets.placeholder',
           )}
-          recommendedLength={MAX_BULLET_LENGTH}
+          lengthLimit={MAX_BULLET_LENGTH}
           warning={rule && t(`resume.check.rules.${rule}.title`)}
           autoFocus={autoFocus}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
         />
       </View>
+      {isTooLong && <SplitBulletButton bulletId={bulletId} text={text.value} />}
       {address.kind !== 'education' && (
         <ImproveButton
           target={{ ...address, bulletId }}
@@ -54,7 +57,7 @@ export function BulletField({ address, bulletId, label, autoFocus }: BulletField
   );
 }
 
-// The button wraps below the text on a narrow screen or with large text.
+// The button wraps below the text on a narrow screen, with large text, or for a long bullet.
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -64,4 +67,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.gap,
   },
   input: { flexGrow: 1, flexBasis: 180 },
+  fullWidth: { flexBasis: '100%' },
 });

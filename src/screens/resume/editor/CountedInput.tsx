@@ -11,7 +11,7 @@ import { radius, sizes, spacing, typography } from '../../../theme';
 interface CountedInputProps extends TextInputProps {
   value: string;
   /** Longer text is kept, and its excess is shown below the input. */
-  recommendedLength: number;
+  lengthLimit: number;
   isCounterPinned?: boolean;
   warning?: string;
   /** Replaces the excess and the warning. */
@@ -23,7 +23,7 @@ const MAX_EXCESS_LINE_COUNT = 3;
 /** A borderless input that grows with its text, and counts characters while it has focus. */
 export function CountedInput({
   value,
-  recommendedLength,
+  lengthLimit,
   isCounterPinned = false,
   warning,
   error,
@@ -35,7 +35,7 @@ export function CountedInput({
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
   const length = countCharacters(value);
-  const excessLength = length - recommendedLength;
+  const excessLength = length - lengthLimit;
   const isTooLong = excessLength > 0;
   const message =
     error ?? (isTooLong ? t('resume.editor.excess', { count: excessLength }) : warning);
@@ -51,6 +51,7 @@ export function CountedInput({
           {...inputProps}
           value={value}
           multiline
+          scrollEnabled={false}
           placeholderTextColor={colors.secondaryText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -64,7 +65,7 @@ export function CountedInput({
           numberOfLines={MAX_EXCESS_LINE_COUNT}
           style={styles.excess}
         >
-          …{Array.from(value).slice(recommendedLength).join('')}
+          …{Array.from(value).slice(lengthLimit).join('')}
         </AppText>
       )}
       <View style={styles.footer}>
@@ -78,7 +79,7 @@ export function CountedInput({
         </View>
         {(isCounterPinned || isFocused || isTooLong) && (
           <AppText variant="caption" color={isTooLong ? 'error' : 'secondaryText'}>
-            {length} / {recommendedLength}
+            {length} / {lengthLimit}
           </AppText>
         )}
       </View>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { findItem, type ItemAddress } from '../../../domain/resume/edits';
 import { STORAGE_LIMITS } from '../../../domain/resume/limits';
+import { ITEM_TEXT_FIELDS } from '../../../domain/resume/sections';
+import { useFocusChain } from '../hooks/useFocusChain';
 import { bindProperty } from '../hooks/useResumeText';
 import { BoundTextField, URL_INPUT_OPTIONS } from './BoundTextField';
 import { BulletCard } from './BulletList';
@@ -23,7 +25,9 @@ interface ItemFieldsProps {
 }
 
 export function ItemFields({ address, focusedField }: ItemFieldsProps): ReactNode {
-  return SECTION_FORMS[address.kind].fields.map(([field, label]) => {
+  const getFocusProps = useFocusChain();
+  const { fields } = SECTION_FORMS[address.kind];
+  return fields.map(([field, label], index) => {
     if (field === 'dateRange' || field === 'date')
       return <DateFields key={field} address={address} isRange={field === 'dateRange'} />;
     if (field === 'bullets')
@@ -33,13 +37,16 @@ export function ItemFields({ address, focusedField }: ItemFieldsProps): ReactNod
       return <KeywordsField key={field} {...commonProps} address={address} />;
     const maxLength =
       field === 'description' ? STORAGE_LIMITS.textLength : STORAGE_LIMITS.lineLength;
+    const isMultiline = label === 'description';
+    const nextTextField = ITEM_TEXT_FIELDS.find(other => other === fields[index + 1]?.[0]);
     return (
       <BoundTextField
         key={field}
         {...commonProps}
         {...(field === 'url' && URL_INPUT_OPTIONS)}
+        {...getFocusProps(field, isMultiline ? undefined : nextTextField)}
         isOptional={OPTIONAL_LABELS.includes(label)}
-        multiline={label === 'description'}
+        multiline={isMultiline}
         binding={bindProperty(resume => findItem(resume, address), field, maxLength)}
       />
     );

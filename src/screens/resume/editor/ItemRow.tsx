@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { formatDateRange } from '../../../domain/resume/dates';
 import { findItem, type ItemAddress } from '../../../domain/resume/edits';
-import { joinTexts } from '../../../domain/resume/render/buildOutline';
+import { joinTexts } from '../../../domain/text/joinTexts';
 import { useResumeId, useResumeValue } from '../hooks/useResume';
 
 /** Names an item and opens its form. */

@@ -14,7 +14,7 @@ export function SummaryField({ autoFocus = false }: { autoFocus?: boolean }): Re
         {...text}
         aria-label={t('resume.sections.summary.name')}
         placeholder={t('resume.editor.summaryPlaceholder')}
-        recommendedLength={MAX_SUMMARY_LENGTH}
+        lengthLimit={MAX_SUMMARY_LENGTH}
         isCounterPinned
         autoFocus={autoFocus}
       />

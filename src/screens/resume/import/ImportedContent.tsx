@@ -6,10 +6,10 @@ import { AppText } from '../../../components/AppText';
 import { Card, Divider } from '../../../components/Card';
 import {
   buildOutline,
-  joinTexts,
   type OutlineEntry,
   type OutlineLine,
 } from '../../../domain/resume/render/buildOutline';
+import { joinTexts } from '../../../domain/text/joinTexts';
 
 function Lines({ lines }: { lines: OutlineLine[] }): ReactNode {
   return lines.map(({ label, text }, index) => (

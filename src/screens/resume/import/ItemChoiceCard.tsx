@@ -6,9 +6,10 @@ import { Card } from '../../../components/Card';
 import { CardHeading } from '../../../components/CardHeading';
 import { CheckboxRow } from '../../../components/CheckboxRow';
 import { formatDateRange } from '../../../domain/resume/dates';
-import { formatItemName, MAX_JOB_COUNT } from '../../../domain/resume/import/review';
+import { MAX_JOB_COUNT } from '../../../domain/resume/import/review';
 import { getStoredLength, isTooLargeToSync } from '../../../domain/resume/limits';
-import { joinTexts } from '../../../domain/resume/render/buildOutline';
+import { formatItemName } from '../../../domain/resume/sections';
+import { joinTexts } from '../../../domain/text/joinTexts';
 
 interface ItemChoiceCardProps {
   /** Includes the excluded items. */

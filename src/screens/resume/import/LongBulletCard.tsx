@@ -1,89 +1,32 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CardHeading } from '../../../components/CardHeading';
 import { Chip } from '../../../components/Chip';
-import { BottomSheet } from '../../../components/modal/BottomSheet';
 import { showToast } from '../../../components/ToastHost';
 import { useServices } from '../../../context/ServicesContext';
-import { splitLines } from '../../../domain/resume/edits';
-import {
-  replaceBullet,
-  separateSentences,
-  type LongBullet,
-} from '../../../domain/resume/import/longBullets';
-import { formatItemName } from '../../../domain/resume/import/review';
-import {
-  countCharacters,
-  MAX_BULLET_LENGTH,
-  removeUnstorableCharacters,
-} from '../../../domain/resume/limits';
-import { joinTexts } from '../../../domain/resume/render/buildOutline';
-import { PasteField } from '../components/PasteField';
+import { replaceBullet, splitSentences, type LongBullet } from '../../../domain/resume/longBullets';
+import { describeLongBullet } from '../components/describeLongBullet';
+import { EditBulletSheet } from './EditBulletSheet';
 import { ReviewEntry } from './ReviewEntry';
 import type { EditReview } from './useReviewEdits';
 
-interface EditBulletSheetProps {
-  initialText: string;
-  /** Returns false when the text cannot be stored. */
-  onSave: (text: string) => boolean;
-  onDismissed: () => void;
-}
-
-/** Closing it in any way saves what was typed. */
-function EditBulletSheet({ initialText, onSave, onDismissed }: EditBulletSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const [text, setText] = useState(initialText);
-  const [isVisible, setIsVisible] = useState(true);
-  const [refusedText, setRefusedText] = useState<string | null>(null);
-  const longestLength = Math.max(0, ...splitLines(text).map(countCharacters));
-
-  function closeSheet(): void {
-    const isSettled = !isVisible || text === initialText || text === refusedText;
-    if (isSettled || onSave(removeUnstorableCharacters(text))) setIsVisible(false);
-    else setRefusedText(text);
-  }
-
-  return (
-    <BottomSheet
-      title={t('resume.review.long.editTitle')}
-      isVisible={isVisible}
-      onClose={closeSheet}
-      onHidden={onDismissed}
-      footer={
-        <Button label={t('common.done')} isDisabled={text === refusedText} onPress={closeSheet} />
-      }
-    >
-      <PasteField
-        label={t('resume.review.long.label')}
-        counter={`${longestLength} / ${MAX_BULLET_LENGTH}`}
-        hint={t('resume.review.long.editHint')}
-        error={text === refusedText ? t('resume.review.noRoom') : undefined}
-        value={text}
-        onChangeText={setText}
-      />
-    </BottomSheet>
-  );
-}
-
-export function LongBulletCard({
-  bullets,
-  editReview,
-}: {
+interface LongBulletCardProps {
   bullets: LongBullet[];
   editReview: EditReview;
-}): ReactNode {
+}
+
+export function LongBulletCard({ bullets, editReview }: LongBulletCardProps): ReactNode {
   const { t } = useTranslation();
   const { createId } = useServices();
   const [editedBullet, setEditedBullet] = useState<LongBullet | null>(null);
-  const replaceText = (id: string, text: string, message: string): boolean =>
-    editReview(message, draft => replaceBullet(draft.resume, id, text, createId));
-  const acceptBullet = (id: string): boolean =>
-    editReview(t('resume.review.long.kept'), draft => void draft.acceptedBulletIds.push(id));
+  const replaceText = (id: string, texts: string[], message: string): boolean =>
+    editReview(message, draft => replaceBullet(draft.resume, id, texts, createId));
+  const deferBullet = (id: string): boolean =>
+    editReview(t('resume.review.long.deferred'), draft => void draft.deferredBulletIds.push(id));
 
   function splitBullet({ id, text }: LongBullet): void {
-    if (!replaceText(id, separateSentences(text), t('resume.review.long.splitDone')))
+    if (!replaceText(id, splitSentences(text), t('resume.review.long.splitDone')))
       showToast(t('resume.review.noRoom'));
   }
 
@@ -96,20 +39,8 @@ export function LongBulletCard({
             subtitle={t('resume.check.rules.longBullet.reason')}
           />
           {bullets.map(bullet => (
-            <ReviewEntry
-              key={bullet.id}
-              caption={joinTexts(
-                [
-                  formatItemName(bullet.item),
-                  t('resume.editor.excess', {
-                    count: countCharacters(bullet.text) - MAX_BULLET_LENGTH,
-                  }),
-                ],
-                ' · ',
-              )}
-              text={bullet.text}
-            >
-              {separateSentences(bullet.text).includes('\n') && (
+            <ReviewEntry key={bullet.id} caption={describeLongBullet(bullet, t)} text={bullet.text}>
+              {splitSentences(bullet.text).length > 1 && (
                 <Chip
                   icon="call-split"
                   label={t('resume.review.long.split')}
@@ -122,14 +53,14 @@ export function LongBulletCard({
                 onPress={() => setEditedBullet(bullet)}
               />
               <Chip
-                icon="check"
-                label={t('resume.review.long.keep')}
-                onPress={() => acceptBullet(bullet.id)}
+                icon="clock-outline"
+                label={t('resume.review.long.defer')}
+                onPress={() => deferBullet(bullet.id)}
               />
               <Chip
                 icon="trash-can-outline"
                 label={t('resume.review.discard')}
-                onPress={() => replaceText(bullet.id, '', t('resume.bullets.removed'))}
+                onPress={() => replaceText(bullet.id, [], t('resume.bullets.removed'))}
               />
             </ReviewEntry>
           ))}
@@ -138,7 +69,7 @@ export function LongBulletCard({
       {editedBullet && (
         <EditBulletSheet
           initialText={editedBullet.text}
-          onSave={text => replaceText(editedBullet.id, text, t('resume.review.changed'))}
+          onSave={texts => replaceText(editedBullet.id, texts, t('resume.review.changed'))}
           onDismissed={() => setEditedBullet(null)}
         />
       )}

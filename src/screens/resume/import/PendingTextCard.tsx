@@ -5,7 +5,7 @@ import { CardHeading } from '../../../components/CardHeading';
 import { Chip } from '../../../components/Chip';
 import type { Destination } from '../../../domain/resume/import/placeText';
 import { removePendingText, type PendingText } from '../../../domain/resume/import/review';
-import { joinTexts } from '../../../domain/resume/render/buildOutline';
+import { joinTexts } from '../../../domain/text/joinTexts';
 import { PlaceTextSheet } from './PlaceTextSheet';
 import { ReviewEntry } from './ReviewEntry';
 import type { EditReview } from './useReviewEdits';

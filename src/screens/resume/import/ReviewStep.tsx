@@ -6,7 +6,6 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ListRow } from '../../../components/ListRow';
 import { DiscardPrompt } from '../../../components/modal/DiscardPrompt';
-import { listLongBullets } from '../../../domain/resume/import/longBullets';
 import { listDestinations } from '../../../domain/resume/import/placeText';
 import {
   excludeItems,
@@ -14,6 +13,7 @@ import {
   listExcessJobIds,
   type ImportReview,
 } from '../../../domain/resume/import/review';
+import { listLongBullets } from '../../../domain/resume/longBullets';
 import { ImportedContent } from './ImportedContent';
 import { ItemChoiceCard } from './ItemChoiceCard';
 import { LongBulletCard } from './LongBulletCard';
@@ -25,10 +25,10 @@ export function ReviewStep({ initialReview }: { initialReview: ImportReview }): 
   const { t } = useTranslation();
   const [review, editReview] = useReviewEdits(initialReview);
   const [excludedIds, setExcludedIds] = useState(listExcessJobIds(initialReview.resume));
-  const { pendingTexts, acceptedBulletIds } = review;
+  const { pendingTexts, deferredBulletIds } = review;
   const resume = excludeItems(review.resume, excludedIds);
   const choosableItems = listChoosableItems(review.resume, excludedIds);
-  const longBullets = listLongBullets(resume).filter(({ id }) => !acceptedBulletIds.includes(id));
+  const longBullets = listLongBullets(resume).filter(({ id }) => !deferredBulletIds.includes(id));
   const hasItemChoice = choosableItems.length > 0;
   const issueCount = pendingTexts.length + longBullets.length + Number(hasItemChoice);
   return (

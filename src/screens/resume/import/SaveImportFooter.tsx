@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
 import type { Resume } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/modal/ConfirmDialog';
@@ -10,7 +9,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { canUseTemplate } from '../../../domain/entitlement/resumeAccess';
 import { MAX_JOB_COUNT } from '../../../domain/resume/import/review';
 import { getExcessLength } from '../../../domain/resume/limits';
-import { joinTexts } from '../../../domain/resume/render/buildOutline';
+import { joinTexts } from '../../../domain/text/joinTexts';
 import { usePermissions } from '../../../hooks/usePermissions';
 import type { RootNavigation } from '../../../navigation/types';
 import { useAppDispatch } from '../../../redux/hooks';
@@ -49,8 +48,6 @@ export function SaveImportFooter({
   function saveResume(): void {
     // A second tap can arrive while the screen slides away.
     if (!navigation.isFocused()) return;
-    // An Undo of the review cannot change the saved resume.
-    Toast.hide();
     const resumeId = createId();
     const templateId = isTemplateLocked ? 'classic' : resume.templateId;
     if (!reportResult(dispatch(addResume(resumeId, { ...resume, templateId })))) return;

@@ -20,6 +20,7 @@ export function useResumeImport(onImported: (result: ResumeImportResult) => void
   const { api, documentPicker } = useServices();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
   const controllerRef = useRef<AbortController>(null);
+  const isPickerOpenRef = useRef(false);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -41,8 +42,13 @@ export function useResumeImport(onImported: (result: ResumeImportResult) => void
   }
 
   async function importFile(): Promise<void> {
+    // A second tap before the system's picker appears would reject one of the two calls.
+    if (isPickerOpenRef.current) return;
+    isPickerOpenRef.current = true;
     try {
-      const file = await documentPicker.pickDocument();
+      const file = await documentPicker
+        .pickDocument()
+        .finally(() => (isPickerOpenRef.current = false));
       if (!file) return;
       if (file.sizeBytes !== null) assertFileSize(file.sizeBytes);
       await sendRequest(file.name, async () => ({

@@ -1,6 +1,7 @@
 import { createNextState } from '@reduxjs/toolkit';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
 import { showToast } from '../../../components/ToastHost';
 import { isWithinStorageLimits, type ImportReview } from '../../../domain/resume/import/review';
 
@@ -10,6 +11,8 @@ export type EditReview = (message: string, edit: (draft: ImportReview) => void) 
 export function useReviewEdits(initialReview: ImportReview): [ImportReview, EditReview] {
   const { t } = useTranslation();
   const [review, setReview] = useState(initialReview);
+  // An Undo cannot change a review that was saved or discarded.
+  useEffect(() => () => Toast.hide(), []);
   const editReview: EditReview = (message, edit) => {
     const editedReview = createNextState(review, edit);
     if (!isWithinStorageLimits(editedReview.resume)) return false;

@@ -23,7 +23,7 @@ export function MatchResult({ onEditPosting }: { onEditPosting: () => void }): R
     () => matchJob(dataset, resume.jobPosting ?? '', buildMatchContent(resume)),
     [dataset, resume],
   );
-  const { score = null, matchedSkills = [], missingSkills = [] } = match ?? {};
+  const { score = null, matchedRequirements = [], missingRequirements = [] } = match ?? {};
   return (
     <>
       {score === null ? (
@@ -36,17 +36,22 @@ export function MatchResult({ onEditPosting }: { onEditPosting: () => void }): R
       ) : (
         <MatchScoreCard
           score={score}
-          matchedCount={matchedSkills.length}
-          totalCount={matchedSkills.length + missingSkills.length}
+          matchedCount={matchedRequirements.length}
+          totalCount={matchedRequirements.length + missingRequirements.length}
         />
       )}
-      {missingSkills.length > 0 && <MissingSkillsCard skills={missingSkills} />}
-      {matchedSkills.length > 0 && (
+      {missingRequirements.length > 0 && <MissingSkillsCard requirements={missingRequirements} />}
+      {matchedRequirements.length > 0 && (
         <Card>
           <CardHeading title={t('resume.match.matched')} subtitle={t('resume.match.matchedHint')} />
           <View style={styles.badges}>
-            {matchedSkills.map(({ name }) => (
-              <Badge key={name} label={name} tone="success" icon="check" />
+            {matchedRequirements.map(({ names }) => (
+              <Badge
+                key={names.join()}
+                label={names.join(` ${t('resume.match.or')} `)}
+                tone="success"
+                icon="check"
+              />
             ))}
           </View>
         </Card>

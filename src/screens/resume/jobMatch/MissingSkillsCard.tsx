@@ -1,26 +1,57 @@
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { CardHeading } from '../../../components/CardHeading';
 import { Chip, ChipGroup } from '../../../components/Chip';
-import type { PostingSkill } from '../../../domain/jobMatch/matchJob';
+import type { Requirement } from '../../../domain/jobMatch/findRequirements';
 import { AddSkillDialog } from './AddSkillDialog';
 
 const POSTING_SECTIONS = ['required', 'description', 'preferred'] as const;
 
-export function MissingSkillsCard({ skills }: { skills: PostingSkill[] }): ReactNode {
+interface SkillChipsProps {
+  names: string[];
+  /** Shown between the chips. */
+  separator?: string;
+  onSelect: (name: string) => void;
+}
+
+function SkillChips({ names, separator, onSelect }: SkillChipsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ChipGroup>
+      {names.map((name, index) => (
+        <Fragment key={name}>
+          {index > 0 && separator !== undefined && (
+            <AppText color="secondaryText" style={styles.separator}>
+              {separator}
+            </AppText>
+          )}
+          <Chip
+            icon="plus"
+            label={name}
+            accessibilityLabel={t('resume.match.add', { name })}
+            onPress={() => onSelect(name)}
+          />
+        </Fragment>
+      ))}
+    </ChipGroup>
+  );
+}
+
+/** In each section, the single skills share a row and each choice has its own. */
+export function MissingSkillsCard({ requirements }: { requirements: Requirement[] }): ReactNode {
   const { t } = useTranslation();
   const [pendingName, setPendingName] = useState<string | null>(null);
   const groups = POSTING_SECTIONS.map(section => ({
     section,
-    names: skills.filter(skill => skill.section === section).map(skill => skill.name),
-  })).filter(group => group.names.length > 0);
+    nameLists: requirements.filter(other => other.section === section).map(({ names }) => names),
+  })).filter(group => group.nameLists.length > 0);
   return (
     <Card>
       <CardHeading title={t('resume.match.missing')} subtitle={t('resume.match.missingHint')} />
-      {groups.map(({ section, names }) => (
+      {groups.map(({ section, nameLists }) => (
         <View key={section}>
           <AppText
             variant="captionStrong"
@@ -28,17 +59,20 @@ export function MissingSkillsCard({ skills }: { skills: PostingSkill[] }): React
           >
             {t(`resume.match.sections.${section}`)}
           </AppText>
-          <ChipGroup>
-            {names.map(name => (
-              <Chip
-                key={name}
-                icon="plus"
-                label={name}
-                accessibilityLabel={t('resume.match.add', { name })}
-                onPress={() => setPendingName(name)}
+          <SkillChips
+            names={nameLists.filter(names => names.length === 1).flat()}
+            onSelect={setPendingName}
+          />
+          {nameLists
+            .filter(names => names.length > 1)
+            .map(names => (
+              <SkillChips
+                key={names.join()}
+                names={names}
+                separator={t('resume.match.or')}
+                onSelect={setPendingName}
               />
             ))}
-          </ChipGroup>
         </View>
       ))}
       {pendingName !== null && (
@@ -47,3 +81,5 @@ export function MissingSkillsCard({ skills }: { skills: PostingSkill[] }): React
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ separator: { alignSelf: 'center' } });

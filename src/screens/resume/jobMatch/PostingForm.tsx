@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { PageIntro } from '../../../components/layout/PageIntro';
+import { showToast } from '../../../components/ToastHost';
 import { MAX_POSTING_LENGTH } from '../../../domain/jobMatch/matchJob';
 import { isBlank } from '../../../domain/resume/sections';
 import { PasteField } from '../components/PasteField';
@@ -21,6 +22,15 @@ export function PostingForm({ onSubmit }: { onSubmit: () => void }): ReactNode {
   const { t } = useTranslation();
   const resumeId = useResumeId();
   const { discardPrompt, ...text } = useResumeText(postingBinding);
+
+  function clearPosting(): void {
+    text.onChangeText('');
+    showToast(t('resume.match.cleared'), {
+      label: t('common.undo'),
+      onPress: () => text.onChangeText(text.value),
+    });
+  }
+
   return (
     <ResumeScreen
       resumeId={resumeId}
@@ -45,7 +55,7 @@ export function PostingForm({ onSubmit }: { onSubmit: () => void }): ReactNode {
           variant="link"
           icon="close"
           label={t('resume.match.clear')}
-          onPress={() => text.onChangeText('')}
+          onPress={clearPosting}
         />
       )}
       {discardPrompt}

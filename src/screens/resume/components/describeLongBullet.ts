@@ -1,0 +1,11 @@
+import type { TFunction } from 'i18next';
+import { countCharacters, MAX_BULLET_LENGTH } from '../../../domain/resume/limits';
+import type { LongBullet } from '../../../domain/resume/longBullets';
+import { formatItemName } from '../../../domain/resume/sections';
+import { joinTexts } from '../../../domain/text/joinTexts';
+
+/** Gives "Charge Nurse, Example Hospital · 12 characters too long". */
+export function describeLongBullet({ item, text }: LongBullet, t: TFunction): string {
+  const count = countCharacters(text) - MAX_BULLET_LENGTH;
+  return joinTexts([formatItemName(item), t('resume.editor.excess', { count })], ' · ');
+}
