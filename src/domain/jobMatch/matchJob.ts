@@ -38,11 +38,10 @@ export function findPostingSkills(
 }
 
 function findResumeSkills(dataset: Dataset, resume: ResumeContent): Set<string> {
-  const lines = [...resume.text.split('\n'), ...resume.skills];
-  return new Set([
-    ...resume.skills.map(name => resolveSkillName(dataset, name)),
-    ...lines.flatMap(line => findMentions(dataset.skills, line).map(mention => mention.name)),
-  ]);
+  const names = new Set(resume.skills.map(name => resolveSkillName(dataset, name)));
+  for (const line of resume.text.split('\n').concat(resume.skills))
+    findMentions(dataset.skills, line).forEach(({ name }) => names.add(name));
+  return names;
 }
 
 function sumWeights(requirements: Requirement[]): number {

@@ -6,7 +6,7 @@ export interface Sentence {
 }
 
 /** A period after a single letter belongs to an abbreviation ("e.g.") or an initial. */
-const SENTENCE_END = /([\w)]{2})[.;] /g;
+const SENTENCE_END = /[.;] (?<=[\w)]{2}..)/g;
 const MAX_HEADING_LENGTH = 50;
 const MAX_HEADING_WORD_COUNT = 8;
 
@@ -62,7 +62,7 @@ export function splitPosting(posting: string): Sentence[] {
     if (section === 'boilerplate' && ROLE_SENTENCE.test(normalizedLine)) section = 'description';
     section = findHeadingKind(normalizedLine) ?? section;
     return line
-      .replace(SENTENCE_END, '$1\n')
+      .replace(SENTENCE_END, '\n')
       .split('\n')
       .map(text => ({ text, section }));
   });
