@@ -105,7 +105,7 @@ test('dates, order and sections edited offline sync on reconnection', async ({ p
   const { readServerResume } = await openResume(page, { experience });
   await setBehavior(page, 'network', 'offline');
   await pressButton(page, /^Charge Nurse/);
-  await pressButton(page, 'End: Present');
+  await pressButton(page, 'End date: Present');
   await page.getByRole('radio', { name: '2024' }).click();
   await page.getByRole('radio', { name: 'Jun' }).click();
   await pressButton(page, 'Move Bullet 2 up');

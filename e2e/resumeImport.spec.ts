@@ -43,7 +43,7 @@ test('unplaced text, a long bullet and a 16th job are resolved before saving', a
   const { listServerRecords } = await openImport(page);
   await chooseFile(page, 'resume.json', OVERFULL_JSON_RESUME);
   await pressButton(page, 'Split');
-  await findButton(page, 'Add to…').first().click();
+  await findButton(page, 'Add to resume').first().click();
   await pressButton(page, /^Skills/);
   await page.getByRole('checkbox', { name: /Employer 16/ }).click();
   await expect(findButton(page, 'Save resume')).toBeDisabled();
@@ -79,7 +79,7 @@ test('an import over the record limit is saved once an entry is unchecked', asyn
 test('the Paywall keeps the review when another device used the free resume', async ({ page }) => {
   const { client } = await openImport(page);
   await importText(page);
-  await expect(findText(page, '• Cut late shipments by 32%')).toBeVisible();
+  await expect(findText(page, 'Cut late shipments by 32%')).toBeVisible();
   await setBehavior(page, 'network', 'offline');
   await client.put('/sync/resume/other', {
     data: buildResume(),
@@ -94,7 +94,7 @@ test('the Paywall keeps the review when another device used the free resume', as
   await pressButton(page, 'Save resume');
   await expect(findButton(page, /^Restore/)).toBeVisible();
   await pressButton(page, 'Close');
-  await expect(findText(page, '• Cut late shipments by 32%')).toBeVisible();
+  await expect(findText(page, 'Cut late shipments by 32%')).toBeVisible();
 });
 
 test('a damaged file gets a message that names the cause', async ({ page }) => {

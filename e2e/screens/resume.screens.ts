@@ -1,4 +1,5 @@
 import { buildFreeResumeRecords, buildProResumeRecords } from '../../dev/demo/resumes';
+import { buildJob, buildLongResume } from '../../test/resumeFactories';
 import {
   findInput,
   findText,
@@ -8,7 +9,8 @@ import {
   setBehavior,
   test,
 } from '../support/app';
-import { captureScreen, emulateSafeArea } from '../support/capture';
+import { captureScreen, emulateSafeArea, scrollToText } from '../support/capture';
+import { LONG_BULLET, openResume } from '../support/resume';
 
 test.beforeEach(({ page }) => emulateSafeArea(page));
 
@@ -38,20 +40,51 @@ test('new resume', async ({ page }) => {
 test('editor and export', async ({ page }) => {
   await openDemoResume(page);
   await captureScreen(page, 'resume-editor', { isMain: true });
-  await findInput(page, 'Bullet 2').first().fill('Led 12 nurses on every night shift. '.repeat(7));
-  await findText(page, 'Staff Nurse, Emergency').hover();
-  await page.mouse.wheel(0, 200);
-  await captureScreen(page, 'resume-editor-long-bullet');
   await findText(page, 'Paper size').scrollIntoViewIfNeeded();
   await captureScreen(page, 'resume-editor-end', { isMain: true });
   await pressButton(page, 'Preview');
-  await captureScreen(page, 'resume-preview');
+  await findText(page, '1-page PDF').waitFor();
+  await captureScreen(page, 'resume-preview', { isMain: true });
   await setBehavior(page, 'pdfExport', 'fail');
   await pressButton(page, 'Export PDF');
   await captureScreen(page, 'resume-export-failed');
   await setBehavior(page, 'pdfExport', 'slow');
   await pressButton(page, 'Retry');
   await captureScreen(page, 'resume-export-progress');
+});
+
+test('page count', async ({ page }) => {
+  await openResume(page, buildLongResume(7, 4));
+  await setBehavior(page, 'pdfExport', 'fail');
+  await pressButton(page, 'Preview');
+  await captureScreen(page, 'resume-preview-no-count');
+  await pressButton(page, 'Edit');
+  await setBehavior(page, 'pdfExport', 'slow');
+  await pressButton(page, 'Preview');
+  await captureScreen(page, 'resume-preview-counting');
+});
+
+test('long bullet', async ({ page }) => {
+  await openResume(page, { experience: [buildJob({ bullets: [LONG_BULLET] })] });
+  await scrollToText(page, 'Charge Nurse');
+  await captureScreen(page, 'resume-editor-long-bullet', { isMain: true });
+  await pressButton(page, 'Export PDF');
+  await captureScreen(page, 'resume-export-long-bullets', { isMain: true });
+  await pressButton(page, 'Edit bullet');
+  await findInput(page, 'Job title').waitFor();
+  await pressButton(page, 'Split into 2 bullets');
+  await pressButton(page, 'Done');
+  await scrollToText(page, 'ATS check passed');
+  await captureScreen(page, 'resume-editor-passed');
+});
+
+test('empty section and a field over its limit', async ({ page }) => {
+  await openResume(page, { education: [] });
+  await pressButton(page, /^Education/);
+  await captureScreen(page, 'resume-section-empty');
+  await pressButton(page, 'Add education');
+  await findInput(page, 'School').fill('University '.repeat(46));
+  await captureScreen(page, 'resume-item-too-long');
 });
 
 test('editor forms', async ({ page }) => {
@@ -64,7 +97,7 @@ test('editor forms', async ({ page }) => {
   await captureScreen(page, 'resume-section');
   await pressButton(page, /^Charge Nurse/);
   await captureScreen(page, 'resume-item', { isMain: true });
-  await pressButton(page, /^End:/);
+  await pressButton(page, /^End date:/);
   await captureScreen(page, 'resume-year-picker');
   await page.getByRole('radio', { name: '2024' }).click();
   await captureScreen(page, 'resume-month-picker');
@@ -90,5 +123,6 @@ test('resume list after a downgrade', async ({ page }) => {
   await captureScreen(page, 'resume-rename');
   await pressButton(page, 'Close');
   await findText(page, 'Platform roles').click();
-  await captureScreen(page, 'resume-read-only');
+  await findText(page, '1-page PDF').waitFor();
+  await captureScreen(page, 'resume-read-only', { isMain: true });
 });

@@ -1,9 +1,12 @@
 import { buildFreeResumeRecords } from '../../dev/demo/resumes';
+import { renderPlainText } from '../../src/domain/resume/render/renderPlainText';
+import { buildJob } from '../../test/resumeFactories';
 import { setAiBehavior } from '../support/ai';
-import { findButton, findInput, findText, pressButton, test } from '../support/app';
-import { captureScreen, emulateSafeArea } from '../support/capture';
+import { findButton, findInput, findText, pressButton, setBehavior, test } from '../support/app';
+import { captureScreen, emulateSafeArea, scrollToText } from '../support/capture';
 import {
   chooseFile,
+  LONG_BULLET,
   NURSE_POSTING,
   openImport,
   openResume,
@@ -16,7 +19,6 @@ const openDemoResume = page => openResume(page, buildFreeResumeRecords()[0].data
 
 test('AI drafts', async ({ page }) => {
   const { email } = await openDemoResume(page);
-  await captureScreen(page, 'resume-ai-buttons', { isMain: true });
   await findButton(page, 'Improve Bullet 2').first().click();
   await findInput(page, 'Can you put a number on it?').fill('12 nurses');
   await captureScreen(page, 'resume-ai-number');
@@ -36,6 +38,20 @@ test('AI drafts', async ({ page }) => {
   await pressButton(page, 'Retry');
   await findButton(page, 'Use draft').waitFor();
   await captureScreen(page, 'resume-ai-summary');
+  await pressButton(page, 'Keep original');
+  await setBehavior(page, 'network', 'offline');
+  await pressButton(page, 'Write summary');
+  await captureScreen(page, 'resume-ai-offline');
+});
+
+test('AI drafts that cannot start', async ({ page }) => {
+  const experience = [buildJob({ title: '', bullets: [LONG_BULLET.repeat(3)] })];
+  await openResume(page, { experience, education: [], summary: '' });
+  await pressButton(page, 'Write summary');
+  await captureScreen(page, 'resume-ai-no-facts');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Improve Bullet 1');
+  await captureScreen(page, 'resume-ai-too-long');
 });
 
 test('job match', async ({ page }) => {
@@ -55,6 +71,10 @@ test('job match', async ({ page }) => {
 
 test('import source', async ({ page }) => {
   await openImport(page);
+  await captureScreen(page, 'resume-import');
+  await setBehavior(page, 'network', 'offline');
+  await captureScreen(page, 'resume-import-offline');
+  await setBehavior(page, 'network', 'online');
   await chooseFile(page, 'resume.pdf', '%PDF-1.7 truncated');
   await findText(page, /^This file is damaged/).waitFor();
   await captureScreen(page, 'resume-import-failed', { isMain: true });
@@ -64,6 +84,12 @@ test('import source', async ({ page }) => {
   await findInput(page, 'Your resume').fill('Zoë Example');
   await pressButton(page, 'Import text');
   await captureScreen(page, 'resume-import-progress');
+  await pressButton(page, 'Cancel');
+  await page.unroute('**/resume-imports');
+  await findInput(page, 'Your resume').fill(renderPlainText(buildFreeResumeRecords()[0].data));
+  await pressButton(page, 'Import text');
+  await findButton(page, 'Save resume').waitFor();
+  await captureScreen(page, 'resume-import-ready');
 });
 
 test('import review', async ({ page }) => {
@@ -71,13 +97,17 @@ test('import review', async ({ page }) => {
   await chooseFile(page, 'resume.json', OVERFULL_JSON_RESUME);
   await findButton(page, 'Save resume').waitFor();
   await captureScreen(page, 'resume-import-review', { isMain: true });
-  await pressButton(page, 'Add to…');
+  await pressButton(page, 'Add to resume');
   await captureScreen(page, 'resume-import-place');
   await pressButton(page, 'Close');
   await pressButton(page, 'Edit');
   await captureScreen(page, 'resume-import-bullet');
   await pressButton(page, 'Done');
-  await findText(page, 'What we found').scrollIntoViewIfNeeded();
+  await page.getByRole('checkbox', { name: /Employer 16/ }).click();
+  await scrollToText(page, 'Choose what to keep');
+  await captureScreen(page, 'resume-import-too-many-jobs');
+  await page.getByRole('checkbox', { name: /Employer 16/ }).click();
+  await scrollToText(page, 'What we found');
   await captureScreen(page, 'resume-import-content');
   await pressButton(page, 'Save resume');
   await captureScreen(page, 'resume-import-omissions');

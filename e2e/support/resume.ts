@@ -32,9 +32,13 @@ export const NURSE_POSTING = `ICU Registered Nurse
 Requirements
 - Experience with triage, wound care and telemetry
 - Current ACLS and BLS
+- Charting in Epic or Cerner
 
 Nice to have
 - Phlebotomy`;
+
+export const LONG_BULLET =
+  'Opened 3 warehouses in 14 months, each on budget and with a full team hired before its first delivery. Cut late shipments by 32% by rebuilding the night schedule together with the drivers and their union.';
 
 /** Has 16 jobs, a bullet of over 200 characters, and two texts that no section holds. */
 export const OVERFULL_JSON_RESUME = JSON.stringify({
@@ -44,12 +48,7 @@ export const OVERFULL_JSON_RESUME = JSON.stringify({
     name: `Employer ${index + 1}`,
     startDate: `${2025 - index}-01`,
     endDate: `${2025 - index}-12`,
-    highlights:
-      index === 0
-        ? [
-            'Opened 3 warehouses in 14 months, each on budget and with a full team hired before its first delivery. Cut late shipments by 32% by rebuilding the night schedule together with the drivers and their union.',
-          ]
-        : [],
+    highlights: index === 0 ? [LONG_BULLET] : [],
   })),
   interests: [{ name: 'Forklift safety' }],
   references: [{ reference: 'Available on request' }],

@@ -31,3 +31,10 @@ it('prefills the contact, current job and skills from the profile', () => {
 it('presets A4 for London and Letter for Chicago', () => {
   expect([london, chicago].map(city => createResumeIn(city).paperSize)).toEqual(['a4', 'letter']);
 });
+
+it.each([
+  [{ areaKind: 'country', name: 'the United States', regionCode: '' }, 'United States'],
+  [{ areaKind: 'region', name: 'Illinois', regionName: 'Illinois' }, 'Illinois, United States'],
+])('prefills the location of the area %j', (area, expected) => {
+  expect(createResumeIn({ ...chicago, ...area }).contact.location).toBe(expected);
+});

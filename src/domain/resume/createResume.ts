@@ -30,6 +30,8 @@ interface ResumeOwner {
 }
 
 function formatLocation(city: City): string {
+  if (city.areaKind === 'country') return city.countryName;
+  if (city.areaKind === 'region') return `${city.regionName}, ${city.countryName}`;
   return `${city.name}, ${city.countryIso3 === 'USA' ? city.regionCode : city.countryName}`;
 }
 

@@ -32,7 +32,7 @@ export function moveElement(list: unknown[], fromIndex: number, toIndex: number)
   list.splice(toIndex, 0, ...list.splice(fromIndex, 1));
 }
 
-/** A pasted list becomes one bullet per list marker, if the item has room for them. */
+/** A pasted list becomes one bullet per list marker, unless that exceeds `STORAGE_LIMITS.bulletCount`. */
 export function setBulletText(
   item: ResumeItem,
   bulletId: string,
@@ -45,9 +45,9 @@ export function setBulletText(
   const [firstText = '', ...otherTexts] = text
     .split(LINE_BREAK_BEFORE_MARKER)
     .map(part => part.replace(LIST_MARKER, ''));
-  const hasRoom = item.bullets.length + otherTexts.length <= STORAGE_LIMITS.bulletCount;
-  bullet.text = hasRoom ? firstText : text;
-  if (hasRoom)
+  const isWithinLimit = item.bullets.length + otherTexts.length <= STORAGE_LIMITS.bulletCount;
+  bullet.text = isWithinLimit ? firstText : text;
+  if (isWithinLimit)
     item.bullets.splice(index + 1, 0, ...otherTexts.map(part => ({ id: createId(), text: part })));
 }
 

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderPill } from '../../components/layout/HeaderPill';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -14,6 +16,7 @@ import { useStartResume } from './hooks/useStartResume';
 
 export function ResumeListScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const startResume = useStartResume();
   const resumes = useFocusedSelector(selectResumes);
   const { maxResumeCount, tier } = usePermissions();
@@ -53,7 +56,13 @@ export function ResumeListScreen(): ReactNode {
           title={t('resume.list.emptyTitle')}
           text={t('resume.list.emptyText')}
           action={newResumeAction}
-        />
+        >
+          <Button
+            variant="link"
+            label={t('resume.list.import')}
+            onPress={() => navigation.navigate('ResumeImport', { templateId: 'classic' })}
+          />
+        </EmptyState>
       }
     />
   );

@@ -5,7 +5,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { selectResume } from '../../redux/resumes';
 import { DocumentPage } from './components/DocumentPage';
 import { ExportFooter } from './components/ExportFooter';
-import { PageCountBadge } from './components/PageCountBadge';
+import { PreviewCaption } from './components/PreviewCaption';
 import { PreviewPane } from './components/PreviewPane';
 import { ResumeMenu } from './components/ResumeMenu';
 import { ResumeScreen } from './components/ResumeScreen';
@@ -42,11 +42,7 @@ export function ResumePreviewScreen({
       footer={<ExportFooter secondaryAction={isEditable ? editAction : undefined} />}
     >
       {resume && (
-        <PreviewPane
-          caption={t('resume.preview.caption', {
-            template: t(`resume.templates.${resume.templateId}.name`),
-          })}
-        >
+        <PreviewPane>
           {!isEditable && (
             <Notice
               tone="brand"
@@ -57,7 +53,7 @@ export function ResumePreviewScreen({
               action={unlockAction}
             />
           )}
-          <PageCountBadge resume={resume} />
+          <PreviewCaption resume={resume} />
           <DocumentPage resume={resume} />
         </PreviewPane>
       )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { RootScreenProps } from '../../navigation/types';
@@ -21,7 +22,10 @@ export function TemplatePreviewScreen({ route }: RootScreenProps<'TemplatePrevie
       header={<ScreenHeader title={t(`resume.templates.${templateId}.name`)} />}
       footer={<TemplateButton templateId={templateId} resumeId={resumeId} popCount={2} />}
     >
-      <PreviewPane caption={t(`resume.templates.${templateId}.description`)}>
+      <PreviewPane>
+        <AppText color="secondaryText" align="center">
+          {t(`resume.templates.${templateId}.description`)}
+        </AppText>
         <DocumentPage resume={resume ?? sample} templateId={templateId} />
       </PreviewPane>
     </Screen>

@@ -15,12 +15,16 @@ interface DraftComparisonProps {
   draft: string | null;
 }
 
-/** Removed words are struck through and added words are bold. Text longer than a bullet is stacked. */
+/**
+ * Removed words are struck through and added words are bold, except in a draft longer than a
+ * bullet, where nearly every word differs. Text longer than a bullet is stacked.
+ */
 export function DraftComparison({ original, draft }: DraftComparisonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasOriginal = !isBlank(original);
   const isStacked = Math.max(original.length, draft?.length ?? 0) > MAX_BULLET_LENGTH;
+  const isMarked = hasOriginal && draft !== null && draft.length <= MAX_BULLET_LENGTH;
   const paneStyle = [styles.pane, !isStacked && styles.column];
   if (!hasOriginal && draft === null) return null;
   return (
@@ -31,15 +35,17 @@ export function DraftComparison({ original, draft }: DraftComparisonProps): Reac
             {t('resume.ai.original')}
           </AppText>
           <AppText>
-            {markChanges(original, draft ?? original).map(({ text, isChanged }, index) => (
-              <AppText
-                key={index}
-                color={isChanged ? 'secondaryText' : 'text'}
-                style={isChanged && styles.removed}
-              >
-                {text}
-              </AppText>
-            ))}
+            {markChanges(original, isMarked ? draft : original).map(
+              ({ text, isChanged }, index) => (
+                <AppText
+                  key={index}
+                  color={isChanged ? 'secondaryText' : 'text'}
+                  style={isChanged && styles.removed}
+                >
+                  {text}
+                </AppText>
+              ),
+            )}
           </AppText>
         </View>
       )}
@@ -52,13 +58,11 @@ export function DraftComparison({ original, draft }: DraftComparisonProps): Reac
             </AppText>
           </View>
           <AppText>
-            {markChanges(draft, hasOriginal ? original : draft).map(
-              ({ text, isChanged }, index) => (
-                <AppText key={index} style={isChanged && styles.added}>
-                  {text}
-                </AppText>
-              ),
-            )}
+            {markChanges(draft, isMarked ? original : draft).map(({ text, isChanged }, index) => (
+              <AppText key={index} style={isChanged && styles.added}>
+                {text}
+              </AppText>
+            ))}
           </AppText>
         </View>
       )}

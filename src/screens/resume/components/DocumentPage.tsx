@@ -31,12 +31,11 @@ export function DocumentPage({
   return (
     <View
       aria-hidden={isThumbnail}
-      style={[
-        styles.page,
+      style={
         isThumbnail
           ? [styles.thumbnail, { aspectRatio: document.widthPt / document.heightPt }]
-          : styles.fullSize,
-      ]}
+          : styles.fullSize
+      }
     >
       <DocumentView
         document={document}
@@ -48,13 +47,13 @@ export function DocumentPage({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  page: {
+  thumbnail: {
     overflow: 'hidden',
     borderRadius: 4,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.onBrand,
+    pointerEvents: 'none',
   },
-  thumbnail: { pointerEvents: 'none' },
-  fullSize: { flex: 1, backgroundColor: colors.inset },
+  fullSize: { flex: 1, overflow: 'hidden' },
 }));

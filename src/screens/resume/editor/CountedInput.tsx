@@ -91,7 +91,7 @@ const useStyles = createThemedStyles(colors => ({
   container: {
     marginHorizontal: -spacing.sm,
     paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
     borderRadius: radius.input,
   },
   focused: { boxShadow: `0 0 0 2px ${colors.link}` },

@@ -84,6 +84,7 @@ export function DateFields({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.gap },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  // The basis is the field's content, so large text stacks the fields.
+  field: { flexGrow: 1, minWidth: '47%' },
 });

@@ -62,7 +62,7 @@ function FindingRow({ finding: { rule, target, excerpt, fix } }: { finding: Find
   );
 }
 
-/** Explains one rule, and lists the places that break it. */
+/** Explains one rule, and lists the fields that break it. */
 export function FindingGroup({
   rule,
   findings,
@@ -75,7 +75,7 @@ export function FindingGroup({
     <Card isList>
       <ListRow
         icon="alert-circle-outline"
-        tone="warning"
+        tone={rule === 'longBullet' ? 'error' : 'warning'}
         title={t(`resume.check.rules.${rule}.title`)}
         subtitle={t(`resume.check.rules.${rule}.reason`)}
       />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { findItem, type ItemAddress } from '../../../domain/resume/edits';
 import { STORAGE_LIMITS } from '../../../domain/resume/limits';
 import { ITEM_TEXT_FIELDS } from '../../../domain/resume/sections';
@@ -25,6 +26,7 @@ interface ItemFieldsProps {
 }
 
 export function ItemFields({ address, focusedField }: ItemFieldsProps): ReactNode {
+  const { t } = useTranslation();
   const getFocusProps = useFocusChain();
   const { fields } = SECTION_FORMS[address.kind];
   return fields.map(([field, label], index) => {
@@ -45,6 +47,11 @@ export function ItemFields({ address, focusedField }: ItemFieldsProps): ReactNod
         {...commonProps}
         {...(field === 'url' && URL_INPUT_OPTIONS)}
         {...getFocusProps(field, isMultiline ? undefined : nextTextField)}
+        placeholder={
+          label === 'skillGroup' || label === 'level'
+            ? t(`resume.item.examples.${label}`)
+            : undefined
+        }
         isOptional={OPTIONAL_LABELS.includes(label)}
         multiline={isMultiline}
         binding={bindProperty(resume => findItem(resume, address), field, maxLength)}

@@ -15,9 +15,11 @@ export function ItemRow({ address }: { address: ItemAddress }): ReactNode {
   const [title = '', subtitle = ''] = useResumeValue(resume => {
     const item = findItem(resume, address);
     if (!item) return [];
+    // "Present" alone, as in a new resume's job, would hide the prompt to add details.
+    const dates = item.start === null && item.isCurrent ? '' : formatDateRange(item);
     return [
       joinTexts([item.title, item.fieldOfStudy], ', '),
-      joinTexts([item.organization, formatDateRange(item)], ' · '),
+      joinTexts([item.organization, dates], '\n'),
     ];
   });
   return (

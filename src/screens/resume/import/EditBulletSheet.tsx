@@ -29,6 +29,9 @@ export function EditBulletSheet({
   const [refusedText, setRefusedText] = useState<string | null>(null);
   const lines = splitLines(removeUnstorableCharacters(text));
   const longestLength = Math.max(0, ...lines.map(countCharacters));
+  const excessLength = longestLength - MAX_BULLET_LENGTH;
+  const lengthError =
+    excessLength > 0 ? t('resume.review.long.excess', { count: excessLength }) : undefined;
 
   function closeSheet(): void {
     const needsSave = isVisible && text !== initialText && text !== refusedText;
@@ -51,7 +54,7 @@ export function EditBulletSheet({
         label={t('resume.review.long.label')}
         counter={`${longestLength} / ${MAX_BULLET_LENGTH}`}
         hint={t('resume.review.long.editHint')}
-        error={text === refusedText ? t('resume.review.noRoom') : undefined}
+        error={text === refusedText ? t('resume.review.overLimit') : lengthError}
         value={text}
         onChangeText={setText}
       />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Resume } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Card, Divider } from '../../../components/Card';
@@ -10,6 +10,7 @@ import {
   type OutlineLine,
 } from '../../../domain/resume/render/buildOutline';
 import { joinTexts } from '../../../domain/text/joinTexts';
+import { spacing } from '../../../theme';
 
 function Lines({ lines }: { lines: OutlineLine[] }): ReactNode {
   return lines.map(({ label, text }, index) => (
@@ -31,7 +32,12 @@ function Entry({ entry }: { entry: OutlineEntry }): ReactNode {
         )}
         <Lines lines={entry.lines} />
         {entry.bullets.map((bullet, index) => (
-          <AppText key={index}>• {bullet}</AppText>
+          <View key={index} style={styles.bullet}>
+            <AppText aria-hidden color="secondaryText">
+              •
+            </AppText>
+            <AppText style={styles.bulletText}>{bullet}</AppText>
+          </View>
         ))}
       </View>
     </>
@@ -71,3 +77,8 @@ export function ImportedContent({ resume }: { resume: Resume }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bullet: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
+  bulletText: { flex: 1 },
+});

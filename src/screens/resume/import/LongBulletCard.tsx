@@ -27,7 +27,7 @@ export function LongBulletCard({ bullets, editReview }: LongBulletCardProps): Re
 
   function splitBullet({ id, text }: LongBullet): void {
     if (!replaceText(id, splitSentences(text), t('resume.review.long.splitDone')))
-      showToast(t('resume.review.noRoom'));
+      showToast(t('resume.review.overLimit'));
   }
 
   return (

@@ -25,6 +25,10 @@ export function PendingTextCard({
   const [selectedText, setSelectedText] = useState<PendingText | null>(null);
   const discardText = (id: string): boolean =>
     editReview(t('resume.review.discarded'), draft => removePendingText(draft, id));
+  const describeText = ({ heading, reason }: PendingText): string =>
+    heading && reason === 'unplaced'
+      ? heading
+      : joinTexts([heading, t(`resume.review.pending.reasons.${reason}`)], ' · ');
   return (
     <>
       {pendingTexts.length > 0 && (
@@ -34,14 +38,7 @@ export function PendingTextCard({
             subtitle={t('resume.review.pending.hint')}
           />
           {pendingTexts.map(pending => (
-            <ReviewEntry
-              key={pending.id}
-              caption={joinTexts(
-                [pending.heading, t(`resume.review.pending.reasons.${pending.reason}`)],
-                ' · ',
-              )}
-              text={pending.text}
-            >
+            <ReviewEntry key={pending.id} caption={describeText(pending)} text={pending.text}>
               <Chip
                 icon="plus"
                 label={t('resume.review.pending.place')}

@@ -60,7 +60,7 @@ export function PlaceTextSheet({
   const [text, setText] = useState(pending.text);
   const [isVisible, setIsVisible] = useState(true);
   const [isRefused, setIsRefused] = useState(false);
-  const refusal = isRefused ? t('resume.review.noRoom') : undefined;
+  const refusal = isRefused ? t('resume.review.overLimit') : undefined;
 
   function placeAt(destination: Destination | undefined): void {
     if (!destination || !isVisible || isBlank(text)) return;

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { PageIntro } from '../../../components/layout/PageIntro';
+import { CardHeading } from '../../../components/CardHeading';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ListRow } from '../../../components/ListRow';
@@ -14,6 +15,7 @@ import {
   type ImportReview,
 } from '../../../domain/resume/import/review';
 import { listLongBullets } from '../../../domain/resume/longBullets';
+import { spacing } from '../../../theme';
 import { ImportedContent } from './ImportedContent';
 import { ItemChoiceCard } from './ItemChoiceCard';
 import { LongBulletCard } from './LongBulletCard';
@@ -68,9 +70,16 @@ export function ReviewStep({ initialReview }: { initialReview: ImportReview }): 
           onChange={setExcludedIds}
         />
       )}
-      <PageIntro title={t('resume.review.contentTitle')} text={t('resume.review.contentText')} />
+      <View style={styles.contentHeading}>
+        <CardHeading
+          title={t('resume.review.contentTitle')}
+          subtitle={t('resume.review.contentText')}
+        />
+      </View>
       <ImportedContent resume={resume} />
       <DiscardPrompt isDirty />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ contentHeading: { marginTop: spacing.sm } });
