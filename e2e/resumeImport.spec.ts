@@ -49,7 +49,7 @@ test('unplaced text, a long bullet and a 16th job are resolved before saving', a
   await expect(findButton(page, 'Save resume')).toBeDisabled();
   await page.getByRole('checkbox', { name: /Employer 15/ }).click();
   await pressButton(page, 'Save resume');
-  await expect(findText(page, /^1 piece of text .* 1 entry /)).toBeVisible();
+  await expect(findText(page, /^1 piece of text .*\s1 entry /)).toBeVisible();
   expect(await listServerRecords('resume')).toEqual([]);
 
   await pressButton(page, 'Save anyway');

@@ -1,5 +1,5 @@
 import { buildFreeResumeRecords, buildProResumeRecords } from '../../dev/demo/resumes';
-import { buildJob, buildLongResume } from '../../test/resumeFactories';
+import { buildJob, buildLongResume, buildResume } from '../../test/resumeFactories';
 import {
   findInput,
   findText,
@@ -62,19 +62,26 @@ test('page count', async ({ page }) => {
   await setBehavior(page, 'pdfExport', 'slow');
   await pressButton(page, 'Preview');
   await captureScreen(page, 'resume-preview-counting');
+  await findText(page, /^\d-page PDF$/).waitFor();
+  await captureScreen(page, 'resume-preview-long');
 });
 
 test('long bullet', async ({ page }) => {
   await openResume(page, { experience: [buildJob({ bullets: [LONG_BULLET] })] });
   await scrollToText(page, 'Charge Nurse');
   await captureScreen(page, 'resume-editor-long-bullet', { isMain: true });
+  await pressButton(page, /^ATS check/);
+  await captureScreen(page, 'resume-check-long-bullet');
+  await pressButton(page, 'Done');
   await pressButton(page, 'Export PDF');
   await captureScreen(page, 'resume-export-long-bullets', { isMain: true });
   await pressButton(page, 'Edit bullet');
   await findInput(page, 'Job title').waitFor();
   await pressButton(page, 'Split into 2 bullets');
   await pressButton(page, 'Done');
-  await scrollToText(page, 'ATS check passed');
+  await findText(page, 'ATS check passed').evaluate(element =>
+    element.scrollIntoView({ block: 'end' }),
+  );
   await captureScreen(page, 'resume-editor-passed');
 });
 
@@ -85,6 +92,21 @@ test('empty section and a field over its limit', async ({ page }) => {
   await pressButton(page, 'Add education');
   await findInput(page, 'School').fill('University '.repeat(46));
   await captureScreen(page, 'resume-item-too-long');
+});
+
+test('a resume that another device locks, then deletes', async ({ page }) => {
+  const { client } = await openResume(page);
+  const pullVersion = async data => {
+    await setBehavior(page, 'network', 'offline');
+    await client.put('/sync/resume/a', { data, updatedAt: new Date().toISOString() });
+    await setBehavior(page, 'network', 'online');
+  };
+  await pullVersion(buildResume({ templateId: 'modern' }));
+  await findText(page, 'This resume is read-only').waitFor();
+  await captureScreen(page, 'resume-editor-locked');
+  await pullVersion(null);
+  await findText(page, 'This was deleted').waitFor();
+  await captureScreen(page, 'resume-editor-deleted');
 });
 
 test('editor forms', async ({ page }) => {

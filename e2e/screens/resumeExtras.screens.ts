@@ -45,7 +45,7 @@ test('AI drafts', async ({ page }) => {
 });
 
 test('AI drafts that cannot start', async ({ page }) => {
-  const experience = [buildJob({ title: '', bullets: [LONG_BULLET.repeat(3)] })];
+  const experience = [buildJob({ title: '', bullets: [`${LONG_BULLET} `.repeat(3)] })];
   await openResume(page, { experience, education: [], summary: '' });
   await pressButton(page, 'Write summary');
   await captureScreen(page, 'resume-ai-no-facts');

@@ -25,7 +25,7 @@ export function ResumeEditorScreen({
 }: RootScreenProps<'ResumeEditor'>): ReactNode {
   const { t } = useTranslation();
   const { resumeId } = route.params;
-  const name = useAppSelector(state => selectResume(state, resumeId)?.name ?? '');
+  const name = useAppSelector(state => selectResume(state, resumeId)?.name);
   const previewAction = {
     label: t('resume.preview.title'),
     onPress: () => navigation.navigate('ResumePreview', { resumeId }),
@@ -33,7 +33,7 @@ export function ResumeEditorScreen({
   return (
     <ResumeScreen
       resumeId={resumeId}
-      title={name}
+      title={name ?? t('resume.deleted.screenTitle')}
       headerAction={<ResumeMenu resumeId={resumeId} onDelete={() => navigation.popTo('Tabs')} />}
       footer={<ExportFooter secondaryAction={previewAction} />}
     >

@@ -48,7 +48,7 @@ export function ResumePreviewScreen({
               tone="brand"
               icon="lock-outline"
               message={t(
-                canChangeTemplate ? 'resume.readOnly.templateText' : 'resume.readOnly.text',
+                canChangeTemplate ? 'resume.readOnly.templateText' : 'resume.readOnly.notice',
               )}
               action={unlockAction}
             />

@@ -41,7 +41,7 @@ body {
 }
 @media screen {
   main { width: ${widthPt}pt; min-height: ${heightPt}pt; padding: ${template.marginPt}pt; background: #fff; }
-  main { box-shadow: inset 0 0 0 2px #e5e7eb; }
+  main { box-shadow: inset 0 0 0 3px #e5e7eb; }
 }
 a { color: inherit; text-decoration: none; }
 h1, h2 {

@@ -52,6 +52,12 @@ export function BulletDraftSheet({ target, onDismissed }: BulletDraftSheetProps)
   });
   useEffect(() => handleOpen(), []);
 
+  const lengthNotice = (
+    <Notice
+      tone="warning"
+      message={t('resume.ai.bulletTooLong', { max: FACT_LIMITS.improvedBulletLength })}
+    />
+  );
   const numberButtons = (
     <ButtonRow>
       <Button
@@ -76,17 +82,11 @@ export function BulletDraftSheet({ target, onDismissed }: BulletDraftSheetProps)
       binding={binding}
       original={original}
       state={state}
-      footer={isAskingForNumber && numberButtons}
+      footer={isTooLong ? lengthNotice : isAskingForNumber && numberButtons}
       onRetry={() => sendRequest(suppliedNumber)}
       onAbort={resetDraft}
       onDismissed={onDismissed}
     >
-      {isTooLong && (
-        <Notice
-          tone="warning"
-          message={t('resume.ai.bulletTooLong', { max: FACT_LIMITS.improvedBulletLength })}
-        />
-      )}
       {isAskingForNumber && (
         <TextField
           label={t('resume.ai.number.label')}

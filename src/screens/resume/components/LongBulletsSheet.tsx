@@ -75,6 +75,6 @@ export function LongBulletsSheet({ bullets, onDismissed }: LongBulletsSheetProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   text: { flex: 1, gap: spacing.xs },
 });

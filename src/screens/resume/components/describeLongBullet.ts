@@ -4,8 +4,8 @@ import type { LongBullet } from '../../../domain/resume/longBullets';
 import { formatItemName } from '../../../domain/resume/sections';
 import { joinTexts } from '../../../domain/text/joinTexts';
 
-/** Gives "Charge Nurse, Example Hospital · 12 characters too long". */
+/** Gives the name of the bullet's item, and below it the excess length. */
 export function describeLongBullet({ item, text }: LongBullet, t: TFunction): string {
   const count = countCharacters(text) - MAX_BULLET_LENGTH;
-  return joinTexts([formatItemName(item), t('resume.editor.excess', { count })], ' · ');
+  return joinTexts([formatItemName(item), t('resume.editor.excess', { count })], '\n');
 }

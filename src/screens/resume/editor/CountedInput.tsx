@@ -20,6 +20,13 @@ interface CountedInputProps extends TextInputProps {
 
 const MAX_EXCESS_LINE_COUNT = 3;
 
+/** The text past `lengthLimit`, from the start of the word that crosses it. */
+function getExcessText(text: string, lengthLimit: number): string {
+  const characters = Array.from(text);
+  const wordStartIndex = characters.lastIndexOf(' ', lengthLimit) + 1;
+  return characters.slice(wordStartIndex || lengthLimit).join('');
+}
+
 /** A borderless input that grows with its text, and counts characters while it has focus. */
 export function CountedInput({
   value,
@@ -65,7 +72,7 @@ export function CountedInput({
           numberOfLines={MAX_EXCESS_LINE_COUNT}
           style={styles.excess}
         >
-          …{Array.from(value).slice(lengthLimit).join('')}
+          …{getExcessText(value, lengthLimit)}
         </AppText>
       )}
       <View style={styles.footer}>
@@ -108,6 +115,7 @@ const useStyles = createThemedStyles(colors => ({
     outlineWidth: 0,
   },
   excess: {
+    alignSelf: 'flex-start',
     marginBottom: spacing.xs,
     padding: spacing.xs,
     borderRadius: spacing.xs,

@@ -86,5 +86,5 @@ export function DateFields({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   // The basis is the field's content, so large text stacks the fields.
-  field: { flexGrow: 1, minWidth: '47%' },
+  field: { flexGrow: 1, minWidth: '47.5%' },
 });

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.gap,
   },
   excerpt: { flex: 1 },
   fixButton: { marginBottom: spacing.md },

@@ -13,15 +13,23 @@ export function ItemList({ kind }: { kind: ItemSectionKind }): ReactNode {
   const { t } = useTranslation();
   const { ids, addItem, move, remove } = useSectionItems(kind);
   const itemName = t(`resume.sections.${kind}.item`);
-  const addAction = { label: t(`resume.sections.${kind}.add`), onPress: addItem };
+  const addButton = (
+    <Button
+      variant="secondary"
+      icon="plus"
+      label={t(`resume.sections.${kind}.add`)}
+      onPress={addItem}
+    />
+  );
   if (ids.length === 0) {
     return (
       <EmptyState
         icon={SECTION_ICONS[kind]}
         title={t('resume.item.emptyTitle')}
         text={t(`resume.sections.${kind}.hint`)}
-        action={addAction}
-      />
+      >
+        {addButton}
+      </EmptyState>
     );
   }
   const Content = SECTION_FORMS[kind].isInline ? ItemFields : ItemRow;
@@ -39,7 +47,7 @@ export function ItemList({ kind }: { kind: ItemSectionKind }): ReactNode {
           <Content address={{ kind, itemId }} />
         </ListElementCard>
       ))}
-      <Button {...addAction} variant="secondary" icon="plus" />
+      {addButton}
     </>
   );
 }

@@ -19,7 +19,8 @@ function Lines({ lines }: { lines: OutlineLine[] }): ReactNode {
 }
 
 function Entry({ entry }: { entry: OutlineEntry }): ReactNode {
-  const details = joinTexts([entry.organization, entry.location, entry.dates, entry.url], ' · ');
+  const affiliation = joinTexts([entry.organization, entry.location], ' · ');
+  const details = joinTexts([affiliation, entry.dates, entry.url], '\n');
   return (
     <>
       <Divider />
@@ -50,7 +51,8 @@ export function ImportedContent({ resume }: { resume: Resume }): ReactNode {
   const { fullName, headline, contactRows, sections } = buildOutline(resume);
   return (
     <>
-      <Card>
+      {/* A keyboard can scroll a review without decisions only through a focusable element. */}
+      <Card accessible tabIndex={0}>
         <View>
           <AppText role="heading" variant="heading" color={fullName ? 'text' : 'secondaryText'}>
             {fullName || t('resume.review.noName')}

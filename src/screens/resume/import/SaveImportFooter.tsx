@@ -42,7 +42,7 @@ export function SaveImportFooter({
       pendingTextCount > 0 ? t('resume.review.omit.texts', { count: pendingTextCount }) : '',
       excludedItemCount > 0 ? t('resume.review.omit.items', { count: excludedItemCount }) : '',
     ],
-    ' ',
+    '\n',
   );
 
   function saveResume(): void {
