@@ -1,6 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LevelField } from '../../components/jobForm/LevelField';
@@ -8,15 +10,14 @@ import { JobCityField, JobCurrencyField } from '../../components/jobForm/Locatio
 import { PayField } from '../../components/jobForm/PayField';
 import { SkillsField } from '../../components/jobForm/SkillsField';
 import { TitleField } from '../../components/jobForm/TitleField';
-import { useJobForm } from '../../components/jobForm/useJobForm';
+import { useJobForm, type JobForm } from '../../components/jobForm/useJobForm';
 import { PageIntro } from '../../components/layout/PageIntro';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { createThemedStyles } from '../../context/ThemeContext';
 import { useAppDispatch } from '../../redux/hooks';
 import { saveProfile } from '../../redux/profile';
-import { radius, spacing } from '../../theme';
 import { SignOutLink } from '../auth/components/SignOutLink';
+import { StepProgress } from './components/StepProgress';
 
 const STEPS = [
   { name: 'role', validatedField: 'title', fields: [TitleField, LevelField] },
@@ -24,53 +25,42 @@ const STEPS = [
   { name: 'pay', validatedField: 'pay', fields: [SkillsField, PayField] },
 ] as const;
 
-export function ProfileSetupScreen(): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const dispatch = useAppDispatch();
-  const form = useJobForm();
-  const [stepIndex, setStepIndex] = useState(0);
-  const step = STEPS[stepIndex] ?? STEPS[0];
-  const isLastStep = stepIndex === STEPS.length - 1;
+type Step = (typeof STEPS)[number];
+type StepParams = Record<Step['name'], undefined>;
 
-  useEffect(() => {
-    if (stepIndex === 0) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+const StepStack = createNativeStackNavigator<StepParams>();
+
+function StepScreen({ step, form }: { step: Step; form: JobForm }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NavigationProp<StepParams>>();
+  const dispatch = useAppDispatch();
+  const stepIndex = STEPS.indexOf(step);
+  const nextStep = STEPS[stepIndex + 1];
 
   async function submitStep(): Promise<void> {
-    if (isLastStep) await form.handleSubmit(profile => dispatch(saveProfile(profile)))();
-    else if (await form.trigger(step.validatedField)) setStepIndex(stepIndex + 1);
+    if (!(await form.trigger(step.validatedField))) return;
+    Keyboard.dismiss();
+    if (nextStep) navigation.navigate(nextStep.name);
+    else await form.handleSubmit(profile => dispatch(saveProfile(profile)))();
   }
 
   return (
     <Screen
       header={
-        <ScreenHeader
-          leading={stepIndex === 0 ? 'none' : 'back'}
-          onBack={() => setStepIndex(stepIndex - 1)}
-          action={stepIndex === 0 && <SignOutLink />}
-        />
+        stepIndex === 0 ? (
+          <ScreenHeader leading="none" action={<SignOutLink />} />
+        ) : (
+          <ScreenHeader />
+        )
       }
       footer={
         <Button
-          label={t(isLastStep ? 'profile.finish' : 'common.continue')}
+          label={t(nextStep ? 'common.continue' : 'profile.finish')}
           onPress={() => void submitStep()}
         />
       }
     >
-      <View aria-hidden style={styles.progress}>
-        {STEPS.map(({ name }, index) => (
-          <View
-            key={name}
-            style={[styles.progressSegment, index <= stepIndex && styles.completedSegment]}
-          />
-        ))}
-      </View>
+      <StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />
       <View>
         <AppText variant="captionStrong" color="link">
           {t('profile.step', { step: stepIndex + 1, count: STEPS.length })}
@@ -78,19 +68,22 @@ export function ProfileSetupScreen(): ReactNode {
         <PageIntro title={t(`profile.${step.name}.title`)} text={t(`profile.${step.name}.text`)} />
       </View>
       {step.fields.map((StepField, index) => (
-        <StepField key={`${step.name}-${index}`} form={form} />
+        <StepField key={index} form={form} />
       ))}
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  progress: { flexDirection: 'row', gap: spacing.sm },
-  progressSegment: {
-    flex: 1,
-    height: 5,
-    borderRadius: radius.pill,
-    backgroundColor: colors.border,
-  },
-  completedSegment: { backgroundColor: colors.chartMiddle },
-}));
+/** Each step is a route, so Android's back button and the iOS swipe return to the previous step. */
+export function ProfileSetupScreen(): ReactNode {
+  const form = useJobForm();
+  return (
+    <StepStack.Navigator screenOptions={{ headerShown: false }}>
+      {STEPS.map(step => (
+        <StepStack.Screen key={step.name} name={step.name}>
+          {() => <StepScreen step={step} form={form} />}
+        </StepStack.Screen>
+      ))}
+    </StepStack.Navigator>
+  );
+}
