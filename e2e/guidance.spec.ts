@@ -32,7 +32,7 @@ test('opening guidance saves the estimate first, and counts it once', async ({ p
   await expect(findText(page, '2/3 estimates left')).toBeVisible();
 });
 
-test('a saved plan keeps its ticked steps after its estimate is deleted', async ({ page }) => {
+test('a saved plan keeps its checked steps after its estimate is deleted', async ({ page }) => {
   const { listServerRecords } = await openGuidance(page);
   await pressButton(page, 'Suggest my steps');
   await page.getByRole('checkbox').first().click();

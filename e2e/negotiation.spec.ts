@@ -92,13 +92,15 @@ test('a raise is edited as a percentage, and the saved script outlives its estim
   await expect(findText(page, 'No saved scripts')).toBeVisible();
 });
 
-test('going back from an unsaved script asks first', async ({ page }) => {
-  await openScriptForm(page);
+test('going back from an unsaved script offers to save it', async ({ page }) => {
+  const { listServerRecords } = await openScriptForm(page);
   await pressButton(page, 'Write my script');
   await expect(findButton(page, 'Save script')).toBeVisible();
   await pressButton(page, 'Back');
-  await pressButton(page, 'Keep editing');
-  await expect(findButton(page, 'Save script')).toBeVisible();
+  await pressButton(page, 'Save and leave');
+
+  await expect(findText(page, 'Your estimate')).toBeVisible();
+  await expect.poll(() => listServerRecords('script')).toHaveLength(1);
 });
 
 test('a cancelled, timed-out or failed script counts nothing, and Retry delivers it', async ({

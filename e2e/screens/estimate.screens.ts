@@ -1,5 +1,7 @@
 import { buildFreeDemoRecords, buildProDemoRecords } from '../../dev/demo';
 import {
+  buildProfileRecord,
+  chooseCity,
   findInput,
   openSignedInApp,
   openTab,
@@ -51,4 +53,48 @@ test('estimate history', async ({ page }) => {
   await captureScreen(page, 'estimates', { isMain: true });
   await swipeLeft(page, 'Software Engineer');
   await captureScreen(page, 'estimates-swiped');
+});
+
+test('hourly pay', async ({ page }) => {
+  await openSignedInApp(page, { records: [buildProfileRecord({ payPeriod: 'hour' })] });
+  await pressButton(page, 'New estimate');
+  await pressButton(page, /^Pay period/);
+  await captureScreen(page, 'pay-period-picker');
+  await pressButton(page, 'per hour');
+  await pressButton(page, 'See my estimate');
+  await pressButton(page, 'Save estimate');
+  await captureScreen(page, 'estimate-result-hourly', { isMain: true });
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'home-hourly');
+});
+
+test('an approximate estimate without pay', async ({ page }) => {
+  const profile = { title: 'Software Engineer', occupationCode: '15-1252', skills: ['Go'] };
+  await openSignedInApp(page, { records: [buildProfileRecord({ ...profile, currentBase: null })] });
+  await pressButton(page, 'New estimate');
+  await chooseCity(page, 'Jakarta');
+  await pressButton(page, 'See my estimate');
+  await captureScreen(page, 'estimate-form-no-data');
+  await chooseCity(page, 'Mumbai');
+  await pressButton(page, 'See my estimate');
+  await captureScreen(page, 'estimate-result-no-pay', { isMain: true });
+  await scrollToText(page, 'How we got this');
+  await captureScreen(page, 'estimate-result-approximate');
+  await pressButton(page, 'Save estimate');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'home-no-score');
+});
+
+test('profile', async ({ page }) => {
+  await openSignedInApp(page, { records: [buildProfileRecord({ payPeriod: 'month' })] });
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Profile/);
+  await captureScreen(page, 'profile-edit');
+  await pressButton(page, 'Add a skill');
+  await findInput(page, 'Search skills').fill('tri');
+  await captureScreen(page, 'skill-picker');
+  await pressButton(page, 'Close');
+  await findInput(page, 'Current base pay').fill('about 90');
+  await pressButton(page, 'Save profile');
+  await captureScreen(page, 'profile-invalid-pay');
 });

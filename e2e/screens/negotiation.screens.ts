@@ -4,14 +4,13 @@ import { exhaustAiQuota, setAiBehavior } from '../support/ai';
 import {
   findButton,
   findInput,
-  findText,
   openSignedInApp,
   openTab,
   pressButton,
   setBehavior,
   test,
 } from '../support/app';
-import { captureScreen, emulateSafeArea } from '../support/capture';
+import { captureScreen, emulateSafeArea, scrollToText } from '../support/capture';
 import { buildEstimateRecord, chooseFromSheet, openEstimate } from '../support/negotiation';
 import { chooseOption } from '../support/offers';
 
@@ -30,6 +29,14 @@ test('script form', async ({ page }) => {
   await pressButton(page, 'Write my script');
   await captureScreen(page, 'script-drafting');
   await pressButton(page, 'Cancel');
+  await setAiBehavior(email, { behavior: 'fail' });
+  await pressButton(page, 'Write my script');
+  await findButton(page, 'Retry').waitFor();
+  await scrollToText(page, 'Behind your number');
+  await captureScreen(page, 'script-failed');
+  await pressButton(page, /^I’m negotiating:/);
+  await captureScreen(page, 'script-offer-picker');
+  await pressButton(page, 'Close');
   await chooseFromSheet(page, 'I’m negotiating', 'Bayview');
   await captureScreen(page, 'script-no-estimate');
 });
@@ -42,6 +49,27 @@ test('script', async ({ page }) => {
   await captureScreen(page, 'script', { isMain: true });
   await pressButton(page, 'Edit “Opener”');
   await captureScreen(page, 'script-editing');
+  await pressButton(page, 'Edit “Close”');
+  await findInput(page, 'Close').fill('If we can reach $120,000, I’m ready to sign this week.');
+  await pressButton(page, 'Edit the amount to ask for');
+  await findInput(page, 'Base pay to ask for').fill('125k');
+  await pressButton(page, 'Use this number');
+  await findButton(page, 'Update my script').waitFor();
+  await captureScreen(page, 'script-mentions');
+  await pressButton(page, 'Update my script');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'script-unsaved');
+});
+
+test('hourly raise', async ({ page }) => {
+  const estimate = buildEstimateRecord({ currentBase: '93600', payPeriod: 'hour' });
+  await openEstimate(page, { records: [estimate] });
+  await pressButton(page, /^Negotiation script/);
+  await pressButton(page, 'Write my script');
+  await findButton(page, 'Save script').waitFor();
+  await captureScreen(page, 'script-hourly');
+  await pressButton(page, 'Edit the amount to ask for');
+  await captureScreen(page, 'script-anchor-hourly');
 });
 
 test('saved scripts and plans', async ({ page }) => {
@@ -58,6 +86,29 @@ test('saved scripts and plans', async ({ page }) => {
   await chooseOption(page, 'Plans');
   await pressButton(page, /^Senior Registered Nurse/);
   await captureScreen(page, 'guidance-saved', { isMain: true });
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'plans-empty');
+});
+
+test('guidance draft', async ({ page }) => {
+  const records = [buildEstimateRecord({ currentBase: '140000' })];
+  const { email } = await openEstimate(page, { records });
+  await pressButton(page, /^Career guidance/);
+  await captureScreen(page, 'guidance-already-above');
+  await setAiBehavior(email, { behavior: 'hang' });
+  await pressButton(page, 'Suggest my steps');
+  await captureScreen(page, 'guidance-drafting');
+  await pressButton(page, 'Cancel');
+  await setAiBehavior(email);
+  await pressButton(page, 'Suggest my steps');
+  await findButton(page, 'Save plan').waitFor();
+  await captureScreen(page, 'guidance-draft');
+});
+
+test('guidance without data', async ({ page }) => {
+  await openEstimate(page, { records: [buildEstimateRecord({ occupationCode: '99-9999' })] });
+  await pressButton(page, /^Career guidance/);
+  await captureScreen(page, 'guidance-no-data');
 });
 
 test('guidance states', async ({ page }) => {
@@ -72,7 +123,7 @@ test('guidance states', async ({ page }) => {
   await pressButton(page, 'Close');
   await captureScreen(page, 'guidance-quota');
   await setBehavior(page, 'network', 'offline');
-  await findText(page, 'Related jobs that pay more').evaluate(element => element.scrollIntoView());
+  await scrollToText(page, 'Related jobs that pay more');
   await captureScreen(page, 'guidance-offline');
 });
 

@@ -4,12 +4,14 @@ import type { DataByRecordType, RecordType } from '../redux/records/recordTypes'
 import { selectRecord } from '../redux/records/selectors';
 import { saveRecord } from '../redux/records/writeRecords';
 
-interface DraftRecord<TData> {
+export interface DraftRecord<TType extends RecordType> {
+  type: TType;
+  id: string;
   /** The unsaved draft if there is one, otherwise the saved record. */
-  data: TData | undefined;
+  data: DataByRecordType[TType] | undefined;
   isDraft: boolean;
   /** Writes to the saved record if that is what `data` holds, and to the draft otherwise. */
-  setData: (data: TData) => void;
+  setData: (data: DataByRecordType[TType]) => void;
   saveDraft: () => void;
 }
 
@@ -18,11 +20,13 @@ export function useDraftRecord<TType extends RecordType>(
   type: TType,
   id: string,
   initialDraft?: DataByRecordType[TType],
-): DraftRecord<DataByRecordType[TType]> {
+): DraftRecord<TType> {
   const dispatch = useAppDispatch();
   const savedData = useAppSelector(state => selectRecord(state, type, id)?.data);
   const [draft, setDraft] = useState(initialDraft);
   return {
+    type,
+    id,
     data: draft ?? savedData,
     isDraft: draft !== undefined,
     setData: data => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AiDraftState } from '../../hooks/useAiDraft';
+import { describeError } from '../../i18n/describeError';
 import { useAppSelector } from '../../redux/hooks';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -24,17 +25,29 @@ export function AiDraftFooter({
   const { t } = useTranslation();
   const isOnline = useAppSelector(({ status }) => status.isOnline);
   const isDrafting = state.status === 'drafting';
+  const hasFailed = state.status === 'failed';
+
+  function renderStatus(): ReactNode {
+    if (!isOnline && !isDrafting)
+      return (
+        <Notice tone="warning" icon="cloud-off-outline" message={t('common.errors.offline')} />
+      );
+    // The button below retries, so these two states need no action of their own.
+    if (state.status === 'offline') return null;
+    if (hasFailed) return <Notice tone="error" message={describeError(state.error, t)} />;
+    return <AiDraftStatus state={state} onCancel={onCancel} onRetry={onRequest} />;
+  }
+
   return (
     <>
-      {!isOnline && !isDrafting ? (
-        <Notice tone="warning" icon="cloud-off-outline" message={t('common.errors.offline')} />
-      ) : (
-        state.status !== 'offline' && (
-          <AiDraftStatus state={state} onCancel={onCancel} onRetry={onRequest} />
-        )
-      )}
+      {renderStatus()}
       {!isDrafting && (
-        <Button icon="creation" label={label} isDisabled={!isOnline} onPress={onRequest} />
+        <Button
+          icon={hasFailed ? 'refresh' : 'creation'}
+          label={hasFailed ? t('common.retry') : label}
+          isDisabled={!isOnline}
+          onPress={onRequest}
+        />
       )}
       <RemainingDrafts align="center" />
     </>

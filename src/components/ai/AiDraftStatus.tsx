@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { createThemedStyles, useColors } from '../../context/ThemeContext';
+import { formatDayOfMonth } from '../../domain/dates';
 import type { AiDraftState } from '../../hooks/useAiDraft';
 import { usePermissions } from '../../hooks/usePermissions';
 import { describeError } from '../../i18n/describeError';
@@ -46,7 +47,7 @@ function QuotaNotice({ retryAction }: { retryAction: LabelledAction }): ReactNod
   const message = resetsAt
     ? t(`ai.quota.exceeded.${quota.period}`, {
         limit: quota.limit,
-        date: resetsAt.format('D MMMM'),
+        date: formatDayOfMonth(resetsAt.toDate()),
         time: resetsAt.format('HH:mm'),
       })
     : t('ai.quota.exceeded.unknown');

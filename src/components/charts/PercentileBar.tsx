@@ -4,8 +4,11 @@ import { View } from 'react-native';
 import type { Currency } from '../../api/generated';
 import { useServices } from '../../context/ServicesContext';
 import { createThemedStyles, useColors } from '../../context/ThemeContext';
+import { roundMarketAmount } from '../../domain/estimate/marketAmount';
 import type { Percentiles } from '../../domain/estimate/score';
 import { formatAmount, formatCompactAmount } from '../../domain/money/formatAmount';
+import type { PayPeriod } from '../../domain/money/parseAmount';
+import { getPeriodAmount } from '../../domain/payPeriod';
 import { radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { MARKER_LABEL_HEIGHT, PayMarker } from './PayMarker';
@@ -25,6 +28,8 @@ interface PercentileBarProps {
   pay: string | null;
   /** Whose figure `pay` is. */
   payKind?: 'current' | 'offer';
+  /** The period of the labels. `percentiles` and `pay` are annual. */
+  period?: PayPeriod;
   currency: Pick<Currency, 'symbol' | 'minorUnitCount'>;
 }
 
@@ -32,6 +37,7 @@ export function PercentileBar({
   percentiles,
   pay,
   payKind = 'current',
+  period = 'year',
   currency,
 }: PercentileBarProps): ReactNode {
   const { t } = useTranslation();
@@ -42,10 +48,18 @@ export function PercentileBar({
 
   const getX = (amount: string): number =>
     width * getBarFraction(Number(amount), Number(percentiles.p25), Number(percentiles.p90));
-  const formatFull = (amount: string): string =>
-    formatAmount(amount, { ...currency, minorUnitCount: 0 }, separators);
+  const formatPercentile = (amount: string): string =>
+    formatAmount(roundMarketAmount(amount, period), currency, separators);
+  // An hourly rate is short, and its cents matter.
+  const isHourly = period === 'hour';
+  const formatPay = (amount: string): string =>
+    formatAmount(getPeriodAmount(amount, period).round(isHourly ? 2 : 0), currency, separators);
+  const formatMarkerPay = (amount: string): string =>
+    isHourly
+      ? formatPay(amount)
+      : formatCompactAmount(getPeriodAmount(amount, period), currency, separators);
   const labels = PERCENTILE_KEYS.map(key =>
-    formatCompactAmount(percentiles[key], currency, separators),
+    formatCompactAmount(roundMarketAmount(percentiles[key], period), currency, separators),
   );
   const textWidth =
     Math.max(...labels.map(label => label.length)) * LABEL_CHARACTER_WIDTH + spacing.sm;
@@ -57,12 +71,12 @@ export function PercentileBar({
   );
   const description = [
     t('estimate.bar.description', {
-      p25: formatFull(percentiles.p25),
-      p50: formatFull(percentiles.p50),
-      p75: formatFull(percentiles.p75),
-      p90: formatFull(percentiles.p90),
+      p25: formatPercentile(percentiles.p25),
+      p50: formatPercentile(percentiles.p50),
+      p75: formatPercentile(percentiles.p75),
+      p90: formatPercentile(percentiles.p90),
     }),
-    ...(pay ? [t(`estimate.bar.${payKind}.description`, { amount: formatFull(pay) })] : []),
+    ...(pay ? [t(`estimate.bar.${payKind}.description`, { amount: formatPay(pay) })] : []),
   ].join(' ');
 
   return (
@@ -113,9 +127,7 @@ export function PercentileBar({
       </View>
       {pay && width > 0 ? (
         <PayMarker
-          label={t(`estimate.bar.${payKind}.marker`, {
-            amount: formatCompactAmount(pay, currency, separators),
-          })}
+          label={t(`estimate.bar.${payKind}.marker`, { amount: formatMarkerPay(pay) })}
           x={getX(pay)}
           barWidth={width}
         />

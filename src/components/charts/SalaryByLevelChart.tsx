@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Level } from '../../api/generated';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { roundMarketAmount } from '../../domain/estimate/marketAmount';
 import type { LevelMedian } from '../../domain/estimate/salaryByLevel';
 import { useMoney } from '../../hooks/useMoney';
 import { radius, spacing } from '../../theme';
@@ -32,7 +33,7 @@ export function SalaryByLevelChart({
   const description = medians
     .map(
       ({ level, median }) =>
-        `${t(`common.levels.${level}`)} ${money.formatWholeAmount(median, currency)}`,
+        `${t(`common.levels.${level}`)} ${money.formatAmount(roundMarketAmount(median), currency)}`,
     )
     .join(', ');
   // A currency code is too wide for five columns, so it appears once, below the chart.
@@ -73,7 +74,7 @@ export function SalaryByLevelChart({
                     color={isHighlighted ? 'onBrand' : 'link'}
                     allowFontScaling={false}
                   >
-                    {t(isCurrent ? 'estimate.byLevel.you' : 'estimate.byLevel.next')}
+                    {t(isCurrent ? 'estimate.byLevel.current' : 'estimate.byLevel.next')}
                   </AppText>
                 )}
               </View>

@@ -4,6 +4,7 @@ import type { Level, Profile } from '../../api/generated';
 import { vCityId, vJobTitle, vLevel, vSkills } from '../../api/generated/valibot.gen';
 import type { EstimateInput } from '../../domain/estimate/createEstimate';
 import { PAY_PERIODS, type PayPeriod } from '../../domain/money/parseAmount';
+import { getPeriodAmount } from '../../domain/payPeriod';
 import type { Money } from '../../hooks/useMoney';
 import { describeAmountError } from '../../i18n/describeAmountError';
 
@@ -19,17 +20,15 @@ export interface JobFormValues {
 
 export function getJobFormValues(profile: Profile | undefined, money: Money): JobFormValues {
   const currency = profile?.currency ?? 'USD';
+  const period = profile?.payPeriod ?? 'year';
+  const pay = profile?.currentBase ? getPeriodAmount(profile.currentBase, period).toFixed() : null;
   return {
     title: profile?.title ?? '',
     occupationCode: profile?.occupationCode ?? null,
     level: profile?.level ?? 'mid',
     cityId: profile?.cityId ?? '',
     skills: profile?.skills ?? [],
-    pay: {
-      text: money.formatInput(profile?.currentBase ?? null, currency),
-      period: 'year',
-      currency,
-    },
+    pay: { text: money.formatInput(pay, currency), period, currency },
   };
 }
 
@@ -44,7 +43,7 @@ export function createJobFormSchema(
       const { amount, error } = money.parseAmount(text, currency, { period });
       const maxAmount = money.formatAmount(money.getCurrency(currency).maxAmount, currency);
       if (error) addIssue({ message: describeAmountError(error, maxAmount, t) });
-      return { currentBase: amount ?? null, currency };
+      return { currentBase: amount ?? null, currency, payPeriod: period };
     }),
   );
   return v.pipe(

@@ -1,6 +1,7 @@
 import type { Dataset, Estimate, Level } from '../../api/generated';
 import { findCity } from '../city/cities';
 import { convertAmount, getCurrency, serializeAmount } from '../money/currency';
+import type { PayPeriod } from '../money/parseAmount';
 import { findOccupation } from '../title/matchTitle';
 import { findBenchmark } from './findBenchmark';
 import { computeScore, getBand } from './score';
@@ -15,6 +16,7 @@ export interface EstimateInput {
   /** Annual, in `currency`. */
   currentBase: string | null;
   currency: string;
+  payPeriod?: PayPeriod;
 }
 
 export type EstimateResult =
@@ -43,6 +45,7 @@ export function createEstimate(dataset: Dataset, input: EstimateInput, now: Date
     medianBeforeSkills: row.p50,
     ...applySkillPremiums(dataset, row, input.skills),
     currentBase: null,
+    payPeriod: input.payPeriod ?? 'year',
     convertedFrom: null,
     score: null,
     band: null,

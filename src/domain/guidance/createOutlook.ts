@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { CareerOutlook, Dataset, Estimate, GuidanceFacts, Level } from '../../api/generated';
 import { findBenchmark } from '../estimate/findBenchmark';
+import { roundMarketAmount } from '../estimate/marketAmount';
 import { isSameSkill, MAX_SKILL_COUNT, suggestSkills } from '../skill/skills';
 import { findRelatedOccupations } from '../title/matchTitle';
 import { findNextTier, removeSeniority } from './nextTier';
@@ -19,7 +20,7 @@ function listBetterPaidOccupations(
     .flatMap(({ code, title }) => {
       const row = findBenchmark(dataset, { titleKey: code, level, cityId });
       if (row?.currency !== estimate.currency) return [];
-      const increase = new Big(row.p50).minus(estimate.p50).round();
+      const increase = new Big(row.p50).minus(roundMarketAmount(estimate.p50));
       const isReachable = new Big(estimate.p50).times(MAX_RELATED_PAY_RATIO).gte(row.p50);
       return increase.gt(0) && isReachable
         ? { title, median: row.p50, increase: increase.toFixed(), isApproximate: row.isApproximate }

@@ -1,5 +1,5 @@
-import Big from 'big.js';
 import type { CareerOutlook, Dataset, Estimate } from '../../api/generated';
+import { getMarketDifference, roundMarketAmount } from '../estimate/marketAmount';
 import { listMediansByLevel } from '../estimate/salaryByLevel';
 import { LEVELS } from '../levels';
 
@@ -29,15 +29,16 @@ export function findNextTier(dataset: Dataset, estimate: Estimate): NextTier | n
     nextLevel === level ? estimate.p75 : medians.find(row => row.level === nextLevel)?.median;
   if (!target) return null;
 
-  // Scaling adds digits to a median, although the dataset has only three significant ones.
-  const targetPay = nextLevel === level ? new Big(target).round() : new Big(target).prec(3);
-  const gap = targetPay.minus(estimate.currentBase ?? estimate.p50).round();
+  const difference = getMarketDifference(
+    estimate.currentBase ?? roundMarketAmount(estimate.p50),
+    target,
+  );
   return {
     level,
     nextLevel,
     currency,
     medians,
-    targetPay: targetPay.toFixed(),
-    gap: gap.gt(0) ? gap.toFixed() : null,
+    targetPay: roundMarketAmount(target).toFixed(),
+    gap: difference.lt(0) ? difference.abs().toFixed() : null,
   };
 }

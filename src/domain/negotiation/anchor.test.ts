@@ -1,9 +1,10 @@
 import { applyRaisePercent, computeAnchor, getRaisePercent, isOfferAtOrAboveP75 } from './anchor';
 
-const buildBasis = ({ p75 = '120000', base = null, currentPay = null }) => ({
+const buildBasis = ({ p75 = '120000', base = null, currentPay = null, payPeriod }) => ({
   market: { p25: '80000', p50: '100000', p75, p90: '150000' },
   offer: base && { company: 'Acme', base },
   currentPay,
+  payPeriod,
 });
 
 test.each([
@@ -27,6 +28,17 @@ test.each([
   ['is a 5% raise, rounded up, when that exceeds P75', { currentPay: '125000' }, '132000'],
   ['keeps a 5% raise that is already round', { currentPay: '140000' }, '147000'],
   ['is P75, rounded up, without current pay', { p75: '120100' }, '121000'],
+  ['is P75 as shown per hour, 57.70', { currentPay: '93600', payPeriod: 'hour' }, '120016'],
+  [
+    'rounds a 5% raise up per month, to 11,000',
+    { currentPay: '125000', payPeriod: 'month' },
+    '132000',
+  ],
+  [
+    'rounds a 5% raise up per hour, to 63.20',
+    { currentPay: '125000', payPeriod: 'hour' },
+    '131456',
+  ],
 ])('the anchor for a raise %s', (_name, figures, expected) => {
   expect(computeAnchor(buildBasis(figures))).toBe(expected);
 });

@@ -28,8 +28,18 @@ test('expresses a raise in the currency in which the user is paid', () => {
   expect(createBasis(offerLocations, buildEstimate({ convertedFrom }), null)).toMatchObject({
     currency: 'EUR',
     currentPay: '100000',
-    market: { p75: '109091' },
+    market: { p75: '109000' },
   });
+});
+
+test('a raise keeps the pay period of the estimate', () => {
+  const basis = createBasis(offerLocations, buildEstimate({ payPeriod: 'hour' }), null);
+  expect(basis.payPeriod).toBe('hour');
+});
+
+test('an offer is negotiated per year, whatever the pay period of the estimate', () => {
+  const basis = createBasis(offerLocations, buildEstimate({ payPeriod: 'hour' }), buildOffer());
+  expect(basis.payPeriod).toBe('year');
 });
 
 test('treats the current job as a raise on its base', () => {

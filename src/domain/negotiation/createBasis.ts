@@ -1,5 +1,6 @@
 import type { Dataset, Estimate, Offer, ScriptBasis } from '../../api/generated';
 import { findCity } from '../city/cities';
+import { roundMarketAmount } from '../estimate/marketAmount';
 import { convertAmount, getCurrency, serializeAmount } from '../money/currency';
 
 /** The pay as the user entered it, in the currency in which it is paid. */
@@ -31,7 +32,8 @@ export function createBasis(
   if (!marketRate || (pay && !convertedPay)) return null;
 
   const convertPercentile = (amount: string): string =>
-    marketRate.amount.times(amount).round().toFixed();
+    roundMarketAmount(marketRate.amount.times(amount)).toFixed();
+  const newOffer = offer?.isCurrentJob ? null : offer;
   const isOtherCity = offer !== null && offer.cityId !== estimate.cityId;
   return {
     title: estimate.title,
@@ -45,12 +47,14 @@ export function createBasis(
       p75: convertPercentile(estimate.p75),
       p90: convertPercentile(estimate.p90),
     },
-    offer: offer && !offer.isCurrentJob ? { company: offer.company, base: offer.base } : null,
+    offer: newOffer && { company: newOffer.company, base: newOffer.base },
     otherCityName: isOtherCity ? (findCity(dataset, offer.cityId)?.name ?? offer.company) : null,
     // Converted pay is as approximate as its rate, so it has no fraction.
     currentPay:
       convertedPay &&
       serializeAmount(convertedPay.rateDate ? convertedPay.amount.round() : convertedPay.amount),
+    // The period of the current job says nothing about a new employer's.
+    payPeriod: newOffer ? 'year' : (estimate.payPeriod ?? 'year'),
     rateDate: marketRate.rateDate ?? convertedPay?.rateDate ?? null,
   };
 }

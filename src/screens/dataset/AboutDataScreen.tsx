@@ -88,7 +88,9 @@ export function AboutDataScreen(): ReactNode {
         {t('dataset.sources.disclaimer')}
       </AppText>
       <SourcesSheet
-        title={t(`dataset.sources.topics.${sheet.topic}`)}
+        title={t('dataset.sources.sheetTitle', {
+          topic: t(`dataset.sources.topics.${sheet.topic}`),
+        })}
         sources={listSources(sheet.topic)}
         isVisible={sheet.isVisible}
         onClose={() => setSheet({ ...sheet, isVisible: false })}

@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LevelField } from '../../components/jobForm/LevelField';
 import { JobCityField, JobCurrencyField } from '../../components/jobForm/LocationFields';
@@ -16,7 +15,6 @@ import { DiscardPrompt } from '../../components/modal/DiscardPrompt';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/ServicesContext';
 import { findCity } from '../../domain/city/cities';
-import { FREE_LIMITS } from '../../domain/entitlement/permissions';
 import {
   createEstimate,
   type EstimateInput,
@@ -26,19 +24,27 @@ import { matchTitle } from '../../domain/title/matchTitle';
 import { useDataset } from '../../hooks/useDataset';
 import { usePermissions } from '../../hooks/usePermissions';
 import type { RootScreenProps } from '../../navigation/types';
+import { RemainingEstimates } from './components/RemainingEstimates';
 
 export function EstimateFormScreen({ navigation }: RootScreenProps<'EstimateForm'>): ReactNode {
   const { t } = useTranslation();
   const { createId, getCurrentTime } = useServices();
   const dataset = useDataset();
-  const { canSaveEstimate, remainingEstimateCount } = usePermissions();
+  const { canSaveEstimate } = usePermissions();
   const form = useJobForm();
   const { errors, isDirty, defaultValues } = form.formState;
-  const city = findCity(dataset, useWatch({ control: form.control, name: 'cityId' }));
-  const payCurrency = useWatch({ control: form.control, name: 'pay' }).currency;
+  const { control, clearErrors } = form;
+  const [occupationCode, cityId, { currency: payCurrency }] = useWatch({
+    control,
+    name: ['occupationCode', 'cityId', 'pay'],
+  });
+  const city = findCity(dataset, cityId);
   const isCurrencyAmbiguous = [payCurrency, defaultValues?.pay?.currency].some(
     code => code !== city?.currency,
   );
+
+  // A failure describes the values that were submitted.
+  useEffect(() => clearErrors('root'), [clearErrors, occupationCode, cityId, payCurrency]);
 
   function describeFailure(error: EstimateResult['error'], input: EstimateInput): string {
     if (error === 'missingRate')
@@ -67,14 +73,7 @@ export function EstimateFormScreen({ navigation }: RootScreenProps<'EstimateForm
         <>
           {errors.root?.message ? <Notice tone="warning" message={errors.root.message} /> : null}
           <Button label={t('estimate.form.submit')} onPress={() => void submit()} />
-          {remainingEstimateCount !== null && (
-            <AppText variant="caption" color="secondaryText" align="center">
-              {t('estimate.form.quota', {
-                count: remainingEstimateCount,
-                max: FREE_LIMITS.estimatesPerMonth,
-              })}
-            </AppText>
-          )}
+          <RemainingEstimates />
         </>
       }
     >

@@ -1,20 +1,19 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { showToast } from '../../components/ToastHost';
-import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import type { RootScreenProps } from '../../navigation/types';
-import { saveEstimate } from '../../redux/estimates';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { selectRecord } from '../../redux/records/selectors';
 import { MethodCard } from './components/MethodCard';
 import { NextStepsCard } from './components/NextStepsCard';
 import { ResultCard } from './components/ResultCard';
 import { SalaryByCityCard } from './components/SalaryByCityCard';
 import { SalaryByLevelCard } from './components/SalaryByLevelCard';
+import { useSaveEstimate } from './useSaveEstimate';
 
 export function EstimateResultScreen({
   navigation,
@@ -22,63 +21,53 @@ export function EstimateResultScreen({
 }: RootScreenProps<'EstimateResult'>): ReactNode {
   const { estimateId, estimate } = route.params;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const saveEstimate = useSaveEstimate();
   const isSaved = useAppSelector(
     state => selectRecord(state, 'estimate', estimateId) !== undefined,
   );
-  const deleteEstimate = useDeleteWithUndo('estimate', t('estimate.list.deleted'));
-  const returnToTabs = (): void => navigation.popTo('Tabs');
 
-  /** Returns whether the estimate is saved. */
-  function saveOrOpenPaywall(): boolean {
-    const wasAccepted = dispatch(saveEstimate(estimateId, estimate));
-    if (wasAccepted) showToast(t('estimate.result.saved'));
-    else navigation.navigate('Paywall', { reason: 'estimates' });
-    return wasAccepted;
+  /** Removes the form from the stack, so that going back returns to the screen that opened it. */
+  function saveAndRemoveForm(): boolean {
+    if (!saveEstimate(estimateId, estimate)) return false;
+    navigation.dispatch(state => {
+      const routes = state.routes.filter(({ name }) => name !== 'EstimateForm');
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+    return true;
   }
 
   function saveAndOpen(routeName: 'ScriptForm' | 'Guidance'): void {
-    if (isSaved || saveOrOpenPaywall()) navigation.navigate(routeName, { estimateId });
+    if (isSaved || saveAndRemoveForm()) navigation.navigate(routeName, { estimateId });
   }
 
-  const deleteButton = (
-    <IconButton
-      icon="trash-can-outline"
-      accessibilityLabel={t('common.delete')}
-      onPress={() => {
-        deleteEstimate(estimateId);
-        returnToTabs();
-      }}
-    />
+  const deleteButton = isSaved && (
+    <DeleteRecordButton type="estimate" id={estimateId} message={t('estimate.list.deleted')} />
   );
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('estimate.result.title')}
-          action={isSaved && deleteButton}
-          onBack={isSaved ? returnToTabs : undefined}
-        />
-      }
+      header={<ScreenHeader title={t('estimate.result.title')} action={deleteButton} />}
       footer={
         isSaved ? (
           <Button
             variant="secondary"
             icon="check"
             label={t('common.done')}
-            onPress={returnToTabs}
+            onPress={() => navigation.goBack()}
           />
         ) : (
           <Button
             icon="bookmark-outline"
             label={t('estimate.result.save')}
-            onPress={saveOrOpenPaywall}
+            onPress={saveAndRemoveForm}
           />
         )
       }
     >
-      <ResultCard estimate={estimate} />
+      <ResultCard
+        estimate={estimate}
+        onAddPay={isSaved ? undefined : () => navigation.popTo('EstimateForm')}
+      />
       <NextStepsCard isSaved={isSaved} onOpen={saveAndOpen} />
       <MethodCard estimate={estimate} />
       <SalaryByLevelCard estimate={estimate} />

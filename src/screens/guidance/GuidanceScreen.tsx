@@ -2,13 +2,9 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { draftGuidance } from '../../api/aiApi';
 import { AiDraftFooter } from '../../components/ai/AiDraftFooter';
+import { DraftRecordScreen } from '../../components/ai/DraftRecordScreen';
 import { Button } from '../../components/Button';
-import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { DiscardPrompt } from '../../components/modal/DiscardPrompt';
-import { showToast } from '../../components/ToastHost';
 import { useServices } from '../../context/ServicesContext';
 import { buildGuidanceFacts, createOutlook } from '../../domain/guidance/createOutlook';
 import { useAiDraft } from '../../hooks/useAiDraft';
@@ -22,14 +18,15 @@ import { NextTierCard } from './components/NextTierCard';
 import { RelatedOccupationsCard } from './components/RelatedOccupationsCard';
 import { StepsSection } from './components/StepsSection';
 
-export function GuidanceScreen({ route }: RootScreenProps<'Guidance'>): ReactNode {
+export function GuidanceScreen({ navigation, route }: RootScreenProps<'Guidance'>): ReactNode {
   const { estimateId } = route.params;
   const { t } = useTranslation();
   const { getCurrentTime } = useServices();
   const dataset = useDataset();
   const money = useMoney();
   const estimate = useAppSelector(state => selectRecord(state, 'estimate', estimateId)?.data);
-  const { data: plan, isDraft, setData, saveDraft } = useDraftRecord('guidance', estimateId);
+  const record = useDraftRecord('guidance', estimateId);
+  const { data: plan, setData } = record;
   const { state, requestDraft, resetDraft } = useAiDraft(draftGuidance);
   const currentOutlook = useMemo(
     () =>
@@ -44,13 +41,17 @@ export function GuidanceScreen({ route }: RootScreenProps<'Guidance'>): ReactNod
   if (!outlook) {
     const cause = estimate ? 'noData' : 'missing';
     return (
-      <Screen header={<ScreenHeader title={t('guidance.title')} />}>
+      <DraftRecordScreen record={record}>
         <EmptyState
           icon="stairs"
           title={t(`guidance.${cause}.title`)}
           text={t(`guidance.${cause}.text`)}
+          action={{
+            label: t('estimate.list.new'),
+            onPress: () => navigation.replace('EstimateForm'),
+          }}
         />
-      </Screen>
+      </DraftRecordScreen>
     );
   }
 
@@ -64,42 +65,27 @@ export function GuidanceScreen({ route }: RootScreenProps<'Guidance'>): ReactNod
     setData({ ...currentOutlook, steps, createdAt: getCurrentTime().toISOString() });
   }
 
-  function savePlan(): void {
-    saveDraft();
-    showToast(t('guidance.saved'));
-  }
-
-  const deleteButton = (
-    <DeleteRecordButton type="guidance" id={estimateId} message={t('guidance.deleted')} />
-  );
-
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('guidance.title')} action={plan && !isDraft && deleteButton} />
-      }
-      footer={
-        plan ? (
-          isDraft && <Button label={t('guidance.save')} onPress={savePlan} />
-        ) : (
-          <AiDraftFooter
-            label={t('guidance.steps.request')}
-            state={state}
-            onRequest={() => void draftSteps()}
-            onCancel={resetDraft}
-          />
-        )
+    <DraftRecordScreen
+      record={record}
+      emptyFooter={
+        <AiDraftFooter
+          label={t('guidance.steps.request')}
+          state={state}
+          onRequest={() => void draftSteps()}
+          onCancel={resetDraft}
+        />
       }
     >
       <NextTierCard outlook={outlook} />
-      <StepsSection
-        plan={plan}
-        isDrafting={state.status === 'drafting'}
-        onRequest={() => void draftSteps()}
-        onChange={setData}
-      />
+      <StepsSection plan={plan} isDrafting={state.status === 'drafting'} onChange={setData} />
       <RelatedOccupationsCard outlook={outlook} />
-      <DiscardPrompt isDirty={isDraft} />
-    </Screen>
+      <Button
+        variant="link"
+        icon="database-outline"
+        label={t('estimate.method.about')}
+        onPress={() => navigation.navigate('AboutData')}
+      />
+    </DraftRecordScreen>
   );
 }

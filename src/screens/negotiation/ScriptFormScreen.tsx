@@ -5,6 +5,7 @@ import { AiDraftFooter } from '../../components/ai/AiDraftFooter';
 import { DraftSkeleton } from '../../components/ai/DraftSkeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { DiscardPrompt } from '../../components/modal/DiscardPrompt';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/ServicesContext';
 import { computeAnchor } from '../../domain/negotiation/anchor';
@@ -45,6 +46,7 @@ export function ScriptFormScreen({ navigation, route }: RootScreenProps<'ScriptF
     const facts = buildScriptFacts(
       { basis, anchorAmount, skills, achievements, competingOffer: competingOffer?.data ?? null },
       money.formatAmount,
+      period => t(`fields.pay.units.${period}`),
     );
     const sections = await requestDraft(facts);
     if (!sections) return;
@@ -101,6 +103,7 @@ export function ScriptFormScreen({ navigation, route }: RootScreenProps<'ScriptF
           )}
         </>
       )}
+      <DiscardPrompt isDirty={achievements.length > 0 || Object.keys(editedAnchors).length > 0} />
     </Screen>
   );
 }

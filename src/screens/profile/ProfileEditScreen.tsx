@@ -33,8 +33,8 @@ export function ProfileEditScreen({ navigation }: RootScreenProps<'ProfileEdit'>
       <LevelField form={form} />
       <JobCityField form={form} />
       <JobCurrencyField form={form} />
-      <SkillsField form={form} />
       <PayField form={form} />
+      <SkillsField form={form} />
       <DiscardPrompt isDirty={form.formState.isDirty} />
     </Screen>
   );

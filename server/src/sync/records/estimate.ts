@@ -12,6 +12,7 @@ import {
   Timestamp,
   YearMonth,
 } from '../../http/schemas.ts';
+import { OptionalPayPeriod } from './payPeriod.ts';
 
 const Label = v.pipe(v.string(), v.maxLength(200));
 
@@ -35,6 +36,7 @@ export const Estimate = v.object({
   p75: Amount,
   p90: Amount,
   currentBase: v.nullable(PositiveAmount),
+  payPeriod: OptionalPayPeriod,
   convertedFrom: v.nullable(
     v.object({ amount: PositiveAmount, currency: CurrencyCode, rateDate: CalendarDate }),
   ),

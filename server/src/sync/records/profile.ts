@@ -8,6 +8,7 @@ import {
   PositiveAmount,
   Skills,
 } from '../../http/schemas.ts';
+import { OptionalPayPeriod } from './payPeriod.ts';
 
 const CANONICAL_TIME_ZONES = new Set(Intl.supportedValuesOf('timeZone'));
 
@@ -30,6 +31,7 @@ export const Profile = v.object({
   cityId: CityId,
   currency: CurrencyCode,
   currentBase: v.nullable(PositiveAmount),
+  payPeriod: OptionalPayPeriod,
   skills: Skills,
   timeZone: v.pipe(
     v.string(),

@@ -9,6 +9,7 @@ import {
   RecordId,
   Timestamp,
 } from '../../http/schemas.ts';
+import { OptionalPayPeriod } from './payPeriod.ts';
 
 const Label = v.pipe(v.string(), v.maxLength(200));
 const Section = v.pipe(v.string(), v.maxLength(2000));
@@ -27,6 +28,7 @@ const ScriptBasis = v.object({
   /** Set when the job is not in the city of the market figures. */
   otherCityName: v.nullable(Label),
   currentPay: v.nullable(Amount),
+  payPeriod: OptionalPayPeriod,
   /** Set when a figure was converted to `currency`. */
   rateDate: v.nullable(CalendarDate),
 });

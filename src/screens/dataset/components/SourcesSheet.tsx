@@ -16,31 +16,33 @@ function SourceEntry({ source }: { source: Attribution }): ReactNode {
   const { name, publisher, vintage, licence, url, notice, usedFor } = source;
   return (
     <View style={styles.entry}>
-      <View style={styles.heading}>
-        <View style={styles.title}>
+      <View style={styles.text}>
+        <View>
           <AppText variant="label">{name}</AppText>
           <AppText variant="caption" color="secondaryText">
             {t('dataset.sources.publisher', { publisher, vintage })}
           </AppText>
         </View>
-        <IconButton
-          icon="open-in-new"
-          size={20}
-          color="link"
-          accessibilityLabel={t('dataset.sources.open', { name })}
-          onPress={() => void Linking.openURL(url).catch(() => setHasLinkError(true))}
-        />
-      </View>
-      <AppText>{usedFor}</AppText>
-      <AppText variant="captionStrong" color="secondaryText">
-        {t('dataset.sources.licence', { licence })}
-      </AppText>
-      {notice !== '' && (
-        <AppText variant="caption" color="secondaryText">
-          {notice}
+        <AppText>{usedFor}</AppText>
+        <AppText variant="captionStrong" color="secondaryText">
+          {t('dataset.sources.licence', { licence })}
         </AppText>
-      )}
-      {hasLinkError && <Notice tone="warning" message={t('dataset.sources.openFailed', { url })} />}
+        {notice !== '' && (
+          <AppText variant="caption" color="secondaryText">
+            {notice}
+          </AppText>
+        )}
+        {hasLinkError && (
+          <Notice tone="warning" message={t('dataset.sources.openFailed', { url })} />
+        )}
+      </View>
+      <IconButton
+        icon="open-in-new"
+        size={20}
+        color="link"
+        accessibilityLabel={t('dataset.sources.open', { name })}
+        onPress={() => void Linking.openURL(url).catch(() => setHasLinkError(true))}
+      />
     </View>
   );
 }
@@ -64,7 +66,6 @@ export function SourcesSheet({ sources, ...sheetProps }: SourcesSheetProps): Rea
 }
 
 const styles = StyleSheet.create({
-  entry: { gap: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  entry: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.sm },
+  text: { flex: 1, gap: spacing.xs },
 });

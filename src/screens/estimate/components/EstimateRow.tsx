@@ -9,7 +9,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { SwipeTouchable } from '../../../components/Touchable';
 import { formatDate } from '../../../domain/dates';
-import { useMoney } from '../../../hooks/useMoney';
+import { usePeriodMoney } from '../../../hooks/usePeriodMoney';
 import { spacing } from '../../../theme';
 
 export function EstimateRow({
@@ -20,7 +20,7 @@ export function EstimateRow({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const money = useMoney();
+  const { period, formatMarketAmount } = usePeriodMoney(estimate);
   return (
     <SwipeTouchable onPress={onPress}>
       <Card style={styles.card}>
@@ -33,15 +33,20 @@ export function EstimateRow({
               formatDate(estimate.createdAt),
             ].join(' · ')}
           </AppText>
-          <View style={styles.figures}>
-            <AppText variant="title">
-              {money.formatWholeAmount(estimate.p50, estimate.currency)}
+          <View style={styles.median}>
+            <AppText variant="title">{formatMarketAmount(estimate.p50)}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {t(`estimate.result.median.${period}`)}
             </AppText>
-            {estimate.band && <BandBadge band={estimate.band} />}
-            {estimate.isApproximate && (
-              <Badge tone="neutral" label={t('estimate.result.approximate')} />
-            )}
           </View>
+          {(estimate.band !== null || estimate.isApproximate) && (
+            <View style={styles.badges}>
+              {estimate.band && <BandBadge band={estimate.band} />}
+              {estimate.isApproximate && (
+                <Badge tone="neutral" label={t('estimate.result.approximate')} />
+              )}
+            </View>
+          )}
         </View>
         <Icon name="chevron-right" />
       </Card>
@@ -52,11 +57,12 @@ export function EstimateRow({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
-  figures: {
+  median: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
     marginTop: spacing.xs,
   },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
 });

@@ -9,12 +9,15 @@ import { DetailRow } from '../../../components/DetailRow';
 import { formatDate, formatMonth } from '../../../domain/dates';
 import { MAX_PREMIUM_PERCENT } from '../../../domain/estimate/skillPremiums';
 import { useMoney } from '../../../hooks/useMoney';
+import { usePeriodMoney } from '../../../hooks/usePeriodMoney';
 import { spacing } from '../../../theme';
 
 export function MethodCard({ estimate }: { estimate: Estimate }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
+  const { unit, formatMarketAmount } = usePeriodMoney(estimate);
+  const formatMedian = (median: string): string => `${formatMarketAmount(median)} ${unit}`;
   const { currency, convertedFrom, currentBase, appliedPremiumPercent } = estimate;
   const notes = [
     t('estimate.method.levelNote'),
@@ -38,7 +41,7 @@ export function MethodCard({ estimate }: { estimate: Estimate }): ReactNode {
         label={t('estimate.method.median', {
           level: t(`common.levels.${estimate.level}`).toLowerCase(),
         })}
-        value={money.formatWholeAmount(estimate.medianBeforeSkills, currency)}
+        value={formatMedian(estimate.medianBeforeSkills)}
       />
       {estimate.skills.map(({ name, premiumPercent }) => (
         <DetailRow
@@ -58,6 +61,9 @@ export function MethodCard({ estimate }: { estimate: Estimate }): ReactNode {
           value={t('estimate.method.percent', { percent: appliedPremiumPercent })}
           valueColor="success"
         />
+      )}
+      {appliedPremiumPercent > 0 && (
+        <DetailRow label={t('estimate.method.withSkills')} value={formatMedian(estimate.p50)} />
       )}
       {convertedFrom && currentBase ? (
         <DetailRow

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,19 +5,37 @@ import type { Estimate } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { BandBadge } from '../../../components/BandBadge';
+import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
+import { GaugeRow } from '../../../components/charts/GaugeRow';
 import { PercentileBar } from '../../../components/charts/PercentileBar';
-import { ScoreGauge } from '../../../components/charts/ScoreGauge';
-import { getHourlyAmount } from '../../../domain/money/parseAmount';
+import { HeadlineAmount } from '../../../components/HeadlineAmount';
+import { getMarketDifference, roundMarketAmount } from '../../../domain/estimate/marketAmount';
+import { getAlternatePeriod } from '../../../domain/payPeriod';
 import { useMoney } from '../../../hooks/useMoney';
+import { usePeriodMoney } from '../../../hooks/usePeriodMoney';
 import { spacing } from '../../../theme';
 
-function Verdict({ estimate }: { estimate: Estimate }): ReactNode {
+interface ResultCardProps {
+  estimate: Estimate;
+  /** Offered when the estimate has no score. */
+  onAddPay?: () => void;
+}
+
+function Verdict({ estimate, onAddPay }: ResultCardProps): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
+  const { period, unit } = usePeriodMoney(estimate);
   const { score, band, currentBase, currency } = estimate;
   if (score === null || band === null || currentBase === null) {
-    return <AppText color="secondaryText">{t('estimate.result.noScore')}</AppText>;
+    return (
+      <>
+        <AppText color="secondaryText">{t('estimate.result.noScore')}</AppText>
+        {onAddPay && (
+          <Button variant="secondary" label={t('estimate.result.addPay')} onPress={onAddPay} />
+        )}
+      </>
+    );
   }
 
   // The score is a measured share only between the 25th and 90th percentiles.
@@ -27,68 +44,61 @@ function Verdict({ estimate }: { estimate: Estimate }): ReactNode {
   else if (score > 90) sentences.push(t('estimate.result.positionTop'));
   else sentences.push(t('estimate.result.position', { score }));
 
-  const formatGap = (target: string): string =>
-    money.formatWholeAmount(new Big(target).minus(currentBase).round(0, Big.roundUp), currency);
-  if (score < 50)
-    sentences.push(t('estimate.result.toMedian', { amount: formatGap(estimate.p50) }));
-  else if (score < 75)
-    sentences.push(t('estimate.result.toTopQuarter', { amount: formatGap(estimate.p75) }));
+  const targetKey = score < 50 ? 'p50' : 'p75';
+  const difference = getMarketDifference(currentBase, estimate[targetKey], period);
+  if (difference.lt(0)) {
+    const amount = money.formatAmount(difference.abs(), currency);
+    sentences.push(t(`estimate.result.gap.${targetKey}`, { amount, unit }));
+  }
 
   return (
-    <View style={styles.verdict}>
-      <ScoreGauge score={score} />
-      <View style={styles.verdictText}>
-        <BandBadge band={band} />
-        <AppText variant="caption" color="secondaryText">
-          {sentences.join(' ')}
-        </AppText>
-      </View>
-    </View>
+    <GaugeRow score={score}>
+      <BandBadge band={band} />
+      <AppText variant="caption" color="secondaryText">
+        {sentences.join(' ')}
+      </AppText>
+    </GaugeRow>
   );
 }
 
-export function ResultCard({ estimate }: { estimate: Estimate }): ReactNode {
+export function ResultCard({ estimate, onAddPay }: ResultCardProps): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
+  const { period, formatMarketAmount } = usePeriodMoney(estimate);
+  const alternateMedian = roundMarketAmount(estimate.p50, getAlternatePeriod(period));
   return (
     <Card>
       <View>
         <AppText color="secondaryText">
           {[estimate.title, t(`common.levels.${estimate.level}`), estimate.cityName].join(' · ')}
         </AppText>
-        <View style={styles.headline}>
-          <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
-            {money.formatWholeAmount(estimate.p50, estimate.currency)}
-          </AppText>
-          <AppText color="secondaryText">{t('estimate.result.median')}</AppText>
-          {estimate.isApproximate && (
-            <Badge tone="warning" label={t('estimate.result.approximate')} />
-          )}
-        </View>
+        <HeadlineAmount
+          text={formatMarketAmount(estimate.p50)}
+          unit={t(`estimate.result.median.${period}`)}
+        />
         <AppText variant="caption" color="secondaryText">
-          {t('estimate.result.hourly', {
-            amount: money.formatAmount(getHourlyAmount(estimate.p50), estimate.currency),
+          {t(`fields.pay.equivalents.${period}`, {
+            amount: money.formatAmount(alternateMedian, estimate.currency),
           })}
         </AppText>
+        {estimate.isApproximate && (
+          <View style={styles.badgeRow}>
+            <Badge tone="neutral" label={t('estimate.result.approximate')} />
+          </View>
+        )}
       </View>
       <PercentileBar
         percentiles={estimate}
         pay={estimate.currentBase}
+        period={period}
         currency={money.getCurrency(estimate.currency)}
       />
       <Divider />
-      <Verdict estimate={estimate} />
+      <Verdict estimate={estimate} onAddPay={onAddPay} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-  },
-  verdict: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  verdictText: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  badgeRow: { flexDirection: 'row', marginTop: spacing.sm },
 });

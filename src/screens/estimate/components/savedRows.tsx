@@ -8,7 +8,7 @@ import { SwipeToDelete } from '../../../components/SwipeToDelete';
 import { SwipeTouchable } from '../../../components/Touchable';
 import { formatDate } from '../../../domain/dates';
 import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
-import { useMoney } from '../../../hooks/useMoney';
+import { usePeriodMoney } from '../../../hooks/usePeriodMoney';
 import type { AppRecord } from '../../../redux/records/recordTypes';
 import { EstimateRow } from './EstimateRow';
 
@@ -63,7 +63,7 @@ export function SavedScriptRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const money = useMoney();
+  const { unit, formatPay } = usePeriodMoney(data);
   const deleteScript = useDeleteWithUndo('script', t('negotiation.deleted'));
   return (
     <DraftRow
@@ -74,9 +74,7 @@ export function SavedScriptRow({
           : t('negotiation.list.raise', { title: data.title })
       }
       details={[
-        t('negotiation.list.anchor', {
-          amount: money.formatAmount(data.anchorAmount, data.currency),
-        }),
+        t('negotiation.list.anchor', { amount: formatPay(data.anchorAmount), unit }),
         formatDate(data.createdAt),
       ]}
       onPress={() => navigation.navigate('Script', { scriptId: id })}

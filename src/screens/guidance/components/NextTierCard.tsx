@@ -9,7 +9,6 @@ import { SalaryByLevelChart } from '../../../components/charts/SalaryByLevelChar
 import { HeadlineAmount } from '../../../components/HeadlineAmount';
 import { formatDate } from '../../../domain/dates';
 import { useMoney } from '../../../hooks/useMoney';
-import { spacing } from '../../../theme';
 import { getTargetKind } from '../describeGap';
 
 export function NextTierCard({ outlook }: { outlook: CareerOutlook }): ReactNode {
@@ -42,12 +41,11 @@ export function NextTierCard({ outlook }: { outlook: CareerOutlook }): ReactNode
         <AppText role="heading" variant="heading">
           {outlook.nextTitle}
         </AppText>
-        <View style={styles.gapRow}>
-          <HeadlineAmount text={headline} color="success" />
-          <AppText color="secondaryText">
-            {t(gap ? `${targetKey}.gap` : `${targetKey}.name`)}
-          </AppText>
-        </View>
+        <HeadlineAmount
+          text={headline}
+          unit={t(gap ? `${targetKey}.gap` : `${targetKey}.name`)}
+          color="success"
+        />
       </View>
       {medians.length > 1 && (
         <SalaryByLevelChart
@@ -58,7 +56,7 @@ export function NextTierCard({ outlook }: { outlook: CareerOutlook }): ReactNode
         />
       )}
       <AppText variant="caption" color="secondaryText">
-        {sentences.filter(Boolean).join(' ')}
+        {sentences.filter(Boolean).join('\n')}
       </AppText>
     </Card>
   );
@@ -71,5 +69,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  gapRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

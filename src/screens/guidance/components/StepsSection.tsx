@@ -38,15 +38,9 @@ function StepList({ plan, onChange }: StepListProps): ReactNode {
 interface StepsSectionProps extends Pick<StepListProps, 'onChange'> {
   plan: Guidance | undefined;
   isDrafting: boolean;
-  onRequest: () => void;
 }
 
-export function StepsSection({
-  plan,
-  isDrafting,
-  onRequest,
-  onChange,
-}: StepsSectionProps): ReactNode {
+export function StepsSection({ plan, isDrafting, onChange }: StepsSectionProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -65,7 +59,6 @@ export function StepsSection({
             tone="ai"
             title={t('guidance.steps.emptyTitle')}
             subtitle={t('guidance.steps.emptyText')}
-            onPress={onRequest}
           />
         </Card>
       )}

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,14 +9,14 @@ import { HeadlineAmount } from '../../../components/HeadlineAmount';
 import { HeaderPill } from '../../../components/layout/HeaderPill';
 import { Notice } from '../../../components/Notice';
 import { formatNumber } from '../../../domain/money/formatAmount';
-import { getHourlyAmount } from '../../../domain/money/parseAmount';
 import {
   getRaisePercent,
   isNearP75,
   isOfferAtOrAboveP75,
 } from '../../../domain/negotiation/anchor';
-import { useMoney, type Money } from '../../../hooks/useMoney';
-import { radius, spacing } from '../../../theme';
+import { useMoney } from '../../../hooks/useMoney';
+import { usePeriodMoney } from '../../../hooks/usePeriodMoney';
+import { radius, sizes, spacing } from '../../../theme';
 import { AnchorSheet } from './AnchorSheet';
 
 interface AnchorCardProps {
@@ -27,24 +26,35 @@ interface AnchorCardProps {
   onChange: (amount: string) => void;
 }
 
-function describeDifference(
-  { offer, currentPay, currency }: ScriptBasis,
-  amount: string,
-  money: Money,
-  t: TFunction,
-): string | null {
-  if (offer) {
-    const difference = new Big(amount).minus(offer.base);
-    if (difference.eq(0)) return t('negotiation.anchor.equalsOffer');
-    return t(difference.gt(0) ? 'negotiation.anchor.aboveOffer' : 'negotiation.anchor.belowOffer', {
-      amount: money.formatAmount(difference.abs(), currency),
+/** How the amount compares with the offer or the current pay, and with the market. */
+function Comparison({ basis, amount }: Pick<AnchorCardProps, 'basis' | 'amount'>): ReactNode {
+  const { t } = useTranslation();
+  const { separators } = useMoney();
+  const { formatPay } = usePeriodMoney(basis);
+  const { offer, currentPay } = basis;
+
+  function describeDifference(): string | null {
+    if (offer) {
+      const difference = new Big(amount).minus(offer.base);
+      if (difference.eq(0)) return t('negotiation.anchor.equalsOffer');
+      return t(`negotiation.anchor.${difference.gt(0) ? 'aboveOffer' : 'belowOffer'}`, {
+        amount: formatPay(difference.abs()),
+      });
+    }
+    if (!currentPay || new Big(amount).lte(currentPay)) return null;
+    return t('negotiation.anchor.raise', {
+      percent: formatNumber(getRaisePercent(currentPay, amount), 1, separators),
+      amount: formatPay(currentPay),
     });
   }
-  if (!currentPay || new Big(amount).lte(currentPay)) return null;
-  return t('negotiation.anchor.raise', {
-    percent: formatNumber(getRaisePercent(currentPay, amount), 1, money.separators),
-    amount: money.formatAmount(currentPay, currency),
-  });
+
+  const parts = [describeDifference(), isNearP75(basis, amount) && t('negotiation.anchor.nearP75')];
+  const text = parts.filter(Boolean).join(' · ');
+  return text ? (
+    <AppText variant="captionStrong" color="onBrand" style={styles.comparison}>
+      {text}
+    </AppText>
+  ) : null;
 }
 
 /** The amount to ask for, followed by the notices that qualify it. */
@@ -55,25 +65,22 @@ export function AnchorCard({
   onChange,
 }: AnchorCardProps): ReactNode {
   const { t } = useTranslation();
-  const money = useMoney();
+  const { unit, formatPay, formatEquivalentPay } = usePeriodMoney(basis);
   const [isEditing, setIsEditing] = useState(false);
-  const { currency, currentPay, cityName, otherCityName } = basis;
-  const caption = [
-    describeDifference(basis, amount, money, t),
-    isNearP75(basis, amount) && t('negotiation.anchor.nearP75'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const { currentPay, cityName, otherCityName } = basis;
+
+  function finishEditing(newAmount: string): void {
+    setIsEditing(false);
+    if (newAmount !== amount) onChange(newAmount);
+  }
+
   return (
     <>
       <BrandBackground style={styles.card}>
-        <View style={styles.row}>
-          <View>
-            <AppText variant="caption" color="onBrand">
-              {t('negotiation.anchor.label')}
-            </AppText>
-            <HeadlineAmount text={money.formatAmount(amount, currency)} color="onBrand" />
-          </View>
+        <View style={styles.labelRow}>
+          <AppText variant="label" color="onBrand">
+            {t('negotiation.anchor.label')}
+          </AppText>
           {isEditable && (
             <HeaderPill
               icon="pencil"
@@ -83,16 +90,11 @@ export function AnchorCard({
             />
           )}
         </View>
+        <HeadlineAmount text={formatPay(amount)} unit={unit} color="onBrand" />
         <AppText variant="caption" color="onBrand">
-          {t('negotiation.anchor.hourly', {
-            amount: money.formatAmount(getHourlyAmount(amount), currency),
-          })}
+          {formatEquivalentPay(amount)}
         </AppText>
-        {caption ? (
-          <AppText variant="caption" color="onBrand">
-            {caption}
-          </AppText>
-        ) : null}
+        <Comparison basis={basis} amount={amount} />
       </BrandBackground>
       {otherCityName ? (
         <Notice
@@ -111,30 +113,21 @@ export function AnchorCard({
       {currentPay !== null && new Big(amount).lt(currentPay) && (
         <Notice
           tone="warning"
-          message={t('negotiation.anchor.belowPay', {
-            amount: money.formatAmount(currentPay, currency),
-          })}
+          message={t('negotiation.anchor.belowPay', { amount: formatPay(currentPay), unit })}
         />
       )}
-      {isEditing && (
-        <AnchorSheet
-          basis={basis}
-          amount={amount}
-          onChange={onChange}
-          onHidden={() => setIsEditing(false)}
-        />
-      )}
+      {isEditing && <AnchorSheet basis={basis} amount={amount} onHidden={finishEditing} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, borderRadius: radius.card },
-  row: {
+  card: { padding: spacing.md, paddingTop: spacing.sm, borderRadius: radius.card },
+  labelRow: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
   },
+  comparison: { marginTop: spacing.sm },
 });

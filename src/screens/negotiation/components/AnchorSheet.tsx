@@ -7,7 +7,6 @@ import { AmountField } from '../../../components/form/AmountField';
 import { TextField } from '../../../components/form/TextField';
 import { BottomSheet } from '../../../components/modal/BottomSheet';
 import { formatNumber } from '../../../domain/money/formatAmount';
-import { getHourlyAmount } from '../../../domain/money/parseAmount';
 import { parsePercent } from '../../../domain/money/parsePercent';
 import {
   applyRaisePercent,
@@ -15,27 +14,30 @@ import {
   getRaisePercent,
 } from '../../../domain/negotiation/anchor';
 import { useMoney } from '../../../hooks/useMoney';
+import { usePeriodMoney } from '../../../hooks/usePeriodMoney';
 import { describeAmountError } from '../../../i18n/describeAmountError';
 
 interface AnchorSheetProps {
   basis: ScriptBasis;
   amount: string;
-  onChange: (amount: string) => void;
-  onHidden: () => void;
+  /** Receives the submitted amount, or `amount` after a cancel, once another sheet can open. */
+  onHidden: (amount: string) => void;
 }
 
 /** Opens when mounted. A raise can be typed as an amount or as a percentage, and each updates the other. */
-export function AnchorSheet({ basis, amount, onChange, onHidden }: AnchorSheetProps): ReactNode {
+export function AnchorSheet({ basis, amount, onHidden }: AnchorSheetProps): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
+  const { period, unit, formatPay, formatEquivalentPay, formatInput } = usePeriodMoney(basis);
   const { currency } = basis;
   const payBeforeRaise = basis.offer ? null : basis.currentPay;
   const [isVisible, setIsVisible] = useState(true);
+  const [submittedAmount, setSubmittedAmount] = useState(amount);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [amountText, setAmountText] = useState(money.formatInput(amount, currency));
+  const [amountText, setAmountText] = useState(formatInput(amount));
   const [typedPercent, setTypedPercent] = useState<{ text: string; isValid: boolean } | null>(null);
 
-  const parsed = money.parseAmount(amountText, currency);
+  const parsed = money.parseAmount(amountText, currency, { period });
   const maxAmountText = money.formatAmount(money.getCurrency(currency).maxAmount, currency);
   const isPercentInvalid = typedPercent?.isValid === false;
 
@@ -47,13 +49,13 @@ export function AnchorSheet({ basis, amount, onChange, onHidden }: AnchorSheetPr
   function changePercent(pay: string, text: string): void {
     const percent = parsePercent(text, money.separators);
     setTypedPercent({ text, isValid: percent !== null });
-    if (percent) setAmountText(money.formatInput(applyRaisePercent(pay, percent), currency));
+    if (percent) setAmountText(formatInput(applyRaisePercent(pay, percent)));
   }
 
   function submitAmount(): void {
     setHasSubmitted(true);
     if (!parsed.amount || isPercentInvalid) return;
-    onChange(parsed.amount);
+    setSubmittedAmount(parsed.amount);
     setIsVisible(false);
   }
 
@@ -63,7 +65,7 @@ export function AnchorSheet({ basis, amount, onChange, onHidden }: AnchorSheetPr
       title={t('negotiation.anchor.sheetTitle')}
       isVisible={isVisible}
       onClose={() => setIsVisible(false)}
-      onHidden={onHidden}
+      onHidden={() => onHidden(submittedAmount)}
       footer={<Button label={t('negotiation.anchor.apply')} onPress={submitAmount} />}
     >
       <AmountField
@@ -75,8 +77,9 @@ export function AnchorSheet({ basis, amount, onChange, onHidden }: AnchorSheetPr
         hint={
           parsed.amount
             ? t('negotiation.anchor.parsed', {
-                amount: money.formatAmount(parsed.amount, currency),
-                hourlyAmount: money.formatAmount(getHourlyAmount(parsed.amount), currency),
+                amount: formatPay(parsed.amount),
+                unit,
+                equivalent: formatEquivalentPay(parsed.amount),
               })
             : undefined
         }
@@ -85,6 +88,7 @@ export function AnchorSheet({ basis, amount, onChange, onHidden }: AnchorSheetPr
             ? describeAmountError(parsed.error ?? 'invalid', maxAmountText, t)
             : undefined
         }
+        trailing={<AppText color="secondaryText">{unit}</AppText>}
         autoFocus
         selectTextOnFocus
       />
@@ -103,6 +107,7 @@ export function AnchorSheet({ basis, amount, onChange, onHidden }: AnchorSheetPr
             hasSubmitted && isPercentInvalid ? t('negotiation.anchor.percentError') : undefined
           }
           keyboardType="decimal-pad"
+          returnKeyType="done"
           selectTextOnFocus
           trailing={<AppText color="secondaryText">%</AppText>}
         />
@@ -112,9 +117,9 @@ export function AnchorSheet({ basis, amount, onChange, onHidden }: AnchorSheetPr
           variant="link"
           icon="restore"
           label={t('negotiation.anchor.reset', {
-            amount: money.formatAmount(suggestedAmount, currency),
+            amount: formatPay(suggestedAmount),
           })}
-          onPress={() => changeAmount(money.formatInput(suggestedAmount, currency))}
+          onPress={() => changeAmount(formatInput(suggestedAmount))}
         />
       )}
     </BottomSheet>

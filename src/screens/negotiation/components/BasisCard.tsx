@@ -7,25 +7,29 @@ import { Card } from '../../../components/Card';
 import { CardHeading } from '../../../components/CardHeading';
 import { DetailRow } from '../../../components/DetailRow';
 import { formatDate } from '../../../domain/dates';
-import { useMoney } from '../../../hooks/useMoney';
+import { usePeriodMoney } from '../../../hooks/usePeriodMoney';
 import { spacing } from '../../../theme';
 
 export function BasisCard({ basis }: { basis: ScriptBasis }): ReactNode {
   const { t } = useTranslation();
-  const money = useMoney();
+  const { period, formatPay, formatMarketAmount } = usePeriodMoney(basis);
   const { offer, market, currentPay, currency, rateDate } = basis;
   const subtitle = [
     basis.title,
     t(`common.levels.${basis.level}`),
     basis.cityName,
+    t(`fields.pay.periods.${period}`),
     basis.isApproximate && t('estimate.result.approximate'),
   ];
   const rows = [
-    { label: t('negotiation.basis.offer', { company: offer?.company }), amount: offer?.base },
-    { label: t('negotiation.basis.currentPay'), amount: currentPay },
-    { label: t('negotiation.basis.p50'), amount: market.p50 },
-    { label: t('negotiation.basis.p75'), amount: market.p75 },
-    { label: t('negotiation.basis.p90'), amount: market.p90 },
+    {
+      label: t('negotiation.basis.offer', { company: offer?.company }),
+      amount: offer && formatPay(offer.base),
+    },
+    { label: t('negotiation.basis.currentPay'), amount: currentPay && formatPay(currentPay) },
+    { label: t('negotiation.basis.p50'), amount: formatMarketAmount(market.p50) },
+    { label: t('negotiation.basis.p75'), amount: formatMarketAmount(market.p75) },
+    { label: t('negotiation.basis.p90'), amount: formatMarketAmount(market.p90) },
   ];
   const raiseRuleKey = currentPay ? 'raiseRule' : 'raiseWithoutPayRule';
   return (
@@ -35,9 +39,7 @@ export function BasisCard({ basis }: { basis: ScriptBasis }): ReactNode {
         subtitle={subtitle.filter(Boolean).join(' · ')}
       />
       {rows.map(({ label, amount }) =>
-        amount ? (
-          <DetailRow key={label} label={label} value={money.formatAmount(amount, currency)} />
-        ) : null,
+        amount ? <DetailRow key={label} label={label} value={amount} /> : null,
       )}
       <AppText variant="caption" color="secondaryText">
         {t(`negotiation.basis.${offer ? 'offerRule' : raiseRuleKey}`)}

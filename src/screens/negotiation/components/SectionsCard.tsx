@@ -9,13 +9,14 @@ import { InputBox } from '../../../components/form/InputBox';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { createThemedStyles } from '../../../context/ThemeContext';
+import { isAnchorInText } from '../../../domain/negotiation/anchorMentions';
 import {
-  isAnchorInText,
   MAX_SECTION_LENGTH,
   SECTION_NAMES,
   type SectionName,
 } from '../../../domain/negotiation/scriptText';
 import { removeUnstorableCharacters } from '../../../domain/resume/limits';
+import { useMoney } from '../../../hooks/useMoney';
 import { radius, spacing } from '../../../theme';
 
 const NUMBER_SIZE = 26;
@@ -30,6 +31,7 @@ interface SectionsCardProps {
 export function SectionsCard({ script, isDraft, onChange, onCopy }: SectionsCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { separators } = useMoney();
   const [editedName, setEditedName] = useState<SectionName | null>(null);
 
   function changeSection(name: SectionName, text: string): void {
@@ -90,7 +92,7 @@ export function SectionsCard({ script, isDraft, onChange, onCopy }: SectionsCard
                   {text}
                 </AppText>
               )}
-              {name === 'anchor' && !isEditing && !isAnchorInText(script) && (
+              {name === 'anchor' && !isEditing && !isAnchorInText(script, separators) && (
                 <Notice
                   tone="warning"
                   message={t('negotiation.anchor.notInText', { amount: script.anchorText })}
