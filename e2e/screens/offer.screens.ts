@@ -87,6 +87,12 @@ test('free comparison', async ({ page, viewport }) => {
   await page.setViewportSize(viewport);
   await pressButton(page, 'Back');
   await captureScreen(page, 'offers', { isMain: true });
+});
+
+test('deleting offers', async ({ page }) => {
+  await openSignedInApp(page, { records: buildFreeDemoRecords() });
+  await openTab(page, 'Offers');
+  await pressButton(page, 'Select all');
   await pressButton(page, 'Actions for Cedar Clinic');
   await pressButton(page, 'Delete');
   await findButton(page, 'Undo').waitFor();

@@ -12,6 +12,9 @@ interface AmountFieldProps extends TextFieldProps {
   currency: string;
 }
 
+/** More digits would suggest a precision that a stored exchange rate lacks. */
+const CONVERSION_SIGNIFICANT_DIGIT_COUNT = 4;
+
 /** Offers to convert an amount that was typed in another currency, such as `$120k` in a GBP field. */
 function ConversionNotice({ currency, value = '', onChangeText }: AmountFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -22,19 +25,21 @@ function ConversionNotice({ currency, value = '', onChangeText }: AmountFieldPro
   const { amount } = money.parseAmount(value, typedCode);
   const conversion = amount && convertAmount(amount, money.getCurrency(typedCode), fieldCurrency);
   if (!conversion || !conversion.rateDate) return null;
+  const convertedAmount = serializeAmount(
+    conversion.amount.prec(CONVERSION_SIGNIFICANT_DIGIT_COUNT),
+  );
   return (
     <Notice
       tone="brand"
       icon="swap-horizontal"
       message={t('offer.conversion.message', {
         typedAmount: `${typedCode} ${money.formatInput(amount, typedCode)}`,
-        amount: money.formatAmount(conversion.amount, currency),
+        amount: money.formatAmount(convertedAmount, currency),
         date: formatDate(conversion.rateDate),
       })}
       action={{
         label: t('offer.conversion.action'),
-        onPress: () =>
-          onChangeText?.(money.formatInput(serializeAmount(conversion.amount), currency)),
+        onPress: () => onChangeText?.(money.formatInput(convertedAmount, currency)),
       }}
     />
   );
