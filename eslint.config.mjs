@@ -80,6 +80,11 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message: missingOnHermes },
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'A phone throws on a string outside a Text component; the preview does not.',
+        },
       ],
     },
   },
