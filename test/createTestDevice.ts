@@ -35,6 +35,7 @@ export function createTestDevice(overrides = {}) {
     },
     createId: randomUUID,
     getCurrentTime: () => clock.now,
+    eraseTemporaryFiles: async () => undefined,
     requestTrackingPermission: async () => getBehavior('tracking') === 'allow',
     setNativeColorScheme: () => undefined,
     ...createStandIns(getBehavior),

@@ -65,6 +65,8 @@ export function createPreviewServices(): Services {
     locale: browserLocale,
     createId: () => createUuid(),
     getCurrentTime: () => new Date(),
+    // The preview writes no files.
+    eraseTemporaryFiles: () => Promise.resolve(),
     fileSharer: browserFileSharer,
     clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
     requestTrackingPermission: () => Promise.resolve(getBrowserBehavior('tracking') === 'allow'),

@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { queuePdfExports } from '../../src/services/queuePdfExports';
-import type { PdfExporter, ResumeServices } from '../../src/services/resumeServices';
+import type { PdfExporter, PrintedPdf, ResumeServices } from '../../src/services/resumeServices';
 import { getBrowserBehavior } from './browserBehaviors';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { BrowserDocumentView } from './BrowserDocumentView';
@@ -14,7 +14,7 @@ const chromiumPdfExporter: PdfExporter = {
     if (behavior === 'fail') throw new Error('pdfExport is set to fail');
     if (behavior === 'slow')
       await new Promise(resolve => setTimeout(resolve, SLOW_EXPORT_DELAY_MS));
-    const response = await axios.post<string>('/print-pdf', html, {
+    const response = await axios.post<PrintedPdf>('/print-pdf', html, {
       headers: { 'Content-Type': 'text/html' },
     });
     return response.data;

@@ -61,5 +61,6 @@ export function createServices(
     },
     createId: () => createSampleId(Math.random() * 2 ** 32),
     getCurrentTime: () => new Date(),
+    eraseTemporaryFiles: () => Promise.resolve(),
   };
 }

@@ -8,11 +8,16 @@ import { appearanceChanged } from './slice/preferencesSlice';
 import type { AppThunk } from './store';
 import { computeClockOffset, resetSync } from './sync/syncRecords';
 
-/** Removes the account, its records and its tokens from this device. */
+/** Removes the account, its records, its exported files and its tokens from this device. */
 export function eraseLocalAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api, storageWriter }) => {
+  return async (dispatch, _getState, { api, services, storageWriter }) => {
     dispatch(accountCleared());
-    await Promise.all([api.endSession(), storageWriter.eraseAccount()]);
+    await Promise.all([
+      api.endSession(),
+      storageWriter.eraseAccount(),
+      // The system can remove a file at the same moment. The next sign-in erases any that remain.
+      services.eraseTemporaryFiles().catch(() => undefined),
+    ]);
   };
 }
 

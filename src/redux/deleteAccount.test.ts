@@ -34,6 +34,19 @@ it('clears the keychain', async () => {
   expect(await services.tokenStore.loadTokens()).toBeNull();
 });
 
+it('erases the temporary files', async () => {
+  const { store, services } = await createDeviceWithData();
+  services.eraseTemporaryFiles = jest.fn().mockResolvedValue(undefined);
+  await store.dispatch(deleteAccount());
+  expect(services.eraseTemporaryFiles).toHaveBeenCalledTimes(1);
+});
+
+it('succeeds when a temporary file cannot be erased', async () => {
+  const { store, services } = await createDeviceWithData();
+  services.eraseTemporaryFiles = () => Promise.reject(new Error('File does not exist'));
+  await expect(store.dispatch(deleteAccount())).resolves.toBeUndefined();
+});
+
 it('erases nothing while offline', async () => {
   const { store, behaviors, memory } = await createDeviceWithData();
   const expectedValues = new Map(memory.values);

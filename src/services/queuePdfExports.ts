@@ -1,5 +1,5 @@
 import type { PrintDocument } from '../domain/resume/render/renderDocument';
-import type { PdfExporter } from './resumeServices';
+import type { PdfExporter, PrintedPdf } from './resumeServices';
 
 const EXPORT_TIMEOUT_MS = 30_000;
 
@@ -7,7 +7,7 @@ const EXPORT_TIMEOUT_MS = 30_000;
 export function queuePdfExports(exporter: PdfExporter): PdfExporter {
   let lastExport: Promise<unknown> = Promise.resolve();
 
-  function createPdfWithTimeout(document: PrintDocument): Promise<string> {
+  function createPdfWithTimeout(document: PrintDocument): Promise<PrintedPdf> {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(
         () => reject(new Error(`The PDF export took over ${EXPORT_TIMEOUT_MS} ms`)),

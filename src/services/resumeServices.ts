@@ -1,9 +1,13 @@
 import type { ComponentType } from 'react';
 import type { PrintDocument } from '../domain/resume/render/renderDocument';
 
+export interface PrintedPdf {
+  base64: string;
+  pageCount: number;
+}
+
 export interface PdfExporter {
-  /** Resolves to the PDF's bytes in Base64. */
-  createPdf(document: PrintDocument): Promise<string>;
+  createPdf(document: PrintDocument): Promise<PrintedPdf>;
 }
 
 export interface DocumentViewProps {

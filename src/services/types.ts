@@ -21,6 +21,8 @@ export interface CoreServices {
   locale: DeviceLocale;
   createId: () => string;
   getCurrentTime: () => Date;
+  /** Erases the copies of exported and shared files that native libraries leave behind. */
+  eraseTemporaryFiles: () => Promise<void>;
 }
 
 /** Everything that an entry point passes to `App`. */

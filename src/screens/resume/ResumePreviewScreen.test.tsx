@@ -5,7 +5,7 @@ import { buildJob, buildResume } from '../../../test/resumeFactories';
 import { resumeRoutes } from '../../navigation/routes/resumeRoutes';
 import { saveRecord } from '../../redux/records/writeRecords';
 
-const TWO_PAGE_PDF = btoa('1 0 obj\n<</Type /Page\n>>\nendobj\n'.repeat(2));
+const TWO_PAGE_PDF = { base64: btoa('%PDF-1.7'), pageCount: 2 };
 
 const withBullet = length => ({ experience: [buildJob({ bullets: ['x'.repeat(length)] })] });
 const pressButton = label => act(async () => fireEvent.press(screen.getByLabelText(label)));

@@ -9,6 +9,7 @@ import { releaseAdSlot } from '../adSlot';
 import { releaseBilling } from '../billing';
 import { bundledDataset } from '../bundledDataset';
 import type { Services } from '../types';
+import { eraseTemporaryFiles } from './eraseTemporaryFiles';
 import { keychainTokenStore } from './keychainTokenStore';
 import { nativeFileSharer } from './nativeFileSharer';
 import { nativeResumeServices } from './nativeResumeServices';
@@ -28,6 +29,7 @@ export function createNativeServices(apiUrl: string): Services {
     locale: { getNumberSeparators: getNumberFormatSettings, getTimeZone },
     createId: () => createUuid({ random: randomBytes(16) }),
     getCurrentTime: () => new Date(),
+    eraseTemporaryFiles,
     fileSharer: nativeFileSharer,
     clipboard: { copyText: text => Clipboard.setString(text) },
     setNativeColorScheme: Appearance.setColorScheme,

@@ -1,3 +1,4 @@
+import { readFile, unlink } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -5,7 +6,6 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import { Buffer } from 'react-native-quick-crypto';
 import type { DocumentPicker } from '../resumeServices';
 
 /** The local copy also downloads a file that is stored in the cloud. */
@@ -15,8 +15,8 @@ async function readBase64(uri: string): Promise<string> {
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
-  const response = await fetch(copy.localUri);
-  return Buffer.from(await response.arrayBuffer()).toString('base64');
+  const path = decodeURI(copy.localUri);
+  return readFile(path, 'base64').finally(() => unlink(path));
 }
 
 export const nativeDocumentPicker: DocumentPicker = {

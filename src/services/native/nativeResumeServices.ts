@@ -1,3 +1,4 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { queuePdfExports } from '../queuePdfExports';
 import type { PdfExporter, ResumeServices } from '../resumeServices';
@@ -6,7 +7,7 @@ import { NativeDocumentView } from './NativeDocumentView';
 
 const htmlToPdfExporter: PdfExporter = {
   async createPdf({ html, widthPt, heightPt, marginPt }) {
-    const { base64 } = await generatePDF({
+    const { base64, filePath, numberOfPages } = await generatePDF({
       html,
       width: widthPt,
       height: heightPt,
@@ -19,8 +20,10 @@ const htmlToPdfExporter: PdfExporter = {
       fileName: 'resume',
       base64: true,
     });
+    await unlink(filePath);
     if (!base64) throw new Error('generatePDF returned no base64 content');
-    return base64;
+    // Both platforms return numberOfPages as a string, although its declared type is number.
+    return { base64, pageCount: Number(numberOfPages) };
   },
 };
 

@@ -3,10 +3,13 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
 
-    <!-- Declared by react-native-keychain and NetInfo for features that the app does not use. -->
+    <!-- Declared by react-native-keychain, NetInfo and react-native-fs for features that the app does not use. -->
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
+    <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+    <!-- The manifest merger adds this one for a library that declares the previous one. -->
+    <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
 
     <application
       android:name=".MainApplication"

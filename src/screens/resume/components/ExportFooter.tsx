@@ -31,13 +31,13 @@ export function ExportFooter({ secondaryAction }: { secondaryAction?: LabelledAc
     if (longBullets.length > 0) return;
     setStatus('exporting');
     try {
-      const content = await pdfExporter.createPdf(renderDocument(resume));
+      const { base64 } = await pdfExporter.createPdf(renderDocument(resume));
       const name = buildFileName(resume.name, 'pdf');
       setStatus('idle');
       await fileSharer.shareFile({
         name,
         mimeType: 'application/pdf',
-        content,
+        content: base64,
         encoding: 'base64',
       });
     } catch {

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Resume } from '../../../api/generated';
 import { useServices } from '../../../context/ServicesContext';
-import { countPdfPages } from '../../../domain/resume/render/countPdfPages';
 import { renderDocument } from '../../../domain/resume/render/renderDocument';
 
 /** Prints `resume` as the export does. Undefined while it prints, and null when printing fails. */
@@ -12,7 +11,7 @@ export function usePageCount(resume: Resume): number | null | undefined {
   useEffect(() => {
     void pdfExporter
       .createPdf(renderDocument(resume))
-      .then(countPdfPages)
+      .then(pdf => pdf.pageCount)
       .catch(() => null)
       .then(pageCount => setResult({ resume, pageCount }));
   }, [pdfExporter, resume]);
