@@ -2,13 +2,18 @@ import Big, { type BigSource } from 'big.js';
 import type { PayPeriod } from '../money/parseAmount';
 import { getPeriodAmount } from '../payPeriod';
 
-/** The precision of the dataset. A skill premium or an exchange rate adds digits, but no information. */
-export const MARKET_DIGIT_COUNT = 3;
+/**
+ * The dataset has 3 significant digits; a skill premium or an exchange rate adds digits, but no information.
+ * A figure that starts with 1 keeps a fourth, so that rounding moves no figure by more than 0.25%.
+ */
+function roundToMarketPrecision(amount: Big): Big {
+  return amount.prec(amount.c[0] === 1 ? 4 : 3);
+}
 
 /** A market figure as every screen shows it, per `period`. */
 export function roundMarketAmount(annualAmount: BigSource, period?: PayPeriod): Big {
-  const roundedAnnualAmount = new Big(annualAmount).prec(MARKET_DIGIT_COUNT);
-  return getPeriodAmount(roundedAnnualAmount, period).prec(MARKET_DIGIT_COUNT);
+  const roundedAnnualAmount = roundToMarketPrecision(new Big(annualAmount));
+  return roundToMarketPrecision(getPeriodAmount(roundedAnnualAmount, period));
 }
 
 /**

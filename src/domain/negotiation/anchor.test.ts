@@ -28,16 +28,16 @@ test.each([
   ['is a 5% raise, rounded up, when that exceeds P75', { currentPay: '125000' }, '132000'],
   ['keeps a 5% raise that is already round', { currentPay: '140000' }, '147000'],
   ['is P75, rounded up, without current pay', { p75: '120100' }, '121000'],
-  ['is P75 as shown per hour, 57.70', { currentPay: '93600', payPeriod: 'hour' }, '120016'],
+  ['rounds P75 up per hour, to 57.70', { currentPay: '93600', payPeriod: 'hour' }, '120016'],
   [
     'rounds a 5% raise up per month, to 11,000',
     { currentPay: '125000', payPeriod: 'month' },
     '132000',
   ],
   [
-    'rounds a 5% raise up per hour, to 63.20',
+    'rounds a 5% raise up per hour, to 63.50',
     { currentPay: '125000', payPeriod: 'hour' },
-    '131456',
+    '132080',
   ],
 ])('the anchor for a raise %s', (_name, figures, expected) => {
   expect(computeAnchor(buildBasis(figures))).toBe(expected);

@@ -1,11 +1,11 @@
 import Big from 'big.js';
 import type { ScriptBasis } from '../../api/generated';
-import { MARKET_DIGIT_COUNT, roundMarketAmount } from '../estimate/marketAmount';
 import { getAnnualAmount, getPeriodAmount } from '../payPeriod';
 
 const MIN_RAISE_FACTOR = '1.05';
 /** The `dp` argument of `Big.round` for thousands. */
 const THOUSANDS = -3;
+const PERIOD_ANCHOR_DIGIT_COUNT = 3;
 
 type AnchorBasis = Pick<ScriptBasis, 'market' | 'offer' | 'currentPay' | 'payPeriod'>;
 
@@ -13,13 +13,13 @@ function getMax(left: Big, right: Big): Big {
   return left.gt(right) ? left : right;
 }
 
-/** An hourly or monthly anchor is round in its own period, where it is spoken. */
+/** An hourly or monthly anchor is rounded up once more, in the period in which it is spoken. */
 function computeRaiseAnchor({ market, currentPay, payPeriod = 'year' }: AnchorBasis): Big {
   const minPay = new Big(currentPay ?? 0).times(MIN_RAISE_FACTOR);
-  if (payPeriod === 'year')
-    return getMax(new Big(market.p75), minPay).round(THOUSANDS, Big.roundUp);
-  const minPeriodPay = getPeriodAmount(minPay, payPeriod).prec(MARKET_DIGIT_COUNT, Big.roundUp);
-  return getAnnualAmount(getMax(roundMarketAmount(market.p75, payPeriod), minPeriodPay), payPeriod);
+  const anchor = getMax(new Big(market.p75), minPay).round(THOUSANDS, Big.roundUp);
+  if (payPeriod === 'year') return anchor;
+  const periodAnchor = getPeriodAmount(anchor, payPeriod);
+  return getAnnualAmount(periodAnchor.prec(PERIOD_ANCHOR_DIGIT_COUNT, Big.roundUp), payPeriod);
 }
 
 /** The default annual amount to ask for, in the currency of the basis. */
@@ -38,9 +38,8 @@ export function isOfferAtOrAboveP75({ market, offer }: AnchorBasis): boolean {
 }
 
 /** True within the rounding step of `computeAnchor`. */
-export function isNearP75({ market, payPeriod }: AnchorBasis, amount: string): boolean {
-  const shownP75 = getAnnualAmount(roundMarketAmount(market.p75, payPeriod), payPeriod);
-  return shownP75.minus(amount).abs().lt(1000);
+export function isNearP75({ market }: AnchorBasis, amount: string): boolean {
+  return new Big(market.p75).minus(amount).abs().lt(1000);
 }
 
 /** To one decimal place, and negative for an amount below `currentPay`. */

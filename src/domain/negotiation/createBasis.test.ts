@@ -28,7 +28,7 @@ test('expresses a raise in the currency in which the user is paid', () => {
   expect(createBasis(offerLocations, buildEstimate({ convertedFrom }), null)).toMatchObject({
     currency: 'EUR',
     currentPay: '100000',
-    market: { p75: '109000' },
+    market: { p75: '109091' },
   });
 });
 

@@ -1,6 +1,5 @@
 import type { Dataset, Estimate, Offer, ScriptBasis } from '../../api/generated';
 import { findCity } from '../city/cities';
-import { roundMarketAmount } from '../estimate/marketAmount';
 import { convertAmount, getCurrency, serializeAmount } from '../money/currency';
 
 /** The pay as the user entered it, in the currency in which it is paid. */
@@ -32,7 +31,7 @@ export function createBasis(
   if (!marketRate || (pay && !convertedPay)) return null;
 
   const convertPercentile = (amount: string): string =>
-    roundMarketAmount(marketRate.amount.times(amount)).toFixed();
+    marketRate.amount.times(amount).round().toFixed();
   const newOffer = offer?.isCurrentJob ? null : offer;
   const isOtherCity = offer !== null && offer.cityId !== estimate.cityId;
   return {
