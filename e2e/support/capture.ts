@@ -45,6 +45,8 @@ export async function captureScreen(page: Page, name: string, { isMain = false }
   await page.setViewportSize({ width: 320, height: 640 });
   await saveScreenshot(page, `${name}-320`);
   await page.setViewportSize(viewport);
+  // Text that is sized from the window must re-render before it is scaled.
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   const restoreFontScale = await emulateFontScale(page, 2);
   await saveScreenshot(page, `${name}-text-200`);
   await restoreFontScale();

@@ -2,15 +2,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 
-export function CardHeading({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
+export interface CardHeadingProps {
+  title: string;
+  subtitle?: string;
+}
+
+export function CardHeading({ title, subtitle }: CardHeadingProps): ReactNode {
   return (
     <View>
       <AppText role="heading" variant="subheading">
         {title}
       </AppText>
-      <AppText variant="caption" color="secondaryText">
-        {subtitle}
-      </AppText>
+      {subtitle ? (
+        <AppText variant="caption" color="secondaryText">
+          {subtitle}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import Big, { type BigSource } from 'big.js';
-import type { PayPeriod } from './money/parseAmount';
+
+export const PAY_PERIODS = ['year', 'month', 'hour'] as const;
+export type PayPeriod = (typeof PAY_PERIODS)[number];
 
 const PERIOD_COUNT_PER_YEAR: Record<PayPeriod, number> = { year: 1, month: 12, hour: 2080 };
 

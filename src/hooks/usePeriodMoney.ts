@@ -1,8 +1,7 @@
 import type { BigSource } from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { roundMarketAmount } from '../domain/estimate/marketAmount';
-import type { PayPeriod } from '../domain/money/parseAmount';
-import { getAlternatePeriod, getPeriodAmount } from '../domain/payPeriod';
+import { getAlternatePeriod, getPeriodAmount, type PayPeriod } from '../domain/payPeriod';
 import { useMoney } from './useMoney';
 
 /** Formats annual amounts per pay period. */

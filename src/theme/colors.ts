@@ -1,4 +1,4 @@
-const lightColors = {
+const lightPalette = {
   brand: '#2563EB',
   brandDeep: '#1E40AF',
   onBrand: '#FFFFFF',
@@ -29,11 +29,11 @@ const lightColors = {
   chartAmber: '#F59E0B',
 };
 
-export type Colors = typeof lightColors;
+export type Colors = typeof lightPalette;
 export type ColorName = keyof Colors;
 
-const darkColors: Colors = {
-  ...lightColors,
+const darkPalette: Colors = {
+  ...lightPalette,
   link: '#93C5FD',
   inverseLink: '#1D4ED8',
   page: '#111827',
@@ -55,7 +55,7 @@ const darkColors: Colors = {
   chartHigh: '#93C5FD',
 };
 
-export const colorsByScheme = { light: lightColors, dark: darkColors };
+export const colorsByScheme = { light: lightPalette, dark: darkPalette };
 export type ColorScheme = keyof typeof colorsByScheme;
 
 /** Foreground and fill pairs that meet 4.5:1 contrast in both schemes. */

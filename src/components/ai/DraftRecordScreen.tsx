@@ -6,8 +6,8 @@ import { ButtonRow, buttonRowStyles } from '../ButtonRow';
 import { DeleteRecordButton } from '../DeleteRecordButton';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import { DiscardPrompt } from '../modal/DiscardPrompt';
 import { showToast } from '../ToastHost';
-import { UnsavedDraftPrompt } from './UnsavedDraftPrompt';
 
 const TEXT_PREFIX_BY_TYPE = { script: 'negotiation', guidance: 'guidance' } as const;
 
@@ -53,9 +53,10 @@ export function DraftRecordScreen({
       footer={data ? buttons : emptyFooter}
     >
       {children}
-      <UnsavedDraftPrompt
+      <DiscardPrompt
         title={t(`${prefix}.unsavedTitle`)}
-        isDraft={isDraft}
+        message={t('ai.unsavedMessage')}
+        isDirty={isDraft}
         onSave={saveWithToast}
       />
     </Screen>

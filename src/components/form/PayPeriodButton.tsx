@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PAY_PERIODS, type PayPeriod } from '../../domain/money/parseAmount';
+import { PAY_PERIODS, type PayPeriod } from '../../domain/payPeriod';
 import { Button } from '../Button';
 import { OptionSheet } from '../modal/OptionSheet';
 

@@ -3,8 +3,7 @@ import * as v from 'valibot';
 import type { Level, Profile } from '../../api/generated';
 import { vCityId, vJobTitle, vLevel, vSkills } from '../../api/generated/valibot.gen';
 import type { EstimateInput } from '../../domain/estimate/createEstimate';
-import { PAY_PERIODS, type PayPeriod } from '../../domain/money/parseAmount';
-import { getPeriodAmount } from '../../domain/payPeriod';
+import { getPeriodAmount, PAY_PERIODS, type PayPeriod } from '../../domain/payPeriod';
 import type { Money } from '../../hooks/useMoney';
 import { describeAmountError } from '../../i18n/describeAmountError';
 

@@ -1,15 +1,24 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
 import { ConfirmDialog } from './ConfirmDialog';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+interface DiscardPromptProps {
+  isDirty: boolean;
+  title?: string;
+  message?: string;
+  /** Adds a button that saves and then leaves. */
+  onSave?: () => void;
+}
 
 /**
  * Asks before a back button or gesture removes a screen with unsaved input. After a save, leave
  * with `popTo` or `replace`, which do not prompt.
  */
-export function DiscardPrompt({ isDirty }: { isDirty: boolean }): ReactNode {
+export function DiscardPrompt({ isDirty, title, message, onSave }: DiscardPromptProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -29,8 +38,8 @@ export function DiscardPrompt({ isDirty }: { isDirty: boolean }): ReactNode {
       isVisible={isVisible}
       isDestructive
       icon="pencil-off-outline"
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
+      title={title ?? t('common.discard.title')}
+      message={message ?? t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
       onConfirm={() => setIsVisible(false)}
@@ -41,6 +50,17 @@ export function DiscardPrompt({ isDirty }: { isDirty: boolean }): ReactNode {
       onHidden={() => {
         if (blockedAction) navigation.dispatch(blockedAction);
       }}
-    />
+    >
+      {onSave && (
+        <Button
+          variant="secondary"
+          label={t('common.discard.save')}
+          onPress={() => {
+            onSave();
+            setIsVisible(false);
+          }}
+        />
+      )}
+    </ConfirmDialog>
   );
 }

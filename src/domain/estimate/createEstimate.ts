@@ -1,7 +1,7 @@
 import type { Dataset, Estimate, Level } from '../../api/generated';
 import { findCity } from '../city/cities';
 import { convertAmount, getCurrency, serializeAmount } from '../money/currency';
-import type { PayPeriod } from '../money/parseAmount';
+import type { PayPeriod } from '../payPeriod';
 import { findOccupation } from '../title/matchTitle';
 import { findBenchmark } from './findBenchmark';
 import { computeScore, getBand } from './score';

@@ -1,6 +1,5 @@
 import Big, { type BigSource } from 'big.js';
-import type { PayPeriod } from '../money/parseAmount';
-import { getPeriodAmount } from '../payPeriod';
+import { getPeriodAmount, type PayPeriod } from '../payPeriod';
 
 /**
  * The dataset has 3 significant digits; a skill premium or an exchange rate adds digits, but no information.

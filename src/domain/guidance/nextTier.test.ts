@@ -20,8 +20,8 @@ test('the gap runs from the current median without current pay', () => {
   expect(findNextTier(dataset, buildEstimate({ currentBase: null })).gap).toBe('25000');
 });
 
-test('a median scaled by a skill premium keeps three significant digits', () => {
-  expect(findNextTier(dataset, buildEstimate({ p50: '103000' })).targetPay).toBe('129000');
+test('a median scaled by a skill premium is rounded as a market figure', () => {
+  expect(findNextTier(dataset, buildEstimate({ p50: '103000' })).targetPay).toBe('128800');
 });
 
 test.each(['125000', '140000'])('the gap is null for a pay of %s', currentBase => {

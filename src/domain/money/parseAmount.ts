@@ -1,17 +1,8 @@
-import Big from 'big.js';
 import type { Currency } from '../../api/generated';
+import { getAnnualAmount, type PayPeriod } from '../payPeriod';
 import { serializeAmount } from './currency';
 import { findOtherCurrencyCode } from './findOtherCurrencyCode';
 import { parseNumber, type NumberSeparators } from './parseNumber';
-
-export const PAY_PERIODS = ['year', 'month', 'hour'] as const;
-export type PayPeriod = (typeof PAY_PERIODS)[number];
-
-const PERIOD_COUNT_PER_YEAR: Record<PayPeriod, number> = { year: 1, month: 12, hour: 2080 };
-
-export function getHourlyAmount(annualAmount: string): Big {
-  return new Big(annualAmount).div(PERIOD_COUNT_PER_YEAR.hour);
-}
 
 export type AmountError = 'invalid' | 'ambiguous' | 'otherCurrency' | 'notPositive' | 'tooLarge';
 
@@ -38,7 +29,7 @@ export function parseAmount(
     hasThreeFractionDigits: currency.minorUnitCount === 3,
   });
   if (error) return { error };
-  const annualAmount = value.times(PERIOD_COUNT_PER_YEAR[period]);
+  const annualAmount = getAnnualAmount(value, period);
   const amount = serializeAmount(annualAmount);
   if (amount === '0' && !isZeroAllowed) return { error: 'notPositive' };
   if (annualAmount.gt(currency.maxAmount)) return { error: 'tooLarge' };

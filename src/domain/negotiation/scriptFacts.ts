@@ -1,8 +1,7 @@
 import type { BigSource } from 'big.js';
 import type { Offer, Resume, ScriptBasis, ScriptFacts } from '../../api/generated';
 import { roundMarketAmount } from '../estimate/marketAmount';
-import type { PayPeriod } from '../money/parseAmount';
-import { getPeriodAmount } from '../payPeriod';
+import { getPeriodAmount, type PayPeriod } from '../payPeriod';
 import { isOfferAtOrAboveP75 } from './anchor';
 
 export const MAX_ACHIEVEMENT_COUNT = 5;

@@ -31,7 +31,7 @@ const TOPICS: { topic: Topic; icon: IconName }[] = [
   { topic: 'cities', icon: 'earth' },
 ];
 
-function Section({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
+function RowGroup({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
   return (
     <>
       <AppText role="heading" variant="subheading" style={{ marginTop: spacing.sm }}>
@@ -62,7 +62,7 @@ export function AboutDataScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title={t('dataset.about.title')} />}>
       <CoverageCard />
-      <Section
+      <RowGroup
         title={t('dataset.method.title')}
         rows={METHOD_STEPS.map(({ name, icon }) => (
           <ListRow
@@ -72,7 +72,7 @@ export function AboutDataScreen(): ReactNode {
           />
         ))}
       />
-      <Section
+      <RowGroup
         title={t('dataset.sources.title')}
         rows={TOPICS.map(({ topic, icon }) => (
           <ListRow

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ATS_RULES } from '../../domain/resume/ats/checkResume';
 import type { RootScreenProps } from '../../navigation/types';
 import { getFindings, selectResume } from '../../redux/resumes';
-import { ResumeScreen } from './components/ResumeScreen';
+import { ResumeLayout } from './components/ResumeLayout';
 import { FindingGroup } from './editor/FindingGroup';
 import { useFocusedSelector } from './hooks/useFocusedSelector';
 
@@ -16,7 +16,7 @@ export function ResumeCheckScreen({ route }: RootScreenProps<'ResumeCheck'>): Re
   const findings = resume ? getFindings(resume) : [];
   const brokenRules = ATS_RULES.filter(rule => findings.some(finding => finding.rule === rule));
   return (
-    <ResumeScreen resumeId={resumeId} title={t('resume.check.title')}>
+    <ResumeLayout resumeId={resumeId} title={t('resume.check.title')}>
       {findings.length === 0 ? (
         <EmptyState
           icon="shield-check-outline"
@@ -34,6 +34,6 @@ export function ResumeCheckScreen({ route }: RootScreenProps<'ResumeCheck'>): Re
           findings={findings.filter(finding => finding.rule === rule)}
         />
       ))}
-    </ResumeScreen>
+    </ResumeLayout>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ContactField } from '../../domain/resume/ats/checkResume';
 import { STORAGE_LIMITS } from '../../domain/resume/limits';
 import type { RootScreenProps } from '../../navigation/types';
-import { ResumeScreen } from './components/ResumeScreen';
+import { ResumeLayout } from './components/ResumeLayout';
 import { BoundTextField, type InputOptions } from './editor/BoundTextField';
 import { LinkList } from './editor/LinkList';
 import { useFocusChain } from './hooks/useFocusChain';
@@ -25,7 +25,7 @@ export function ResumeContactScreen({ route }: RootScreenProps<'ResumeContact'>)
   const { resumeId, focusedField } = route.params;
   const getFocusProps = useFocusChain();
   return (
-    <ResumeScreen resumeId={resumeId} title={t('resume.contact.title')}>
+    <ResumeLayout resumeId={resumeId} title={t('resume.contact.title')}>
       {FIELDS.map(([field, options], index) => (
         <BoundTextField
           key={field}
@@ -37,6 +37,6 @@ export function ResumeContactScreen({ route }: RootScreenProps<'ResumeContact'>)
         />
       ))}
       <LinkList />
-    </ResumeScreen>
+    </ResumeLayout>
   );
 }

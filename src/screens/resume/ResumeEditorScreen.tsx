@@ -7,7 +7,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectResume } from '../../redux/resumes';
 import { ExportFooter } from './components/ExportFooter';
 import { ResumeMenu } from './components/ResumeMenu';
-import { ResumeScreen } from './components/ResumeScreen';
+import { ResumeLayout } from './components/ResumeLayout';
 import { CheckCard } from './editor/CheckCard';
 import { LayoutCard } from './editor/LayoutCard';
 import { SectionCard } from './editor/SectionCard';
@@ -31,7 +31,7 @@ export function ResumeEditorScreen({
     onPress: () => navigation.navigate('ResumePreview', { resumeId }),
   };
   return (
-    <ResumeScreen
+    <ResumeLayout
       resumeId={resumeId}
       title={name ?? t('resume.deleted.screenTitle')}
       headerAction={<ResumeMenu resumeId={resumeId} onDelete={() => navigation.popTo('Tabs')} />}
@@ -49,6 +49,6 @@ export function ResumeEditorScreen({
       </Card>
       <SectionCards />
       <LayoutCard />
-    </ResumeScreen>
+    </ResumeLayout>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { findItem, type ItemAddress } from '../../domain/resume/edits';
 import type { RootScreenProps } from '../../navigation/types';
-import { DeletedState, ResumeScreen } from './components/ResumeScreen';
+import { DeletedState, ResumeLayout } from './components/ResumeLayout';
 import { ItemFields } from './editor/ItemFields';
 import { useListEdits } from './hooks/useListEdits';
 import { useResumeValue } from './hooks/useResume';
@@ -45,12 +45,12 @@ export function ResumeItemScreen({ route }: RootScreenProps<'ResumeItem'>): Reac
   const { t } = useTranslation();
   const { resumeId, focusedField, ...address } = route.params;
   return (
-    <ResumeScreen
+    <ResumeLayout
       resumeId={resumeId}
       title={t(`resume.sections.${address.kind}.item`)}
       headerAction={<RemoveButton address={address} />}
     >
       <ItemForm address={address} focusedField={focusedField} />
-    </ResumeScreen>
+    </ResumeLayout>
   );
 }

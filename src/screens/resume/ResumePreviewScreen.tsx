@@ -8,7 +8,7 @@ import { ExportFooter } from './components/ExportFooter';
 import { PreviewCaption } from './components/PreviewCaption';
 import { PreviewPane } from './components/PreviewPane';
 import { ResumeMenu } from './components/ResumeMenu';
-import { ResumeScreen } from './components/ResumeScreen';
+import { ResumeLayout } from './components/ResumeLayout';
 import { useFocusedSelector } from './hooks/useFocusedSelector';
 import { useResumeAccess } from './hooks/useResumeAccess';
 
@@ -34,7 +34,7 @@ export function ResumePreviewScreen({
         onPress: () => navigation.navigate('Paywall', { reason: 'resumes' }),
       };
   return (
-    <ResumeScreen
+    <ResumeLayout
       resumeId={resumeId}
       title={t('resume.preview.title')}
       isViewer
@@ -57,6 +57,6 @@ export function ResumePreviewScreen({
           <DocumentPage resume={resume} />
         </PreviewPane>
       )}
-    </ResumeScreen>
+    </ResumeLayout>
   );
 }

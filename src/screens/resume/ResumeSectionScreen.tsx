@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { STORAGE_LIMITS } from '../../domain/resume/limits';
 import { DEFAULT_HEADINGS } from '../../domain/resume/sections';
 import type { RootScreenProps } from '../../navigation/types';
-import { ResumeScreen } from './components/ResumeScreen';
+import { ResumeLayout } from './components/ResumeLayout';
 import { BoundTextField } from './editor/BoundTextField';
 import { ItemList } from './editor/ItemList';
 import { SummaryField } from './editor/SummaryField';
@@ -14,7 +14,7 @@ export function ResumeSectionScreen({ route }: RootScreenProps<'ResumeSection'>)
   const { t } = useTranslation();
   const { resumeId, kind, focusedField } = route.params;
   return (
-    <ResumeScreen resumeId={resumeId} title={t(`resume.sections.${kind}.name`)}>
+    <ResumeLayout resumeId={resumeId} title={t(`resume.sections.${kind}.name`)}>
       <BoundTextField
         label="heading"
         placeholder={DEFAULT_HEADINGS[kind]}
@@ -32,6 +32,6 @@ export function ResumeSectionScreen({ route }: RootScreenProps<'ResumeSection'>)
       ) : (
         <ItemList kind={kind} />
       )}
-    </ResumeScreen>
+    </ResumeLayout>
   );
 }

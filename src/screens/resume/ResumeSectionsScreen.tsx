@@ -16,7 +16,7 @@ import {
 } from '../../domain/resume/sections';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { ResumeScreen } from './components/ResumeScreen';
+import { ResumeLayout } from './components/ResumeLayout';
 import { ListControls } from './editor/ListControls';
 import { SECTION_ICONS } from './editor/sectionForms';
 import { useEditResume, useResumeValue } from './hooks/useResume';
@@ -104,11 +104,11 @@ function AvailableSections(): ReactNode {
 export function ResumeSectionsScreen({ route }: RootScreenProps<'ResumeSections'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <ResumeScreen resumeId={route.params.resumeId} title={t('resume.arrange.title')}>
+    <ResumeLayout resumeId={route.params.resumeId} title={t('resume.arrange.title')}>
       <AppText color="secondaryText">{t('resume.arrange.intro')}</AppText>
       <CurrentSections />
       <AvailableSections />
-    </ResumeScreen>
+    </ResumeLayout>
   );
 }
 

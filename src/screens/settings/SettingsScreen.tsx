@@ -23,7 +23,7 @@ import { RefusedChanges } from './components/RefusedChanges';
 import { SubscriptionRow } from './components/SubscriptionRow';
 import { SyncStatusRow } from './components/SyncStatusRow';
 
-function SectionTitle({ title }: { title: string }): ReactNode {
+function GroupHeading({ title }: { title: string }): ReactNode {
   return (
     <AppText role="heading" variant="label" color="secondaryText" style={styles.sectionTitle}>
       {title}
@@ -74,7 +74,7 @@ export function SettingsScreen(): ReactNode {
         />
       </Card>
 
-      <SectionTitle title={t('settings.appearance.title')} />
+      <GroupHeading title={t('settings.appearance.title')} />
       <SegmentedControl
         accessibilityLabel={t('settings.appearance.title')}
         values={APPEARANCES}
@@ -83,7 +83,7 @@ export function SettingsScreen(): ReactNode {
         onSelect={value => store.dispatch(appearanceChanged(value))}
       />
 
-      <SectionTitle title={t('settings.sections.data')} />
+      <GroupHeading title={t('settings.sections.data')} />
       <Card isList>
         <SyncStatusRow />
         <RefusedChanges />
@@ -97,7 +97,7 @@ export function SettingsScreen(): ReactNode {
         />
       </Card>
 
-      <SectionTitle title={t('settings.sections.about')} />
+      <GroupHeading title={t('settings.sections.about')} />
       <Card isList>
         <ListRow
           icon="chart-box-outline"
@@ -112,7 +112,7 @@ export function SettingsScreen(): ReactNode {
         />
       </Card>
 
-      <SectionTitle title={t('settings.sections.account')} />
+      <GroupHeading title={t('settings.sections.account')} />
       <Card isList>
         <ListRow
           icon="logout"

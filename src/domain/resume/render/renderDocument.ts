@@ -45,7 +45,7 @@ function renderLink(text: string, url = ''): string {
     : escapeHtml(text);
 }
 
-function renderHeader({ fullName, headline, contactRows }: Outline): string {
+function renderContactHeader({ fullName, headline, contactRows }: Outline): string {
   const rows = contactRows.map(row => {
     const details = row.map(({ text, url }) => wrapHtml('span', '', renderLink(text, url)));
     return wrapHtml('p', 'contact', details.join(SEPARATOR));
@@ -101,7 +101,10 @@ function renderEntry(entry: OutlineEntry, heading: string, template: Template): 
   return wrapHtml('div', 'entry', renderBlocks(header, blocks));
 }
 
-function renderSection({ heading, lines, entries }: OutlineSection, template: Template): string {
+function renderResumeSection(
+  { heading, lines, entries }: OutlineSection,
+  template: Template,
+): string {
   const headingHtml = wrapText('h2', '', heading);
   const content =
     lines.length > 0
@@ -117,7 +120,7 @@ export function renderDocument(
 ): PrintDocument {
   const template = TEMPLATES[resume.templateId];
   const outline = buildOutline(resume);
-  const sections = outline.sections.map(section => renderSection(section, template));
+  const sections = outline.sections.map(section => renderResumeSection(section, template));
   const html = `<!doctype html>
 <html lang="en">
 <head>
@@ -126,7 +129,7 @@ export function renderDocument(
 <title>${escapeHtml(outline.fullName || resume.name)}</title>
 <style>${buildStyleSheet(template, widthPt, heightPt)}</style>
 </head>
-<body><main>${renderHeader(outline)}${sections.join('')}</main></body>
+<body><main>${renderContactHeader(outline)}${sections.join('')}</main></body>
 </html>`;
   return { html, widthPt, heightPt, marginPt: template.marginPt };
 }

@@ -14,7 +14,7 @@ export function BreakEvenCard({ offers }: { offers: ComparedOffer[] }): ReactNod
   return (
     <SectionCard
       title={t('offer.compare.breakEvenTitle')}
-      text={t('offer.compare.breakEvenText', { company: offers[0]?.offer.company })}
+      subtitle={t('offer.compare.breakEvenText', { company: offers[0]?.offer.company })}
     >
       {offers.map(
         ({ id, offer, breakEvenBase }) =>

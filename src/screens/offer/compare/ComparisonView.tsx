@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { City } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
+import { CardHeading } from '../../../components/CardHeading';
 import { Notice } from '../../../components/Notice';
 import { formatDate } from '../../../domain/dates';
 import type { Comparison } from '../../../domain/offer/compareOffers';
@@ -10,7 +11,6 @@ import { findFourYearWinners, findWinners } from '../../../domain/offer/verdict'
 import { useMoney } from '../../../hooks/useMoney';
 import { spacing } from '../../../theme';
 import { PriceLevelsCard } from '../components/PriceLevelsCard';
-import { SectionHeading } from '../components/SectionCard';
 import { BreakEvenCard } from './BreakEvenCard';
 import { ComparisonTable } from './ComparisonTable';
 import { MarketCard } from './MarketCard';
@@ -49,7 +49,10 @@ export function ComparisonView({ comparison, homeCity }: ComparisonViewProps): R
       ) : null}
       <BreakEvenCard offers={offers} />
       <View style={styles.yearsHeading}>
-        <SectionHeading title={t('offer.compare.yearsTitle')} text={t('offer.compare.yearsText')} />
+        <CardHeading
+          title={t('offer.compare.yearsTitle')}
+          subtitle={t('offer.compare.yearsText')}
+        />
       </View>
       <ComparisonTable rows={yearlyRows} offers={offers} winners={findFourYearWinners(offers)} />
       <MarketCard offers={offers} />

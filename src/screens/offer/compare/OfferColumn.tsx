@@ -56,7 +56,7 @@ export function OfferColumn({ rows, offer, isWinner, metrics }: OfferColumnProps
     ...cells.map(({ text }) => text?.length ?? 0),
   );
   // Text in a horizontal scroll view does not wrap by itself, and a maximum width would split words.
-  const formatName = (name: string, maxLineLength: number): string =>
+  const formatOfferName = (name: string, maxLineLength: number): string =>
     wrapWords(shortenName(name, MAX_NAME_LENGTH), maxLineLength).join('\n');
   return (
     <View
@@ -67,10 +67,10 @@ export function OfferColumn({ rows, offer, isWinner, metrics }: OfferColumnProps
     >
       <View style={[styles.cell, styles.header]}>
         <AppText variant="captionStrong" align="right">
-          {formatName(company, lineLength)}
+          {formatOfferName(company, lineLength)}
         </AppText>
         <AppText variant="caption" color="secondaryText" align="right">
-          {formatName(cityName, lineLength * CITY_LINE_LENGTH_RATIO)}
+          {formatOfferName(cityName, lineLength * CITY_LINE_LENGTH_RATIO)}
         </AppText>
       </View>
       {cells.map(({ label, text, emphasis }) => (

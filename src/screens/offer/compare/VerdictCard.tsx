@@ -71,7 +71,7 @@ export function VerdictCard({ comparison, homeCurrency }: VerdictCardProps): Rea
   return (
     <SectionCard
       title={describeVerdict(verdict, { offerCount: offers.length, marginText }, t)}
-      text={t(hasVerdict ? 'offer.compare.basis' : 'offer.compare.noVerdictText')}
+      subtitle={t(hasVerdict ? 'offer.compare.basis' : 'offer.compare.noVerdictText')}
     >
       {hasVerdict && (
         <View style={styles.chart}>

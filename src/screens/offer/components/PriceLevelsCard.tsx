@@ -23,7 +23,7 @@ export function PriceLevelsCard({ homeCity, otherCities }: PriceLevelsCardProps)
   return (
     <SectionCard
       title={t('offer.compare.sourcesTitle')}
-      text={t('offer.compare.sourcesText', { city: homeCity.name })}
+      subtitle={t('offer.compare.sourcesText', { city: homeCity.name })}
     >
       {[...cities.values()].map(
         city =>

@@ -73,7 +73,7 @@ export function EquitySection({ form }: { form: OfferForm }): ReactNode {
   return (
     <SectionCard
       title={t('offer.form.equity')}
-      text={currency === 'USD' ? undefined : t('offer.form.equityHint')}
+      subtitle={currency === 'USD' ? undefined : t('offer.form.equityHint')}
     >
       <SegmentedControl
         accessibilityLabel={t('offer.form.equity')}

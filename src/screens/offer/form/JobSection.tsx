@@ -6,7 +6,7 @@ import { CityField } from '../../../components/form/CityField';
 import { CurrencyField } from '../../../components/form/CurrencyField';
 import { PayPeriodButton } from '../../../components/form/PayPeriodButton';
 import { findCity } from '../../../domain/city/cities';
-import type { PayPeriod } from '../../../domain/money/parseAmount';
+import type { PayPeriod } from '../../../domain/payPeriod';
 import { useDataset } from '../../../hooks/useDataset';
 import { OfferAmountField, OfferTextField } from './controlledFields';
 import type { OfferForm } from './useOfferForm';

@@ -26,7 +26,7 @@ export function PerksSection({ form }: { form: OfferForm }): ReactNode {
   }
 
   return (
-    <SectionCard title={t('offer.form.perks')} text={t('offer.form.perksHint')}>
+    <SectionCard title={t('offer.form.perks')} subtitle={t('offer.form.perksHint')}>
       {fields.map(({ id }, index) => {
         const label = t('offer.form.perkName', { number: index + 1 });
         return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { AmountField } from '../../../components/form/AmountField';
 import { TextField, type TextFieldProps } from '../../../components/form/TextField';
-import type { PayPeriod } from '../../../domain/money/parseAmount';
+import type { PayPeriod } from '../../../domain/payPeriod';
 import { useMoney } from '../../../hooks/useMoney';
 import type { OfferFormValues } from './offerFormValues';
 import type { OfferForm } from './useOfferForm';

@@ -8,7 +8,7 @@ import {
   vOfferNotes,
   vPerkName,
 } from '../../../api/generated/valibot.gen';
-import { PAY_PERIODS } from '../../../domain/money/parseAmount';
+import { PAY_PERIODS } from '../../../domain/payPeriod';
 import { parsePercent } from '../../../domain/money/parsePercent';
 import { sumAmounts, type AnnualPay } from '../../../domain/offer/compensation';
 import {

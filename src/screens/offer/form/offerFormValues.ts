@@ -1,5 +1,5 @@
 import type { Offer } from '../../../api/generated';
-import type { PayPeriod } from '../../../domain/money/parseAmount';
+import type { PayPeriod } from '../../../domain/payPeriod';
 import { formatPercentInput } from '../../../domain/money/parsePercent';
 import {
   getVestingSchedule,

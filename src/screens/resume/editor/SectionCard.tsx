@@ -61,7 +61,7 @@ function ExpandedCard({
   );
 }
 
-function ExperienceCard(): ReactNode {
+function JobHistoryCard(): ReactNode {
   const { t } = useTranslation();
   const { ids, addItem } = useSectionItems('experience');
   const addButton = (
@@ -113,7 +113,7 @@ function CollapsedCard({ kind }: { kind: ItemSectionKind }): ReactNode {
 }
 
 export function SectionCard({ kind }: { kind: ResumeSectionKind }): ReactNode {
-  if (kind === 'experience') return <ExperienceCard />;
+  if (kind === 'experience') return <JobHistoryCard />;
   if (kind !== 'summary') return <CollapsedCard kind={kind} />;
   return (
     <ExpandedCard kind="summary" action={<WriteSummaryButton />}>

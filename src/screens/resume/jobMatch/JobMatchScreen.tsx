@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectResume } from '../../../redux/resumes';
-import { ResumeScreen } from '../components/ResumeScreen';
+import { ResumeLayout } from '../components/ResumeLayout';
 import { ResumeIdContext } from '../hooks/useResume';
 import { MatchResult } from './MatchResult';
 import { PostingForm } from './PostingForm';
@@ -21,8 +21,8 @@ export function JobMatchScreen({ route }: RootScreenProps<'JobMatch'>): ReactNod
     );
   }
   return (
-    <ResumeScreen resumeId={resumeId} title={t('resume.match.title')}>
+    <ResumeLayout resumeId={resumeId} title={t('resume.match.title')}>
       <MatchResult onEditPosting={() => setIsEditing(true)} />
-    </ResumeScreen>
+    </ResumeLayout>
   );
 }

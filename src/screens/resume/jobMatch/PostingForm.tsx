@@ -6,7 +6,7 @@ import { showToast } from '../../../components/ToastHost';
 import { MAX_POSTING_LENGTH } from '../../../domain/jobMatch/matchJob';
 import { isBlank } from '../../../domain/resume/sections';
 import { PasteField } from '../components/PasteField';
-import { ResumeScreen } from '../components/ResumeScreen';
+import { ResumeLayout } from '../components/ResumeLayout';
 import { useResumeId } from '../hooks/useResume';
 import { useResumeText, type TextBinding } from '../hooks/useResumeText';
 
@@ -32,7 +32,7 @@ export function PostingForm({ onSubmit }: { onSubmit: () => void }): ReactNode {
   }
 
   return (
-    <ResumeScreen
+    <ResumeLayout
       resumeId={resumeId}
       title={t('resume.match.title')}
       footer={
@@ -59,6 +59,6 @@ export function PostingForm({ onSubmit }: { onSubmit: () => void }): ReactNode {
         />
       )}
       {discardPrompt}
-    </ResumeScreen>
+    </ResumeLayout>
   );
 }

@@ -12,7 +12,7 @@ import { DraftSheetProvider } from '../ai/DraftSheetProvider';
 import { ResumeIdContext } from '../hooks/useResume';
 import { useResumeAccess } from '../hooks/useResumeAccess';
 
-interface ResumeScreenProps extends PropsWithChildren {
+interface ResumeLayoutProps extends PropsWithChildren {
   resumeId: string;
   title: string;
   headerAction?: ReactNode;
@@ -53,14 +53,14 @@ function ReadOnlyState({ resumeId }: { resumeId: string }): ReactNode {
 }
 
 /** Provides `resumeId` to the fields inside, and replaces them when the resume is deleted or locked. */
-export function ResumeScreen({
+export function ResumeLayout({
   resumeId,
   title,
   headerAction,
   footer,
   isViewer = false,
   children,
-}: ResumeScreenProps): ReactNode {
+}: ResumeLayoutProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDeleted = useAppSelector(state => selectResume(state, resumeId) === undefined);
