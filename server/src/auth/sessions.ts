@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Op } from 'sequelize';
+import { Op, QueryTypes } from 'sequelize';
 import type { UserRow } from '../account/model.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Caller } from '../http/endpoint.ts';
@@ -88,20 +88,21 @@ export async function refreshSession(
   return { accessToken: await signAccessToken(caller, dependencies), refreshToken };
 }
 
+/** This runs on every request, and a model's finder spends longer building the query than running it. */
+async function hasSession(sessionId: string, { database }: Dependencies): Promise<boolean> {
+  const rows = await database.sequelize.query('SELECT 1 FROM sessions WHERE id = $sessionId', {
+    bind: { sessionId },
+    type: QueryTypes.SELECT,
+  });
+  return rows.length > 0;
+}
+
 export async function authenticateAccessToken(
   accessToken: string,
   dependencies: Dependencies,
 ): Promise<Caller> {
   const caller = await verifyToken('access', accessToken, dependencies);
-  // This runs on every request, and findByPk would deep-copy its options twice more than findAll.
-  const sessions = caller
-    ? await dependencies.database.sessions.findAll({
-        attributes: ['id'],
-        where: { id: caller.sessionId },
-        raw: true,
-      })
-    : [];
-  if (!caller || sessions.length === 0)
+  if (!caller || !(await hasSession(caller.sessionId, dependencies)))
     throw new ApiError('token_invalid', 'The access token is missing, expired or revoked');
   return caller;
 }
