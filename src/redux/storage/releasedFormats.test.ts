@@ -1,36 +1,47 @@
 import { createTestDevice } from '../../../test/createTestDevice';
-import storedValues from '../../../test/fixtures/deviceStorage-1.0.0.json';
+import firstReleaseValues from '../../../test/fixtures/deviceStorage-1.0.0.json';
+import secondReleaseValues from '../../../test/fixtures/deviceStorage-1.1.0.json';
 import { createRuntime } from '../createRuntime';
 import { selectRecord, selectUnsyncedRecords } from '../records/selectors';
 
-// The fixture is the storage of release 1.0.0. It never changes: a later release must migrate it.
-async function openFixture() {
+// Each fixture is the storage of one release. It never changes: a later release must migrate it.
+async function openFixture(storedValues) {
   const { services, memory } = createTestDevice();
   await memory.setMany(storedValues);
   return (await createRuntime(services)).store.getState();
 }
 
-const storedRecords = Object.entries(storedValues)
-  .filter(([key]) => key.startsWith('record:'))
-  .map(([, value]) => JSON.parse(value));
+describe.each([
+  ['1.0.0', firstReleaseValues],
+  ['1.1.0', secondReleaseValues],
+])('the storage of %s', (_version, storedValues) => {
+  const storedRecords = Object.entries(storedValues)
+    .filter(([key]) => key.startsWith('record:'))
+    .map(([, value]) => JSON.parse(value));
 
-it.each(storedRecords.filter(record => record.data !== null))(
-  'opens $type $id whole',
-  async ({ type, id, data }) => {
-    expect(selectRecord(await openFixture(), type, id)?.data).toMatchObject(data);
-  },
-);
+  it.each(storedRecords.filter(record => record.data !== null))(
+    'opens $type $id whole',
+    async ({ type, id, data }) => {
+      expect(selectRecord(await openFixture(storedValues), type, id)?.data).toMatchObject(data);
+    },
+  );
 
-it('keeps the unsynced edit queued', async () => {
-  expect(selectUnsyncedRecords(await openFixture(), 'pending')).toMatchObject([
-    { type: 'profile' },
-  ]);
+  it('keeps the unsynced edit queued', async () => {
+    expect(selectUnsyncedRecords(await openFixture(storedValues), 'pending')).toMatchObject([
+      { type: 'profile' },
+    ]);
+  });
+
+  it('keeps the account, entitlement and appearance', async () => {
+    expect(await openFixture(storedValues)).toMatchObject({
+      account: { user: { email: 'pro@worthdial.test' } },
+      entitlement: { lastKnown: { tier: 'pro' } },
+      preferences: { appearance: 'dark' },
+    });
+  });
 });
 
-it('keeps the account, entitlement and appearance', async () => {
-  expect(await openFixture()).toMatchObject({
-    account: { user: { email: 'pro@worthdial.test' } },
-    entitlement: { lastKnown: { tier: 'pro' } },
-    preferences: { appearance: 'dark' },
-  });
+it('keeps the home city that 1.1.0 stored', async () => {
+  const { preferences } = await openFixture(secondReleaseValues);
+  expect(preferences.homeCity?.cityId).toBe('gbr-london');
 });
