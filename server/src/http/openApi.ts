@@ -72,7 +72,7 @@ export function buildOpenApiDocument(resources: Resource[]): object {
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Worthdial API', version: '1.0.0' },
+    info: { title: 'Worthdial API', version: '1.1.0' },
     paths,
     components: {
       schemas: toJsonSchemaDefs(definitions, conversionConfig),
