@@ -13,23 +13,28 @@ export const WINDOW_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-/** Renders `routes` with the app's real providers on a device from `createSignedInDevice`, opened at `initialRoute`. */
-export function renderApp(device, routes, initialRoute) {
+/** Renders `navigator` with the app's real providers on a device from `createSignedInDevice`. */
+export function renderNavigator(device, navigator, containerProps) {
   return render(
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
         <I18nextProvider i18n={i18n}>
           <ServicesContext value={{ ...device.services, ...device }}>
             <Provider store={device.store}>
-              <NavigationContainer initialState={{ routes: [initialRoute] }}>
-                <RootStack.Navigator screenOptions={{ headerShown: false }}>
-                  {routes}
-                </RootStack.Navigator>
-              </NavigationContainer>
+              <NavigationContainer {...containerProps}>{navigator}</NavigationContainer>
             </Provider>
           </ServicesContext>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>,
+  );
+}
+
+/** Renders a stack of only `routes`, opened at `initialRoute`. */
+export function renderApp(device, routes, initialRoute) {
+  return renderNavigator(
+    device,
+    <RootStack.Navigator screenOptions={{ headerShown: false }}>{routes}</RootStack.Navigator>,
+    { initialState: { routes: [initialRoute] } },
   );
 }

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { useTabBarOffset } from '../components/layout/tabBarMetrics';
@@ -11,6 +11,9 @@ import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radius, shadows, sizes, spacing } from '../theme';
 import type { TabParams } from './types';
+
+/** iOS has no trait for `tab`, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const ICONS_BY_TAB: Record<keyof TabParams, { active: IconName; inactive: IconName }> = {
   Home: { active: 'home', inactive: 'home-outline' },
@@ -43,7 +46,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isActive}
               onPress={() => selectTab(route)}
               style={styles.tab}
