@@ -22,7 +22,7 @@ test('opening guidance saves the estimate first, and counts it once', async ({ p
   await openSignedInApp(page);
   await pressButton(page, 'Check my pay');
   await pressButton(page, 'See my estimate');
-  await expect(findText(page, /^Opening either saves this estimate first/)).toBeVisible();
+  await expect(findText(page, /^Both options save this estimate first/)).toBeVisible();
   await pressButton(page, /^Career guidance/);
   await expect(findText(page, 'Estimate saved')).toBeVisible();
   await pressButton(page, 'Back');

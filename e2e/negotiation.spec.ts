@@ -86,7 +86,7 @@ test('a raise is edited as a percentage, and the saved script outlives its estim
   await pressButton(page, 'Delete');
   await openTab(page, 'Estimates');
   await chooseOption(page, 'Scripts');
-  await pressButton(page, /^Raise as Registered Nurse/);
+  await pressButton(page, /^Pay raise: Registered Nurse/);
   await expect(findText(page, /base salary of \$121,000/)).toBeVisible();
   await pressButton(page, 'Delete');
   await expect(findText(page, 'No saved scripts')).toBeVisible();
@@ -144,7 +144,7 @@ test('an offer in a city without an estimate leads to one, and another city’s 
   await openTab(page, 'Offers');
   await pressButton(page, 'Actions for Acme');
   await pressButton(page, 'Write a negotiation script');
-  await pressButton(page, 'Get an estimate for Peoria');
+  await pressButton(page, 'Get the estimate');
   await expect(findText(page, /^\$8,000 above the offer/)).toBeVisible();
   await chooseFromSheet(page, 'Market figures', 'Chicago');
   await expect(findText(page, /^These market figures are for Chicago, not Peoria/)).toBeVisible();
@@ -163,10 +163,12 @@ test('an estimate for an offer’s city leaves the Pay IQ on Home unchanged', as
   await openTab(page, 'Offers');
   await pressButton(page, 'Actions for Acme');
   await pressButton(page, 'Write a negotiation script');
-  await pressButton(page, 'Get an estimate for Peoria');
+  await pressButton(page, 'Get the estimate');
   await pressButton(page, 'Back');
   await openTab(page, 'Home');
-  await expect(findText(page, /above the median for Registered Nurse in Chicago/)).toBeVisible();
+  await expect(
+    findText(page, /above the median for Registered Nurse jobs in Chicago/),
+  ).toBeVisible();
 });
 
 test('Compare opens the script of the best offer, which turns to other terms above P75', async ({

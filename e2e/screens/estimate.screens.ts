@@ -83,6 +83,16 @@ test('an approximate estimate without pay', async ({ page }) => {
   await pressButton(page, 'Save estimate');
   await pressButton(page, 'Done');
   await captureScreen(page, 'home-no-score');
+  await pressButton(page, /For your Pay IQ score/);
+  await captureScreen(page, 'estimate-result-saved-no-pay');
+});
+
+test('pay without an exchange rate', async ({ page }) => {
+  await openSignedInApp(page, { records: [buildProfileRecord({ currency: 'BWP' })] });
+  await pressButton(page, 'New estimate');
+  await pressButton(page, 'See my estimate');
+  await scrollToText(page, 'Currency');
+  await captureScreen(page, 'estimate-form-missing-rate');
 });
 
 test('profile', async ({ page }) => {

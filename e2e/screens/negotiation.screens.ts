@@ -1,9 +1,11 @@
 import { buildFreeDemoRecords } from '../../dev/demo';
+import type { SeedRecord } from '../../dev/devServerClient';
 import { buildOfferRecord } from '../../test/offerFactories';
 import { exhaustAiQuota, setAiBehavior } from '../support/ai';
 import {
   findButton,
   findInput,
+  findText,
   openSignedInApp,
   openTab,
   pressButton,
@@ -15,6 +17,15 @@ import { buildEstimateRecord, chooseFromSheet, openEstimate } from '../support/n
 import { chooseOption } from '../support/offers';
 
 test.beforeEach(({ page }) => emulateSafeArea(page));
+
+/** Reconnecting makes the app pull the deletions. */
+async function deleteOnServer(page, client, records: SeedRecord[]) {
+  await setBehavior(page, 'network', 'offline');
+  for (const { type, id } of records) {
+    await client.put(`/sync/${type}/${id}`, { data: null, updatedAt: new Date().toISOString() });
+  }
+  await setBehavior(page, 'network', 'online');
+}
 
 test('script form', async ({ page }) => {
   const { email } = await openEstimate(page, { records: buildFreeDemoRecords() });
@@ -36,9 +47,16 @@ test('script form', async ({ page }) => {
   await captureScreen(page, 'script-failed');
   await pressButton(page, /^I’m negotiating:/);
   await captureScreen(page, 'script-offer-picker');
-  await pressButton(page, 'Close');
+});
+
+test('an offer in another city', async ({ page }) => {
+  await openEstimate(page, { records: buildFreeDemoRecords() });
+  await pressButton(page, /^Negotiation script/);
   await chooseFromSheet(page, 'I’m negotiating', 'Bayview');
-  await captureScreen(page, 'script-no-estimate');
+  await captureScreen(page, 'script-no-estimate', { isMain: true });
+  await chooseFromSheet(page, 'Market figures', 'Chicago');
+  await findButton(page, 'Edit the amount to ask for').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'script-other-city', { isMain: true });
 });
 
 test('script', async ({ page }) => {
@@ -77,17 +95,55 @@ test('saved scripts and plans', async ({ page }) => {
   await openTab(page, 'Estimates');
   await chooseOption(page, 'Scripts');
   await captureScreen(page, 'scripts');
-  await pressButton(page, /^Raise as/);
+  await pressButton(page, /^Pay raise/);
   await pressButton(page, 'Edit the amount to ask for');
   await findInput(page, 'Raise').fill('12');
   await captureScreen(page, 'script-anchor');
   await pressButton(page, 'Use this number');
   await pressButton(page, 'Back');
   await chooseOption(page, 'Plans');
+  await captureScreen(page, 'plans');
   await pressButton(page, /^Senior Registered Nurse/);
   await captureScreen(page, 'guidance-saved', { isMain: true });
   await pressButton(page, 'Delete');
   await captureScreen(page, 'plans-empty');
+});
+
+test('a script deleted on another device', async ({ page }) => {
+  const records = buildFreeDemoRecords();
+  const { client } = await openSignedInApp(page, { records });
+  await openTab(page, 'Estimates');
+  await chooseOption(page, 'Scripts');
+  await pressButton(page, /^Pay raise/);
+  await deleteOnServer(
+    page,
+    client,
+    records.filter(({ type }) => type === 'script'),
+  );
+  await findText(page, 'This script was deleted').waitFor();
+  await captureScreen(page, 'script-deleted');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'scripts-empty');
+});
+
+test('a plan and its estimate deleted on another device', async ({ page }) => {
+  const records = buildFreeDemoRecords();
+  const { client } = await openSignedInApp(page, { records });
+  await pressButton(page, /^Next tier/);
+  await deleteOnServer(
+    page,
+    client,
+    records.filter(({ type }) => type === 'guidance' || type === 'estimate'),
+  );
+  await findText(page, 'This guidance was deleted').waitFor();
+  await captureScreen(page, 'guidance-deleted');
+});
+
+test('an offer without an exchange rate', async ({ page }) => {
+  const offer = buildOfferRecord('Acme', { currency: 'BWP', base: '1400000' });
+  await openEstimate(page, { records: [buildEstimateRecord(), offer] });
+  await pressButton(page, /^Negotiation script/);
+  await captureScreen(page, 'script-missing-rate', { isMain: true });
 });
 
 test('guidance draft', async ({ page }) => {

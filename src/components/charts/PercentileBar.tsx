@@ -61,7 +61,7 @@ export function PercentileBar({
     formatCompactAmount(roundMarketAmount(percentiles[key], period), currency, separators),
   );
   const textWidth =
-    Math.max(...labels.map(label => label.length)) * LABEL_CHARACTER_WIDTH + spacing.sm;
+    Math.max(...labels.map(label => label.length)) * LABEL_CHARACTER_WIDTH + spacing.gap;
   const labelWidth = Math.min(Math.max(textWidth, MIN_LABEL_WIDTH), width / labels.length);
   const labelCenters = spreadLabels(
     PERCENTILE_KEYS.map(key => getX(percentiles[key])),

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findOccupation, matchTitle, searchOccupations } from '../../domain/title/matchTitle';
 import { useDataset } from '../../hooks/useDataset';
-import { spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { FIXED_AREA_MAX_FONT_SCALE, spacing } from '../../theme';
+import { AppText, MaxFontScaleContext } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { SearchSheet } from '../modal/SearchSheet';
@@ -64,7 +64,9 @@ export function OccupationMatch({ form, title, hasCompletions }: OccupationMatch
       >
         {message}
       </AppText>
-      <Button variant="link" label={actionLabel} onPress={() => setIsOpen(true)} />
+      <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+        <Button variant="link" label={actionLabel} onPress={() => setIsOpen(true)} />
+      </MaxFontScaleContext>
       <SearchSheet
         title={t('fields.title.sheetTitle')}
         searchLabel={t('fields.title.search')}
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: -spacing.xs,
     marginBottom: -spacing.xs,
+    marginRight: -spacing.xs,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
 });

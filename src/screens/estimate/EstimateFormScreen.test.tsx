@@ -40,3 +40,21 @@ test('a failure disappears when the title matches an occupation', async () => {
 
   expect(screen.queryByText(/Try a more common name/)).toBeNull();
 });
+
+test('a city in a country without wage data names the country', async () => {
+  await openForm({ cityId: 'idn-jakarta' });
+
+  await pressButton('See my estimate');
+
+  expect(await screen.findByText(/no pay figures for Indonesia/)).toBeVisible();
+});
+
+test('a saved result without a score leads to a new estimate', async () => {
+  await openForm({ currentBase: null });
+  await pressButton('See my estimate');
+  await pressButton('Save estimate');
+
+  await pressButton('New estimate');
+
+  expect(await screen.findByLabelText('Current base pay')).toBeVisible();
+});

@@ -49,6 +49,8 @@ export function EstimateFormScreen({ navigation }: RootScreenProps<'EstimateForm
   function describeFailure(error: EstimateResult['error'], input: EstimateInput): string {
     if (error === 'missingRate')
       return t('estimate.form.missingRate', { currency: input.currency });
+    if (city && dataset.wages.areaListIndexByCityId[city.id] === undefined)
+      return t('estimate.form.countryNotCovered', { country: city.countryName });
     if (input.occupationCode) return t('estimate.form.notEnoughDataHere', { city: city?.name });
     return matchTitle(dataset, input.title).status === 'vague'
       ? t('fields.title.chooseRequired')

@@ -44,8 +44,7 @@ export function EstimateListScreen(): ReactNode {
     })),
   };
   const rows = rowsByListName[listName];
-  const isEstimateList = listName === 'estimate';
-  const hasOtherLists = scripts.length > 0 || plans.length > 0 || !isEstimateList;
+  const hasOtherLists = scripts.length > 0 || plans.length > 0 || listName !== 'estimate';
   const newEstimateAction = {
     label: t('estimate.list.new'),
     onPress: () => navigation.navigate('EstimateForm'),
@@ -63,7 +62,7 @@ export function EstimateListScreen(): ReactNode {
           subtitle={
             rows.length > 0
               ? t(`${listName}.list.count`, { count: rows.length })
-              : t('estimate.list.subtitle')
+              : t(`${listName}.list.subtitle`)
           }
           action={estimates.length > 0 && <HeaderPill icon="plus" {...newEstimateAction} />}
         />
@@ -86,7 +85,7 @@ export function EstimateListScreen(): ReactNode {
           icon={EMPTY_ICONS[listName]}
           title={t(`${listName}.list.emptyTitle`)}
           text={t(`${listName}.list.emptyText`)}
-          action={isEstimateList ? newEstimateAction : showEstimatesAction}
+          action={estimates.length > 0 ? showEstimatesAction : newEstimateAction}
         />
       }
     />

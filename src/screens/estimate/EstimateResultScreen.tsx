@@ -66,7 +66,10 @@ export function EstimateResultScreen({
     >
       <ResultCard
         estimate={estimate}
-        onAddPay={isSaved ? undefined : () => navigation.popTo('EstimateForm')}
+        isSaved={isSaved}
+        onOpenForm={() =>
+          isSaved ? navigation.replace('EstimateForm') : navigation.popTo('EstimateForm')
+        }
       />
       <NextStepsCard isSaved={isSaved} onOpen={saveAndOpen} />
       <MethodCard estimate={estimate} />

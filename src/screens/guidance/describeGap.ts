@@ -7,10 +7,10 @@ export function getTargetKind({ level, nextLevel }: NextTier): 'median' | 'p75' 
   return nextLevel === level ? 'p75' : 'median';
 }
 
-/** One line, such as "$21,000 to its median". */
+/** One line, such as "+$21,000 a year to its median". */
 export function describeGap(tier: NextTier, money: Money, t: TFunction): string {
   const targetKind = getTargetKind(tier);
   return tier.gap
-    ? `${money.formatWholeAmount(tier.gap, tier.currency)} ${t(`guidance.target.${targetKind}.gap`)}`
+    ? `+${money.formatWholeAmount(tier.gap, tier.currency)} ${t(`guidance.target.${targetKind}.gap`)}`
     : `${t('guidance.alreadyAbove')} ${t(`guidance.target.${targetKind}.name`)}`;
 }

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { draftScript } from '../../api/aiApi';
 import { AiDraftFooter } from '../../components/ai/AiDraftFooter';
 import { DraftSkeleton } from '../../components/ai/DraftSkeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { DiscardPrompt } from '../../components/modal/DiscardPrompt';
-import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/ServicesContext';
 import { computeAnchor } from '../../domain/negotiation/anchor';
 import { createBasis } from '../../domain/negotiation/createBasis';
@@ -16,11 +16,13 @@ import { useAiDraft } from '../../hooks/useAiDraft';
 import { useDataset } from '../../hooks/useDataset';
 import { useMoney } from '../../hooks/useMoney';
 import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 import { AchievementsField } from './components/AchievementsField';
 import { AnchorCard } from './components/AnchorCard';
 import { BasisCard } from './components/BasisCard';
 import { CompetingOfferField, EstimateField, OfferField } from './components/choiceFields';
 import { MissingEstimateCard } from './components/MissingEstimateCard';
+import { MissingRateCard } from './components/MissingRateCard';
 import { useScriptChoices } from './useScriptChoices';
 
 export function ScriptFormScreen({ navigation, route }: RootScreenProps<'ScriptForm'>): ReactNode {
@@ -87,12 +89,14 @@ export function ScriptFormScreen({ navigation, route }: RootScreenProps<'ScriptF
         />
       ) : null}
       {!estimate && <MissingEstimateCard cityId={choices.cityId} />}
-      {estimate && !basis && <Notice tone="warning" message={t('negotiation.form.missingRate')} />}
+      {estimate && !basis && <MissingRateCard estimate={estimate.data} offer={offer} />}
       {isDrafting ? (
         <DraftSkeleton rowCount={SECTION_NAMES.length} />
       ) : (
         <>
-          <OfferField choices={choices} />
+          <View style={{ marginTop: spacing.xs }}>
+            <OfferField choices={choices} />
+          </View>
           <EstimateField choices={choices} />
           {basis && (
             <>

@@ -50,3 +50,9 @@ test('closing the list of mentions cancels the whole edit', async () => {
 
   expect(await screen.findByText('I ask $120,000.')).toBeOnTheScreen();
 });
+
+test('the list of mentions names the old and the new amount', async () => {
+  await openDraftAndEditAnchor();
+
+  expect(screen.getByText(/\$120,000 should become \$125,000/)).toBeOnTheScreen();
+});

@@ -23,8 +23,8 @@ function SourceEntry({ source }: { source: Attribution }): ReactNode {
             {t('dataset.sources.publisher', { publisher, vintage })}
           </AppText>
         </View>
-        <AppText>{usedFor}</AppText>
-        <AppText variant="captionStrong" color="secondaryText">
+        <AppText variant="caption">{usedFor}</AppText>
+        <AppText variant="caption" color="secondaryText">
           {t('dataset.sources.licence', { licence })}
         </AppText>
         {notice !== '' && (

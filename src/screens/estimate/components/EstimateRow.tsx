@@ -30,7 +30,8 @@ export function EstimateRow({
             {[
               t(`common.levels.${estimate.level}`),
               estimate.cityName,
-              formatDate(estimate.createdAt),
+              // No-break spaces keep the date on one line.
+              formatDate(estimate.createdAt).replace(/ /g, '\u00a0'),
             ].join(' · ')}
           </AppText>
           <View style={styles.median}>

@@ -31,7 +31,7 @@ export function MethodCard({ estimate }: { estimate: Estimate }): ReactNode {
     }),
   ];
   return (
-    <Card style={{ gap: spacing.sm }}>
+    <Card style={{ gap: spacing.sm, paddingBottom: spacing.xs }}>
       <AppText role="heading" variant="subheading">
         {t('estimate.method.title')}
       </AppText>

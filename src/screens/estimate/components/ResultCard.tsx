@@ -18,11 +18,12 @@ import { spacing } from '../../../theme';
 
 interface ResultCardProps {
   estimate: Estimate;
+  isSaved: boolean;
   /** Offered when the estimate has no score. */
-  onAddPay?: () => void;
+  onOpenForm: () => void;
 }
 
-function Verdict({ estimate, onAddPay }: ResultCardProps): ReactNode {
+function Verdict({ estimate, isSaved, onOpenForm }: ResultCardProps): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
   const { period, unit } = usePeriodMoney(estimate);
@@ -30,10 +31,14 @@ function Verdict({ estimate, onAddPay }: ResultCardProps): ReactNode {
   if (score === null || band === null || currentBase === null) {
     return (
       <>
-        <AppText color="secondaryText">{t('estimate.result.noScore')}</AppText>
-        {onAddPay && (
-          <Button variant="secondary" label={t('estimate.result.addPay')} onPress={onAddPay} />
-        )}
+        <AppText color="secondaryText">
+          {t(isSaved ? 'estimate.result.savedWithoutScore' : 'estimate.result.noScore')}
+        </AppText>
+        <Button
+          variant="secondary"
+          label={t(isSaved ? 'estimate.list.new' : 'estimate.result.addPay')}
+          onPress={onOpenForm}
+        />
       </>
     );
   }
@@ -61,7 +66,7 @@ function Verdict({ estimate, onAddPay }: ResultCardProps): ReactNode {
   );
 }
 
-export function ResultCard({ estimate, onAddPay }: ResultCardProps): ReactNode {
+export function ResultCard({ estimate, isSaved, onOpenForm }: ResultCardProps): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
   const { period, formatMarketAmount } = usePeriodMoney(estimate);
@@ -94,7 +99,7 @@ export function ResultCard({ estimate, onAddPay }: ResultCardProps): ReactNode {
         currency={money.getCurrency(estimate.currency)}
       />
       <Divider />
-      <Verdict estimate={estimate} onAddPay={onAddPay} />
+      <Verdict estimate={estimate} isSaved={isSaved} onOpenForm={onOpenForm} />
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CareerOutlook } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Card } from '../../../components/Card';
+import { Card, Divider } from '../../../components/Card';
 import { SalaryByLevelChart } from '../../../components/charts/SalaryByLevelChart';
 import { HeadlineAmount } from '../../../components/HeadlineAmount';
 import { formatDate } from '../../../domain/dates';
@@ -20,6 +20,7 @@ export function NextTierCard({ outlook }: { outlook: CareerOutlook }): ReactNode
   const sentences = [
     t(`${targetKey}.amount`, {
       city: outlook.cityName,
+      level: t(`common.levels.${outlook.nextLevel}`).toLowerCase(),
       amount: money.formatWholeAmount(outlook.targetPay, currency),
     }),
     currentPay
@@ -48,12 +49,18 @@ export function NextTierCard({ outlook }: { outlook: CareerOutlook }): ReactNode
         />
       </View>
       {medians.length > 1 && (
-        <SalaryByLevelChart
-          medians={medians}
-          currency={currency}
-          currentLevel={outlook.level}
-          targetLevel={outlook.nextLevel}
-        />
+        <>
+          <Divider />
+          <AppText variant="captionStrong">
+            {t('guidance.chartTitle', { city: outlook.cityName })}
+          </AppText>
+          <SalaryByLevelChart
+            medians={medians}
+            currency={currency}
+            currentLevel={outlook.level}
+            targetLevel={outlook.nextLevel}
+          />
+        </>
       )}
       <AppText variant="caption" color="secondaryText">
         {sentences.filter(Boolean).join('\n')}

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,16 +13,24 @@ import { spacing } from '../../../theme';
 export function RelatedOccupationsCard({ outlook }: { outlook: CareerOutlook }): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
-  const { relatedOccupations, currency, cityName } = outlook;
-  if (relatedOccupations.length === 0) return null;
+  const { currency, cityName } = outlook;
+  const occupations = [...outlook.relatedOccupations].sort((left, right) =>
+    new Big(right.increase).cmp(left.increase),
+  );
+  const [bestPaid] = occupations;
+  if (!bestPaid) return null;
+  const currentMedian = new Big(bestPaid.median).minus(bestPaid.increase);
   return (
     <Card style={styles.card}>
       <CardHeading
         title={t('guidance.related.title')}
-        subtitle={t('guidance.related.subtitle', { city: cityName })}
+        subtitle={t('guidance.related.subtitle', {
+          city: cityName,
+          amount: money.formatWholeAmount(currentMedian, currency),
+        })}
       />
       <View>
-        {relatedOccupations.map(({ title, median, increase, isApproximate }, index) => (
+        {occupations.map(({ title, median, increase, isApproximate }, index) => (
           <Fragment key={title}>
             {index > 0 && <Divider />}
             <ListRow

@@ -13,7 +13,8 @@ import { selectIsTierKnown } from '../../../redux/entitlement';
 import { useAppSelector } from '../../../redux/hooks';
 import { loadAdWithConsent, type Ad } from '../../../services/adSlot';
 
-const BANNER_HEIGHT = 76;
+/** The height of a card with one `ListRow`. */
+const BANNER_HEIGHT = 66;
 
 /** Undefined while loading, and null when the slot has no ad or fails. */
 function useAd(): Ad | null | undefined {

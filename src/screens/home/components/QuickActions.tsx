@@ -39,9 +39,11 @@ export function QuickActions(): ReactNode {
         <Touchable key={name} onPress={onPress} style={styles.action}>
           <Card style={styles.card}>
             <IconTile icon={icon} tone={tone} />
-            <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.5}>
-              {t(`home.actions.${name}`)}
-            </AppText>
+            <View style={styles.label}>
+              <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.5}>
+                {t(`home.actions.${name}`)}
+              </AppText>
+            </View>
           </Card>
         </Touchable>
       ))}
@@ -52,6 +54,7 @@ export function QuickActions(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
+  label: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
   card: {
     flexGrow: 1,
     alignItems: 'center',

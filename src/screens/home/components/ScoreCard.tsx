@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { Estimate } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Card } from '../../../components/Card';
+import { Card, Divider } from '../../../components/Card';
 import { GaugeRow } from '../../../components/charts/GaugeRow';
 import { PercentileBar } from '../../../components/charts/PercentileBar';
 import { HeadlineAmount } from '../../../components/HeadlineAmount';
@@ -48,7 +48,7 @@ function MedianDifference({ estimate, pay }: { estimate: Estimate; pay: string }
 function Summary({ estimate }: { estimate: Estimate }): ReactNode {
   const { t } = useTranslation();
   const { period, formatMarketAmount } = usePeriodMoney(estimate);
-  const { score, band, currentBase, title, cityName } = estimate;
+  const { score, band, currentBase, title, level, cityName } = estimate;
   const approximateBadge = estimate.isApproximate && (
     <Badge tone="neutral" label={t('estimate.result.approximate')} />
   );
@@ -56,15 +56,12 @@ function Summary({ estimate }: { estimate: Estimate }): ReactNode {
     return (
       <View style={styles.median}>
         <AppText variant="caption" color="secondaryText">
-          {`${title} · ${cityName}`}
+          {[title, t(`common.levels.${level}`), cityName].join(' · ')}
         </AppText>
         <HeadlineAmount
           text={formatMarketAmount(estimate.p50)}
           unit={t(`estimate.result.median.${period}`)}
         />
-        <AppText variant="caption" color="secondaryText">
-          {t('estimate.result.noScore')}
-        </AppText>
         {approximateBadge}
       </View>
     );
@@ -104,6 +101,14 @@ export function ScoreCard({
           period={estimate.payPeriod}
           currency={money.getCurrency(estimate.currency)}
         />
+        {estimate.score === null && (
+          <>
+            <Divider />
+            <AppText variant="caption" color="secondaryText">
+              {t('estimate.result.savedWithoutScore')}
+            </AppText>
+          </>
+        )}
       </Card>
     </Touchable>
   );

@@ -30,7 +30,7 @@ interface AnchorCardProps {
 function Comparison({ basis, amount }: Pick<AnchorCardProps, 'basis' | 'amount'>): ReactNode {
   const { t } = useTranslation();
   const { separators } = useMoney();
-  const { formatPay } = usePeriodMoney(basis);
+  const { formatPay, formatMarketAmount } = usePeriodMoney(basis);
   const { offer, currentPay } = basis;
 
   function describeDifference(): string | null {
@@ -48,8 +48,16 @@ function Comparison({ basis, amount }: Pick<AnchorCardProps, 'basis' | 'amount'>
     });
   }
 
-  const parts = [describeDifference(), isNearP75(basis, amount) && t('negotiation.anchor.nearP75')];
-  const text = parts.filter(Boolean).join(' · ');
+  function describeMarketPosition(): string | null {
+    if (formatPay(amount) === formatMarketAmount(basis.market.p75))
+      return t('negotiation.anchor.atP75');
+    return isNearP75(basis, amount) ? t('negotiation.anchor.nearP75') : null;
+  }
+
+  // No-break spaces make the line wrap between the phrases.
+  const text = [describeDifference(), describeMarketPosition()?.replace(/ /g, '\u00a0')]
+    .filter(Boolean)
+    .join(' · ');
   return text ? (
     <AppText variant="captionStrong" color="onBrand" style={styles.comparison}>
       {text}
@@ -68,6 +76,7 @@ export function AnchorCard({
   const { unit, formatPay, formatEquivalentPay } = usePeriodMoney(basis);
   const [isEditing, setIsEditing] = useState(false);
   const { currentPay, cityName, otherCityName } = basis;
+  const isStrongOffer = isOfferAtOrAboveP75(basis);
 
   function finishEditing(newAmount: string): void {
     setIsEditing(false);
@@ -103,12 +112,15 @@ export function AnchorCard({
           message={t('negotiation.anchor.otherCity', { cityName, otherCityName })}
         />
       ) : null}
-      {isOfferAtOrAboveP75(basis) && (
+      {isStrongOffer && otherCityName === null && (
         <Notice
           tone="success"
           icon="check-circle-outline"
           message={t('negotiation.anchor.strongOffer')}
         />
+      )}
+      {isStrongOffer && otherCityName !== null && (
+        <Notice message={t('negotiation.anchor.strongOfferElsewhere', { cityName })} />
       )}
       {currentPay !== null && new Big(amount).lt(currentPay) && (
         <Notice

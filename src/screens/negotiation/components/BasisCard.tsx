@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ScriptBasis } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { Card, Divider } from '../../../components/Card';
 import { CardHeading } from '../../../components/CardHeading';
 import { DetailRow } from '../../../components/DetailRow';
 import { formatDate } from '../../../domain/dates';
@@ -41,6 +41,7 @@ export function BasisCard({ basis }: { basis: ScriptBasis }): ReactNode {
       {rows.map(({ label, amount }) =>
         amount ? <DetailRow key={label} label={label} value={amount} /> : null,
       )}
+      <Divider />
       <AppText variant="caption" color="secondaryText">
         {t(`negotiation.basis.${offer ? 'offerRule' : raiseRuleKey}`)}
         {rateDate

@@ -7,9 +7,11 @@ import { Button } from '../../../components/Button';
 import { CheckboxRow } from '../../../components/CheckboxRow';
 import { BottomSheet } from '../../../components/modal/BottomSheet';
 import { getExcerpt, type AnchorMention } from '../../../domain/negotiation/anchorMentions';
+import { usePeriodMoney } from '../../../hooks/usePeriodMoney';
 
 interface MentionsSheetProps {
   script: Script;
+  newAnchorAmount: string;
   mentions: AnchorMention[];
   onConfirm: (mentions: AnchorMention[]) => void;
   onHidden: () => void;
@@ -18,11 +20,13 @@ interface MentionsSheetProps {
 /** Opens when mounted, and asks which of `mentions` are the anchor. */
 export function MentionsSheet({
   script,
+  newAnchorAmount,
   mentions,
   onConfirm,
   onHidden,
 }: MentionsSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { formatPay } = usePeriodMoney(script);
   const [isVisible, setIsVisible] = useState(true);
   // The justification holds the evidence, where an equal amount is usually another figure.
   const [selectedMentions, setSelectedMentions] = useState(
@@ -51,7 +55,10 @@ export function MentionsSheet({
       footer={<Button label={t('negotiation.mentions.confirm')} onPress={confirmSelection} />}
     >
       <AppText color="secondaryText">
-        {t('negotiation.mentions.hint', { amount: script.anchorText })}
+        {t('negotiation.mentions.hint', {
+          amount: formatPay(script.anchorAmount),
+          newAmount: formatPay(newAnchorAmount),
+        })}
       </AppText>
       <View>
         {mentions.map(mention => (

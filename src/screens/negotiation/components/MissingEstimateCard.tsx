@@ -9,6 +9,7 @@ import { createEstimate } from '../../../domain/estimate/createEstimate';
 import { useDataset } from '../../../hooks/useDataset';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectProfile } from '../../../redux/profile';
+import { spacing } from '../../../theme';
 import { RemainingEstimates } from '../../estimate/components/RemainingEstimates';
 import { useSaveEstimate } from '../../estimate/useSaveEstimate';
 
@@ -35,13 +36,13 @@ export function MissingEstimateCard({ cityId }: { cityId: string }): ReactNode {
         estimate
           ? t('negotiation.noEstimate.text', {
               title: estimate.title,
-              level: t(`common.levels.${estimate.level}`),
+              level: t(`common.levels.${estimate.level}`).toLowerCase(),
             })
           : t('negotiation.noEstimate.noDataText')
       }
       action={
         estimate && {
-          label: t('negotiation.noEstimate.action', { city }),
+          label: t('negotiation.noEstimate.action'),
           onPress: () => saveEstimate(createId(), estimate),
         }
       }
@@ -51,6 +52,7 @@ export function MissingEstimateCard({ cityId }: { cityId: string }): ReactNode {
         variant={estimate ? 'link' : 'primary'}
         label={t('negotiation.noEstimate.otherJob')}
         onPress={() => navigation.navigate('EstimateForm')}
+        style={estimate && { marginVertical: -spacing.sm }}
       />
     </EmptyState>
   );

@@ -45,6 +45,7 @@ export function ScriptAnchorCard({ script, onChange }: ScriptAnchorCardProps): R
       {pendingEdit && (
         <MentionsSheet
           script={pendingEdit.script}
+          newAnchorAmount={pendingEdit.anchorAmount}
           mentions={pendingEdit.ambiguous}
           onConfirm={mentions => applyEdit(pendingEdit, mentions)}
           onHidden={() => setPendingEdit(null)}
