@@ -123,6 +123,17 @@ test('a heading stays with its first item at the end of a page', async ({ browse
   expect([...pageIndexes]).toEqual([0, 1]);
 });
 
+test('the last bullet of a job never starts a page alone', async ({ browser }) => {
+  const secondPages = [];
+  for (let bulletCount = 33; bulletCount <= 37; bulletCount += 1) {
+    const experience = [buildJob({ bullets: Array(bulletCount).fill('Cut costs by 5%') })];
+    secondPages.push((await printResume(browser, buildResume({ experience }))).pages[1]);
+  }
+  const bulletCounts = secondPages.map(page => page.split('•').length - 1);
+  expect(bulletCounts).toEqual(expect.arrayContaining([0, 2]));
+  expect(bulletCounts).not.toContain(1);
+});
+
 for (const [country, expectedSize] of [
   ['GBR', [595, 842]],
   ['USA', [612, 792]],

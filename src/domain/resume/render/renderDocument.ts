@@ -10,6 +10,7 @@ import {
   type OutlineSection,
 } from './buildOutline';
 import { buildStyleSheet } from './buildStyleSheet';
+import { wrapContactRow } from './wrapContactRow';
 
 /** HTML with its page geometry, which the iOS exporter cannot read from the style sheet. */
 export interface PrintDocument {
@@ -46,7 +47,7 @@ function renderLink(text: string, url = ''): string {
 }
 
 function renderContactHeader({ fullName, headline, contactRows }: Outline): string {
-  const rows = contactRows.map(row => {
+  const rows = contactRows.flatMap(wrapContactRow).map(row => {
     const details = row.map(({ text, url }) => wrapHtml('span', '', renderLink(text, url)));
     return wrapHtml('p', 'contact', details.join(SEPARATOR));
   });
@@ -84,9 +85,14 @@ function renderEntryHeader(entry: OutlineEntry, layout: Template['itemLayout']):
   }
 }
 
-/** Keeps `header` on the page of the first block. WebKit ignores `break-after: avoid`. */
-function renderBlocks(header: string, [firstBlock = '', ...otherBlocks]: string[]): string {
-  return wrapHtml('div', 'unbroken', header + firstBlock) + otherBlocks.join('');
+/**
+ * Keeps `header` on the page of the first block, and the last block on the page of the one before
+ * it. WebKit ignores `break-after: avoid`.
+ */
+function renderBlocks(header: string, blocks: string[]): string {
+  const [firstBlock = '', ...otherBlocks] = blocks.filter(Boolean);
+  const groups = [wrapHtml('div', 'unbroken', header + firstBlock), ...otherBlocks];
+  return groups.slice(0, -2).join('') + wrapHtml('div', 'unbroken', groups.slice(-2).join(''));
 }
 
 function renderEntry(entry: OutlineEntry, heading: string, template: Template): string {
