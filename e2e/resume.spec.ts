@@ -38,8 +38,9 @@ test('the ATS check asks to quantify "Led team" in a new resume @check-05', asyn
   await pressButton(page, 'New resume');
   await pressButton(page, 'Use Classic');
   await findInput(page, 'Bullet 1').fill('Led team');
-  await pressButton(page, /^ATS check/);
   await expect(findText(page, 'Quantify this: add a number')).toBeVisible();
+  await pressButton(page, /^ATS check/);
+  await expect(findText(page, 'Quantify your bullets')).toBeVisible();
 
   await pressButton(page, 'Led team');
   await expect(findInput(page, 'Job title')).toHaveValue('Registered Nurse');
@@ -47,7 +48,7 @@ test('the ATS check asks to quantify "Led team" in a new resume @check-05', asyn
   await findInput(page, 'Bullet 1').fill('Led a team of 12');
   await pressButton(page, 'Done');
   await expect(findText(page, 'Add your name')).toBeVisible();
-  await expect(findText(page, 'Quantify this: add a number')).toHaveCount(0);
+  await expect(findText(page, 'Quantify your bullets')).toHaveCount(0);
 });
 
 test('Export PDF shares a PDF with the resume’s name @check-06', async ({ page }) => {

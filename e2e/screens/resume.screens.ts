@@ -85,6 +85,30 @@ test('long bullet', async ({ page }) => {
   await captureScreen(page, 'resume-editor-passed');
 });
 
+test('ATS findings with a fix button', async ({ page }) => {
+  const olderJob = buildJob({ id: 'older', start: '2016-01', end: '2018-01', isCurrent: false });
+  const sections = buildResume().sections.map(section =>
+    section.kind === 'experience' ? { ...section, heading: 'My journey' } : section,
+  );
+  await openResume(page, { sections, experience: [olderJob, buildJob()] });
+  await pressButton(page, /^ATS check/);
+  await captureScreen(page, 'resume-check-fixes');
+  await pressButton(page, 'Sort newest first');
+  await pressButton(page, 'Use “Experience”');
+  await captureScreen(page, 'resume-check-passed');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Edit Summary');
+  await captureScreen(page, 'resume-section-summary');
+});
+
+test('a resume in a locked template', async ({ page }) => {
+  await openResume(page, { templateId: 'modern' });
+  await findText(page, '1-page PDF').waitFor();
+  await captureScreen(page, 'resume-read-only-template');
+  await pressButton(page, 'Change template');
+  await captureScreen(page, 'resume-templates-change');
+});
+
 test('empty section and a field over its limit', async ({ page }) => {
   await openResume(page, { education: [] });
   await pressButton(page, /^Education/);
@@ -92,6 +116,8 @@ test('empty section and a field over its limit', async ({ page }) => {
   await pressButton(page, 'Add education');
   await findInput(page, 'School').fill('University '.repeat(46));
   await captureScreen(page, 'resume-item-too-long');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'resume-item-discard');
 });
 
 test('a resume that another device locks, then deletes', async ({ page }) => {
@@ -105,7 +131,7 @@ test('a resume that another device locks, then deletes', async ({ page }) => {
   await findText(page, 'This resume is read-only').waitFor();
   await captureScreen(page, 'resume-editor-locked');
   await pullVersion(null);
-  await findText(page, 'This was deleted').waitFor();
+  await findText(page, 'This resume was deleted').waitFor();
   await captureScreen(page, 'resume-editor-deleted');
 });
 

@@ -1,7 +1,7 @@
 import { buildFreeResumeRecords } from '../../dev/demo/resumes';
 import { renderPlainText } from '../../src/domain/resume/render/renderPlainText';
 import { buildJob } from '../../test/resumeFactories';
-import { setAiBehavior } from '../support/ai';
+import { exhaustAiQuota, setAiBehavior } from '../support/ai';
 import { findButton, findInput, findText, pressButton, setBehavior, test } from '../support/app';
 import { captureScreen, emulateSafeArea, scrollToText } from '../support/capture';
 import {
@@ -52,6 +52,14 @@ test('AI drafts that cannot start', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Improve Bullet 1');
   await captureScreen(page, 'resume-ai-too-long');
+});
+
+test('AI drafts at the free limit', async ({ page }) => {
+  await exhaustAiQuota(await openResume(page));
+  await pressButton(page, 'Write summary');
+  await findButton(page, /^Restore/).waitFor();
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'resume-ai-limit');
 });
 
 test('job match', async ({ page }) => {

@@ -20,6 +20,10 @@ async function openEditor(resume = buildResume(), name = 'ResumeEditor', params 
 }
 
 const typeText = (input, text) => act(async () => fireEvent.changeText(input, text));
+const waitForClosedDraftSheet = () =>
+  waitFor(() => expect(screen.UNSAFE_queryByType(DraftSheet) === null).toBe(true), {
+    timeout: 10_000,
+  });
 const listElements = root => root.findAll(element => typeof element.type === 'string');
 
 it('re-renders only the typed field, with 15 jobs of 10 bullets', async () => {
@@ -45,7 +49,7 @@ it('saves a pasted bullet of 230 characters whole and shows its excess', async (
   await typeText(screen.getByLabelText('Bullet 1'), text);
   expect(getResume().experience[0].bullets[0].text).toBe(text);
   expect(screen.getByText('30 characters too long')).toBeTruthy();
-  expect(screen.getByText(`…${'x'.repeat(30)}`)).toBeTruthy();
+  expect(screen.getByText(`Past the limit: …${'x'.repeat(30)}`)).toBeTruthy();
 });
 
 it('splits a long bullet into its sentences', async () => {
@@ -54,6 +58,24 @@ it('splits a long bullet into its sentences', async () => {
   const { getResume } = await openEditor(buildResume({ experience }));
   await act(async () => fireEvent.press(screen.getByLabelText('Split into 2 bullets')));
   expect(getResume().experience[0].bullets.map(bullet => bullet.text)).toEqual(sentences);
+});
+
+it('offers to split a bullet that is too long to improve', async () => {
+  const sentences = [`Led ${'a'.repeat(350)}.`, `Cut ${'b'.repeat(350)}.`];
+  const experience = [buildJob({ bullets: [sentences.join(' ')] })];
+  const { getResume } = await openEditor(buildResume({ experience }));
+  await act(async () => fireEvent.press(screen.getByLabelText('Improve Bullet 1')));
+  fireEvent.press(screen.getByText('Split into 2 bullets'));
+  await waitForClosedDraftSheet();
+  expect(getResume().experience[0].bullets.map(bullet => bullet.text)).toEqual(sentences);
+});
+
+it('opens the job form from a summary that has no job title to write from', async () => {
+  await openEditor(buildResume({ experience: [buildJob({ title: '' })], education: [] }));
+  await act(async () => fireEvent.press(screen.getByLabelText('Write summary')));
+  fireEvent.press(screen.getByText('Add a job title'));
+  await waitForClosedDraftSheet();
+  expect(screen.getByLabelText('Job title').props.autoFocus).toBe(true);
 });
 
 it('restores a cleared job posting with Undo', async () => {
@@ -100,9 +122,7 @@ it('keeps a summary that changed while its draft was being written', async () =>
   };
   await act(async () => fireEvent.press(screen.getByLabelText('Write summary')));
   fireEvent.press(await screen.findByLabelText('Use draft'));
-  await waitFor(() => expect(screen.UNSAFE_queryByType(DraftSheet) === null).toBe(true), {
-    timeout: 10_000,
-  });
+  await waitForClosedDraftSheet();
   expect(getResume().summary).toBe('Newer text');
 });
 
@@ -115,7 +135,7 @@ it('shows no AI button on a read-only resume', async () => {
 it('says so when the open resume is deleted', async () => {
   const { store } = await openEditor();
   await act(async () => store.dispatch(deleteRecord('resume', 'a')));
-  expect(screen.getByText('This was deleted')).toBeTruthy();
+  expect(screen.getByText('This resume was deleted')).toBeTruthy();
 });
 
 it('keeps a trailing comma in the skills input while it stores the list', async () => {

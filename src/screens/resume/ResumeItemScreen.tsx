@@ -33,9 +33,10 @@ function ItemForm({
   address: ItemAddress;
   focusedField?: string;
 }): ReactNode {
+  const { t } = useTranslation();
   const isDeleted = useResumeValue(resume => findItem(resume, address) === undefined);
   return isDeleted ? (
-    <DeletedState />
+    <DeletedState title={t('resume.deleted.itemTitle')} />
   ) : (
     <ItemFields address={address} focusedField={focusedField} />
   );

@@ -27,7 +27,7 @@ export function ResumeListScreen(): ReactNode {
     onPress: startResume,
   };
   const countText =
-    tier === 'free'
+    tier === 'free' && count <= maxResumeCount
       ? t('resume.list.freeCount', { count: maxResumeCount })
       : t('resume.list.count', { count });
   return (

@@ -13,6 +13,7 @@ import { isBlank } from '../../../domain/resume/sections';
 import { useAiDraft } from '../../../hooks/useAiDraft';
 import { useAppSelector } from '../../../redux/hooks';
 import { bindBullet } from '../editor/bindings';
+import { useBulletSplit } from '../hooks/useBulletSplit';
 import { useResumeValue } from '../hooks/useResume';
 import { DraftSheet } from './DraftSheet';
 
@@ -32,7 +33,9 @@ export function BulletDraftSheet({ target, onDismissed }: BulletDraftSheetProps)
   const isOnline = useAppSelector(({ status }) => status.isOnline);
   const binding = bindBullet(target, target.bulletId, createId);
   const item = useResumeValue(resume => findItem(resume, target));
-  const [original] = useState(useResumeValue(binding.read) ?? '');
+  const currentText = useResumeValue(binding.read) ?? '';
+  const [original] = useState(currentText);
+  const split = useBulletSplit(target.bulletId, currentText);
   const [suppliedNumber, setSuppliedNumber] = useState('');
   const isTooLong = original.length > FACT_LIMITS.improvedBulletLength;
   const needsNumber = !isTooLong && !hasNumber(original);
@@ -52,12 +55,15 @@ export function BulletDraftSheet({ target, onDismissed }: BulletDraftSheetProps)
   });
   useEffect(() => handleOpen(), []);
 
-  const lengthNotice = (
-    <Notice
-      tone="warning"
-      message={t('resume.ai.bulletTooLong', { max: FACT_LIMITS.improvedBulletLength })}
-    />
-  );
+  const lengthBlocker = {
+    message: t('resume.ai.bulletTooLong', { max: FACT_LIMITS.improvedBulletLength }),
+    action: {
+      label: split
+        ? t('resume.bullets.split', { count: split.sentenceCount })
+        : t('resume.ai.backToBullet'),
+      onPress: () => split?.splitBullet(),
+    },
+  };
   const numberButtons = (
     <ButtonRow>
       <Button
@@ -82,7 +88,8 @@ export function BulletDraftSheet({ target, onDismissed }: BulletDraftSheetProps)
       binding={binding}
       original={original}
       state={state}
-      footer={isTooLong ? lengthNotice : isAskingForNumber && numberButtons}
+      footer={isAskingForNumber && numberButtons}
+      blocker={isTooLong ? lengthBlocker : undefined}
       onRetry={() => sendRequest(suppliedNumber)}
       onAbort={resetDraft}
       onDismissed={onDismissed}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { createThemedStyles } from '../../../context/ThemeContext';
@@ -8,6 +8,9 @@ import { markChanges } from '../../../domain/resume/ai/markChanges';
 import { MAX_BULLET_LENGTH } from '../../../domain/resume/limits';
 import { isBlank } from '../../../domain/resume/sections';
 import { fonts, radius, spacing } from '../../../theme';
+
+/** Above it, a long word no longer fits half of the sheet's width. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 interface DraftComparisonProps {
   original: string;
@@ -17,13 +20,16 @@ interface DraftComparisonProps {
 
 /**
  * Removed words are struck through and added words are bold, except in a draft longer than a
- * bullet, where nearly every word differs. Text longer than a bullet is stacked.
+ * bullet, where nearly every word differs. Large text, or text longer than a bullet, is stacked.
  */
 export function DraftComparison({ original, draft }: DraftComparisonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const hasOriginal = !isBlank(original);
-  const isStacked = Math.max(original.length, draft?.length ?? 0) > MAX_BULLET_LENGTH;
+  const isStacked =
+    fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ||
+    Math.max(original.length, draft?.length ?? 0) > MAX_BULLET_LENGTH;
   const isMarked = hasOriginal && draft !== null && draft.length <= MAX_BULLET_LENGTH;
   const paneStyle = [styles.pane, !isStacked && styles.column];
   if (!hasOriginal && draft === null) return null;

@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow, buttonRowStyles } from '../../../components/ButtonRow';
 import { Icon } from '../../../components/Icon';
 import { BottomSheet } from '../../../components/modal/BottomSheet';
+import { Notice, type LabelledAction } from '../../../components/Notice';
 import { showToast } from '../../../components/ToastHost';
 import { isBlank } from '../../../domain/resume/sections';
 import type { AiDraftState } from '../../../hooks/useAiDraft';
@@ -16,6 +17,12 @@ import { spacing } from '../../../theme';
 import type { TextBinding } from '../hooks/useResumeText';
 import { DraftComparison } from './DraftComparison';
 import { useReplaceText } from './useReplaceText';
+
+/** Why no draft can be requested. `action` runs after the sheet has closed. */
+interface DraftBlocker {
+  message: string;
+  action: LabelledAction;
+}
 
 interface DraftSheetProps extends PropsWithChildren {
   title: string;
@@ -25,6 +32,7 @@ interface DraftSheetProps extends PropsWithChildren {
   state: AiDraftState<unknown, { text: string }>;
   /** Shown until a draft arrives. */
   footer?: ReactNode;
+  blocker?: DraftBlocker;
   onRetry: () => void;
   onAbort: () => void;
   onDismissed: () => void;
@@ -37,6 +45,7 @@ export function DraftSheet({
   original,
   state,
   footer,
+  blocker,
   onRetry,
   onAbort,
   onDismissed,
@@ -44,7 +53,7 @@ export function DraftSheet({
 }: DraftSheetProps): ReactNode {
   const { t } = useTranslation();
   const replaceText = useReplaceText(binding);
-  const [decision, setDecision] = useState<'accepted' | 'rejected' | null>(null);
+  const [decision, setDecision] = useState<'accepted' | 'rejected' | 'unblock' | null>(null);
   // The Paywall opens beneath a modal, so the sheet hides until its own screen is back.
   const isFocused = useIsFocused();
   const draft = state.status === 'done' ? state.draft.text : null;
@@ -63,6 +72,7 @@ export function DraftSheet({
       });
     }
     onDismissed();
+    if (decision === 'unblock') blocker?.action.onPress();
   }
 
   const decisionButtons = (
@@ -89,6 +99,12 @@ export function DraftSheet({
       footer={
         <>
           <AiDraftStatus state={state} onCancel={rejectDraft} onRetry={onRetry} />
+          {blocker && (
+            <>
+              <Notice tone="warning" message={blocker.message} />
+              <Button label={blocker.action.label} onPress={() => setDecision('unblock')} />
+            </>
+          )}
           {draft === null ? footer : decisionButtons}
           <RemainingDrafts align="center" />
         </>

@@ -10,9 +10,10 @@ import { BottomSheet } from '../../../components/modal/BottomSheet';
 import { Touchable } from '../../../components/Touchable';
 import { MAX_BULLET_LENGTH } from '../../../domain/resume/limits';
 import type { LongBullet } from '../../../domain/resume/longBullets';
+import { formatItemName } from '../../../domain/resume/sections';
 import { spacing } from '../../../theme';
 import { useResumeId } from '../hooks/useResume';
-import { describeLongBullet } from './describeLongBullet';
+import { describeBulletExcess } from './describeBulletExcess';
 
 interface LongBulletsSheetProps {
   bullets: LongBullet[];
@@ -61,10 +62,13 @@ export function LongBulletsSheet({ bullets, onDismissed }: LongBulletsSheetProps
           <Divider />
           <Touchable onPress={() => selectBullet(bullet)} style={styles.row}>
             <View style={styles.text}>
-              <AppText variant="captionStrong" color="error">
-                {describeLongBullet(bullet, t)}
+              <AppText variant="captionStrong" color="secondaryText">
+                {formatItemName(bullet.item) || t('resume.item.untitled')}
               </AppText>
               <AppText numberOfLines={2}>{bullet.text}</AppText>
+              <AppText variant="caption" color="error">
+                {describeBulletExcess(bullet.text, t)}
+              </AppText>
             </View>
             <Icon name="chevron-right" />
           </Touchable>

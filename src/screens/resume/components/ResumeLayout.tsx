@@ -22,14 +22,14 @@ interface ResumeLayoutProps extends PropsWithChildren {
   isViewer?: boolean;
 }
 
-export function DeletedState(): ReactNode {
+export function DeletedState({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState
       icon="file-remove-outline"
       tone="neutral"
-      title={t('resume.deleted.title')}
+      title={title}
       text={t('resume.deleted.text')}
       action={{ label: t('resume.deleted.action'), onPress: () => navigation.goBack() }}
     />
@@ -48,7 +48,13 @@ function ReadOnlyState({ resumeId }: { resumeId: string }): ReactNode {
         label: t('resume.readOnly.view'),
         onPress: () => navigation.navigate('ResumePreview', { resumeId }),
       }}
-    />
+    >
+      <Button
+        variant="link"
+        label={t('resume.readOnly.upgrade')}
+        onPress={() => navigation.navigate('Paywall', { reason: 'resumes' })}
+      />
+    </EmptyState>
   );
 }
 
@@ -70,7 +76,11 @@ export function ResumeLayout({
   if (isDeleted || !(isEditable || isViewer)) {
     return (
       <Screen header={<ScreenHeader title={title} />}>
-        {isDeleted ? <DeletedState /> : <ReadOnlyState resumeId={resumeId} />}
+        {isDeleted ? (
+          <DeletedState title={t('resume.deleted.resumeTitle')} />
+        ) : (
+          <ReadOnlyState resumeId={resumeId} />
+        )}
       </Screen>
     );
   }

@@ -32,6 +32,7 @@ export function ResumeRow({ record }: { record: AppRecord<'resume'> }): ReactNod
   const navigation = useNavigation();
   const { id: resumeId, data: resume, updatedAt } = record;
   const { isEditable } = useResumeAccess(resumeId);
+  const unbreakableDate = formatDate(updatedAt).replace(/ /g, '\u00a0');
   return (
     <Card style={styles.card}>
       <View style={styles.text}>
@@ -47,7 +48,7 @@ export function ResumeRow({ record }: { record: AppRecord<'resume'> }): ReactNod
           <View style={styles.text}>
             <AppText variant="label">{resume.name}</AppText>
             <AppText variant="caption" color="secondaryText">
-              {t(`resume.templates.${resume.templateId}.name`)} · {formatDate(updatedAt)}
+              {t(`resume.templates.${resume.templateId}.name`)} · {unbreakableDate}
             </AppText>
             <View style={styles.badge}>
               {isEditable ? (
@@ -65,7 +66,13 @@ export function ResumeRow({ record }: { record: AppRecord<'resume'> }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, padding: spacing.gap, paddingRight: spacing.xs },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: spacing.gap,
+    paddingRight: spacing.xs,
+  },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   thumbnail: { width: 84 },
   text: { flex: 1 },

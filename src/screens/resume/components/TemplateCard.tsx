@@ -59,6 +59,7 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: 24,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

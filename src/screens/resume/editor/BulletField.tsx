@@ -38,7 +38,7 @@ export function BulletField({ address, bulletId, label, autoFocus }: BulletField
               : 'resume.bullets.placeholder',
           )}
           lengthLimit={MAX_BULLET_LENGTH}
-          warning={rule && t(`resume.check.rules.${rule}.title`)}
+          warning={rule && !isTooLong ? t(`resume.bullets.warnings.${rule}`) : undefined}
           autoFocus={autoFocus}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.gap,
+    columnGap: spacing.md,
   },
   input: { flexGrow: 1, flexBasis: 180 },
   fullWidth: { flexBasis: '100%' },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useIsNarrowWindow } from '../../../components/layout/useIsNarrowWindow';
 import { ListRow } from '../../../components/ListRow';
 import { getFindings } from '../../../redux/resumes';
 import { useResumeId, useResumeValue } from '../hooks/useResume';
@@ -11,6 +12,7 @@ export function CheckCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const resumeId = useResumeId();
+  const isNarrowWindow = useIsNarrowWindow();
   const count = useResumeValue(resume => getFindings(resume).length);
   const firstRule = useResumeValue(resume => getFindings(resume)[0]?.rule);
   return (
@@ -22,9 +24,11 @@ export function CheckCard(): ReactNode {
           title={t('resume.check.summary', { count })}
           subtitle={t(`resume.check.rules.${firstRule}.title`)}
           trailing={
-            <AppText variant="captionStrong" color="link">
-              {t('resume.check.review')}
-            </AppText>
+            isNarrowWindow ? undefined : (
+              <AppText variant="captionStrong" color="link">
+                {t('resume.check.review')}
+              </AppText>
+            )
           }
           onPress={() => navigation.navigate('ResumeCheck', { resumeId })}
         />

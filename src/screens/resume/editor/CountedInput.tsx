@@ -72,7 +72,7 @@ export function CountedInput({
           numberOfLines={MAX_EXCESS_LINE_COUNT}
           style={styles.excess}
         >
-          …{getExcessText(value, lengthLimit)}
+          {t('resume.editor.excessText', { text: getExcessText(value, lengthLimit) })}
         </AppText>
       )}
       <View style={styles.footer}>
@@ -116,8 +116,9 @@ const useStyles = createThemedStyles(colors => ({
   },
   excess: {
     alignSelf: 'flex-start',
-    marginBottom: spacing.xs,
-    padding: spacing.xs,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: spacing.xs,
     backgroundColor: colors.errorFill,
   },

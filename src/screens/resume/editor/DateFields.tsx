@@ -40,6 +40,7 @@ function DateField({
         {...pickerProps}
         title={label}
         value={value}
+        isPresent={isPresent}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
       />

@@ -32,13 +32,15 @@ export function ItemList({ kind }: { kind: ItemSectionKind }): ReactNode {
       </EmptyState>
     );
   }
-  const Content = SECTION_FORMS[kind].isInline ? ItemFields : ItemRow;
+  const { isInline } = SECTION_FORMS[kind];
+  const Content = isInline ? ItemFields : ItemRow;
   return (
     <>
       {ids.map((itemId, index) => (
         <ListElementCard
           key={itemId}
           name={`${itemName} ${index + 1}`}
+          isRow={!isInline}
           index={index}
           count={ids.length}
           onMove={offset => move(itemId, offset)}

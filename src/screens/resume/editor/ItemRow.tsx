@@ -24,7 +24,7 @@ export function ItemRow({ address }: { address: ItemAddress }): ReactNode {
   });
   return (
     <ListRow
-      title={title || t(`resume.sections.${address.kind}.item`)}
+      title={title || t('resume.item.untitled')}
       subtitle={subtitle || t('resume.item.addDetails')}
       onPress={() => navigation.navigate('ResumeItem', { resumeId, ...address })}
     />

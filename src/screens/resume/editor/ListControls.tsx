@@ -66,13 +66,14 @@ export function ListControls({
   );
 }
 
-/** One element of a list, below its name and controls. */
+/** One element of a list, below its name and controls. `isRow` is for a child with its own padding. */
 export function ListElementCard({
+  isRow = false,
   children,
   ...controls
-}: PropsWithChildren<ListControlsProps>): ReactNode {
+}: PropsWithChildren<ListControlsProps & { isRow?: boolean }>): ReactNode {
   return (
-    <Card style={styles.card}>
+    <Card style={isRow ? styles.rowCard : styles.card}>
       <ListControls caption={controls.name} {...controls} />
       {children}
     </Card>
@@ -81,6 +82,7 @@ export function ListElementCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.gap },
+  rowCard: { gap: 0, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
   caption: { flex: 1 },
 });

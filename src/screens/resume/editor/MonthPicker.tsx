@@ -22,6 +22,7 @@ export type PickedDate = ResumeDate | null;
 interface MonthPickerProps {
   title: string;
   value: PickedDate;
+  isPresent: boolean;
   isVisible: boolean;
   onSelect: (date: PickedDate) => void;
   /** Adds the "Present" choice. */
@@ -60,6 +61,7 @@ function Grid({ values, selectedValue, getLabel, onSelect }: GridProps): ReactNo
 /** Asks for a year, then for one of its months. */
 export function MonthPicker({
   value,
+  isPresent,
   onSelect,
   onSelectPresent,
   ...sheetProps
@@ -81,7 +83,11 @@ export function MonthPicker({
   const yearToolbar = (
     <ChipGroup>
       {onSelectPresent && (
-        <Chip icon="clock-outline" label={t('resume.dates.present')} onPress={selectPresent} />
+        <Chip
+          icon={isPresent ? 'check-circle' : 'clock-outline'}
+          label={t('resume.dates.present')}
+          onPress={selectPresent}
+        />
       )}
       <Chip
         icon="calendar-remove-outline"

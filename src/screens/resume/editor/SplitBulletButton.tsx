@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
-import { useServices } from '../../../context/ServicesContext';
-import { replaceBullet, splitSentences } from '../../../domain/resume/longBullets';
-import { useEditResume } from '../hooks/useResume';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Touchable } from '../../../components/Touchable';
+import { sizes } from '../../../theme';
+import { useBulletSplit } from '../hooks/useBulletSplit';
 
 /** Renders nothing for a `text` of one sentence. */
 export function SplitBulletButton({
@@ -14,15 +15,20 @@ export function SplitBulletButton({
   text: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const { createId } = useServices();
-  const edit = useEditResume();
-  const sentences = splitSentences(text);
-  if (sentences.length < 2) return null;
+  const split = useBulletSplit(bulletId, text);
+  if (!split) return null;
+  const count = split.sentenceCount;
   return (
-    <Chip
-      icon="call-split"
-      label={t('resume.bullets.split', { count: sentences.length })}
-      onPress={() => edit(draft => replaceBullet(draft, bulletId, sentences, createId))}
-    />
+    <Touchable
+      aria-label={t('resume.bullets.split', { count })}
+      onPress={split.splitBullet}
+      style={styles.touchTarget}
+    >
+      <Badge icon="call-split" label={t('resume.bullets.splitShort', { count })} />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -6,7 +6,8 @@ import { Chip } from '../../../components/Chip';
 import { showToast } from '../../../components/ToastHost';
 import { useServices } from '../../../context/ServicesContext';
 import { replaceBullet, splitSentences, type LongBullet } from '../../../domain/resume/longBullets';
-import { describeLongBullet } from '../components/describeLongBullet';
+import { formatItemName } from '../../../domain/resume/sections';
+import { describeBulletExcess } from '../components/describeBulletExcess';
 import { EditBulletSheet } from './EditBulletSheet';
 import { ReviewEntry } from './ReviewEntry';
 import type { EditReview } from './useReviewEdits';
@@ -39,7 +40,12 @@ export function LongBulletCard({ bullets, editReview }: LongBulletCardProps): Re
             subtitle={t('resume.check.rules.longBullet.reason')}
           />
           {bullets.map(bullet => (
-            <ReviewEntry key={bullet.id} caption={describeLongBullet(bullet, t)} text={bullet.text}>
+            <ReviewEntry
+              key={bullet.id}
+              caption={formatItemName(bullet.item)}
+              text={bullet.text}
+              warning={describeBulletExcess(bullet.text, t)}
+            >
               {splitSentences(bullet.text).length > 1 && (
                 <Chip
                   icon="call-split"

@@ -5,7 +5,6 @@ import { CardHeading } from '../../../components/CardHeading';
 import { Chip } from '../../../components/Chip';
 import type { Destination } from '../../../domain/resume/import/placeText';
 import { removePendingText, type PendingText } from '../../../domain/resume/import/review';
-import { joinTexts } from '../../../domain/text/joinTexts';
 import { PlaceTextSheet } from './PlaceTextSheet';
 import { ReviewEntry } from './ReviewEntry';
 import type { EditReview } from './useReviewEdits';
@@ -25,10 +24,6 @@ export function PendingTextCard({
   const [selectedText, setSelectedText] = useState<PendingText | null>(null);
   const discardText = (id: string): boolean =>
     editReview(t('resume.review.discarded'), draft => removePendingText(draft, id));
-  const describeText = ({ heading, reason }: PendingText): string =>
-    heading && reason === 'unplaced'
-      ? heading
-      : joinTexts([heading, t(`resume.review.pending.reasons.${reason}`)], ' · ');
   return (
     <>
       {pendingTexts.length > 0 && (
@@ -38,10 +33,16 @@ export function PendingTextCard({
             subtitle={t('resume.review.pending.hint')}
           />
           {pendingTexts.map(pending => (
-            <ReviewEntry key={pending.id} caption={describeText(pending)} text={pending.text}>
+            <ReviewEntry
+              key={pending.id}
+              caption={pending.heading}
+              text={pending.text}
+              warning={t(`resume.review.pending.reasons.${pending.reason}`)}
+            >
               <Chip
                 icon="plus"
-                label={t('resume.review.pending.place')}
+                label={t('resume.review.pending.placeShort')}
+                accessibilityLabel={t('resume.review.pending.place')}
                 onPress={() => setSelectedText(pending)}
               />
               <Chip

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { TextField } from '../../../components/form/TextField';
 import { BottomSheet } from '../../../components/modal/BottomSheet';
 import { OptionList } from '../../../components/modal/OptionSheet';
@@ -93,14 +94,19 @@ export function PlaceTextSheet({
       onClose={closeSheet}
       onHidden={onDismissed}
       toolbar={
-        <TextField
-          label={t('resume.review.place.label')}
-          error={isBlank(text) ? t('resume.review.place.blank') : refusal}
-          value={text}
-          onChangeText={setText}
-          multiline
-          style={styles.input}
-        />
+        <>
+          <TextField
+            label={t('resume.review.place.label')}
+            error={isBlank(text) ? t('resume.review.place.blank') : refusal}
+            value={text}
+            onChangeText={setText}
+            multiline
+            style={styles.input}
+          />
+          <AppText role="heading" variant="captionStrong" color="secondaryText">
+            {t('resume.review.place.destination')}
+          </AppText>
+        </>
       }
     >
       <OptionList

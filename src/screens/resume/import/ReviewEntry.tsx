@@ -6,21 +6,28 @@ import { ChipGroup } from '../../../components/Chip';
 import { spacing } from '../../../theme';
 
 interface ReviewEntryProps {
+  /** Where `text` comes from; empty when that is unknown. */
   caption: string;
   text: string;
+  warning: string;
   /** The `Chip` of each way to resolve the entry. */
   children: ReactNode;
 }
 
-export function ReviewEntry({ caption, text, children }: ReviewEntryProps): ReactNode {
+export function ReviewEntry({ caption, text, warning, children }: ReviewEntryProps): ReactNode {
   return (
     <>
       <Divider />
       <View style={styles.entry}>
-        <AppText variant="captionStrong" color="warning">
-          {caption}
-        </AppText>
+        {caption !== '' && (
+          <AppText variant="captionStrong" color="secondaryText">
+            {caption}
+          </AppText>
+        )}
         <AppText>{text}</AppText>
+        <AppText variant="caption" color="warning">
+          {warning}
+        </AppText>
         <ChipGroup>{children}</ChipGroup>
       </View>
     </>
