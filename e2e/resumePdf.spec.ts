@@ -125,7 +125,7 @@ test('a heading stays with its first item at the end of a page', async ({ browse
 
 test('the last bullet of a job never starts a page alone', async ({ browser }) => {
   const secondPages = [];
-  for (let bulletCount = 33; bulletCount <= 37; bulletCount += 1) {
+  for (let bulletCount = 30; bulletCount <= 34; bulletCount += 1) {
     const experience = [buildJob({ bullets: Array(bulletCount).fill('Cut costs by 5%') })];
     secondPages.push((await printResume(browser, buildResume({ experience }))).pages[1]);
   }

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { STORAGE_LIMITS } from '../../domain/resume/limits';
 import { DEFAULT_HEADINGS } from '../../domain/resume/sections';
 import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { WriteSummaryButton } from './ai/DraftButtons';
 import { ResumeLayout } from './components/ResumeLayout';
 import { BoundTextField } from './editor/BoundTextField';
 import { ItemList } from './editor/ItemList';
@@ -26,7 +30,11 @@ export function ResumeSectionScreen({ route }: RootScreenProps<'ResumeSection'>)
         )}
       />
       {kind === 'summary' ? (
-        <Card>
+        <Card style={styles.summaryCard}>
+          <View style={styles.summaryHeader}>
+            <AppText variant="label">{t('resume.editor.summaryLabel')}</AppText>
+            <WriteSummaryButton />
+          </View>
           <SummaryField autoFocus={focusedField === 'content'} />
         </Card>
       ) : (
@@ -35,3 +43,13 @@ export function ResumeSectionScreen({ route }: RootScreenProps<'ResumeSection'>)
     </ResumeLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  summaryCard: { gap: 0, paddingVertical: spacing.sm },
+  summaryHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -17,10 +17,10 @@ export function ItemRow({ address }: { address: ItemAddress }): ReactNode {
     if (!item) return [];
     // "Present" alone, as in a new resume's job, would hide the prompt to add details.
     const dates = item.start === null && item.isCurrent ? '' : formatDateRange(item);
-    return [
-      joinTexts([item.title, item.fieldOfStudy], ', '),
-      joinTexts([item.organization, dates], '\n'),
-    ];
+    const name = joinTexts([item.title, item.fieldOfStudy], ', ');
+    return name
+      ? [name, joinTexts([item.organization, dates], '\n')]
+      : [item.organization.trim(), dates];
   });
   return (
     <ListRow
