@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.md,
+    paddingBottom: spacing.xs,
   },
-  input: { flexGrow: 1, flexBasis: 180 },
+  input: { flexGrow: 1, flexBasis: 180, marginBottom: -spacing.xs },
   fullWidth: { flexBasis: '100%' },
 });

@@ -24,6 +24,8 @@ export function PendingTextCard({
   const [selectedText, setSelectedText] = useState<PendingText | null>(null);
   const discardText = (id: string): boolean =>
     editReview(t('resume.review.discarded'), draft => removePendingText(draft, id));
+  const describeReason = ({ reason }: PendingText): string | undefined =>
+    reason === 'unplaced' ? undefined : t(`resume.review.pending.reasons.${reason}`);
   return (
     <>
       {pendingTexts.length > 0 && (
@@ -37,7 +39,7 @@ export function PendingTextCard({
               key={pending.id}
               caption={pending.heading}
               text={pending.text}
-              warning={t(`resume.review.pending.reasons.${pending.reason}`)}
+              warning={describeReason(pending)}
             >
               <Chip
                 icon="plus"

@@ -9,7 +9,7 @@ interface ReviewEntryProps {
   /** Where `text` comes from; empty when that is unknown. */
   caption: string;
   text: string;
-  warning: string;
+  warning?: string;
   /** The `Chip` of each way to resolve the entry. */
   children: ReactNode;
 }
@@ -25,9 +25,11 @@ export function ReviewEntry({ caption, text, warning, children }: ReviewEntryPro
           </AppText>
         )}
         <AppText>{text}</AppText>
-        <AppText variant="caption" color="warning">
-          {warning}
-        </AppText>
+        {warning ? (
+          <AppText variant="caption" color="warning">
+            {warning}
+          </AppText>
+        ) : null}
         <ChipGroup>{children}</ChipGroup>
       </View>
     </>
