@@ -4,8 +4,6 @@ import { bundledDataset } from '../src/services/bundledDataset';
 import { createDemoDevice } from './createDemoDevice';
 import { WINDOW_METRICS } from './renderApp';
 
-afterEach(() => jest.useRealTimers());
-
 it('does not read the dataset before Home is drawn', async () => {
   const earlyReads = [];
   const observedDataset = new Proxy(bundledDataset, {
@@ -15,7 +13,6 @@ it('does not read the dataset before Home is drawn', async () => {
     },
   });
   const services = { ...(await createDemoDevice()).services, bundledDataset: observedDataset };
-  jest.useFakeTimers();
 
   render(<App services={services} windowMetrics={WINDOW_METRICS} />);
   await act(() => jest.advanceTimersByTimeAsync(1000));

@@ -13,6 +13,9 @@ export const WINDOW_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
+// A real animation frame would update state outside `act`, so each file that imports this uses fake timers.
+jest.useFakeTimers();
+
 /** Renders `navigator` with the app's real providers on a device from `createSignedInDevice`. */
 export function renderNavigator(device, navigator, containerProps) {
   return render(

@@ -34,7 +34,6 @@ function getToastInset() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   render(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
       <ToastHost>
@@ -50,7 +49,6 @@ beforeEach(() => {
   );
   setFooterHeight('List', 175);
 });
-afterEach(() => jest.useRealTimers());
 
 it('keeps toasts above the footer of the focused screen', () => {
   openScreen('Form');

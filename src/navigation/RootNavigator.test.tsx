@@ -76,7 +76,6 @@ const ROUTES = [
 
 async function openRoute(device, route) {
   const navigation = createNavigationContainerRef();
-  jest.useFakeTimers();
   renderNavigator(device, <RootNavigator />, {
     ref: navigation,
     initialState: { routes: [route] },
@@ -91,10 +90,7 @@ function listBareStrings(node) {
   return node.type === 'Text' ? [] : node.children.flatMap(listBareStrings);
 }
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 it.each(ROUTES)(
   'renders %s with no error or warning',

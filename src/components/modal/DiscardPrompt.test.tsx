@@ -26,11 +26,9 @@ function swipeBack() {
 
 beforeEach(async () => {
   const device = createTestDevice();
-  jest.useFakeTimers();
   renderApp({ ...device, ...(await createRuntime(device.services)) }, routes, { name: 'Tabs' });
   await userEvent.press(screen.getByRole('button', { name: 'Edit' }));
 });
-afterEach(() => jest.useRealTimers());
 
 it('tells the native screen to cancel the back gesture', () => {
   expect(getTopNativeScreen().props.preventNativeDismiss).toBe(true);

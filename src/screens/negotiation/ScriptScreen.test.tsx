@@ -23,15 +23,12 @@ async function openDraftAndEditAnchor() {
   };
   const route = { name: 'Script', params: { scriptId: 'script-1', draft } };
   const device = await createSignedInDevice();
-  jest.useFakeTimers();
   renderApp(device, negotiationRoutes, route);
   await pressButton('Edit the amount to ask for');
   await userEvent.paste(screen.getByLabelText('Base pay to ask for'), '125k');
   await pressButton('Use this number');
   await screen.findByText('Change it here too?');
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('an edited anchor replaces the mentions that the user confirms', async () => {
   await openDraftAndEditAnchor();

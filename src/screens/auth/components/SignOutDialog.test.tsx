@@ -17,11 +17,8 @@ async function pressConfirmButton() {
   await act(() => jest.advanceTimersByTimeAsync(150));
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('erases no unsynced change on a double tap', async () => {
   const device = await createSignedInDevice();
-  jest.useFakeTimers();
   device.behaviors.network = 'offline';
   device.store.dispatch(saveRecord('estimate', 'a', buildEstimate()));
   renderApp(device, route, { name: 'Tabs' });
