@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { formatDate } from '../../domain/dates';
 import { convertAmount, serializeAmount } from '../../domain/money/currency';
-import { findOtherCurrencyCode } from '../../domain/money/findOtherCurrencyCode';
+import { findOtherCurrencyCode } from '../../domain/money/currencyMarks';
 import { useMoney } from '../../hooks/useMoney';
+import { spacing } from '../../theme';
 import { Notice } from '../Notice';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -29,26 +30,28 @@ function ConversionNotice({ currency, value = '', onChangeText }: AmountFieldPro
     conversion.amount.prec(CONVERSION_SIGNIFICANT_DIGIT_COUNT),
   );
   return (
-    <Notice
-      tone="brand"
-      icon="swap-horizontal"
-      message={t('offer.conversion.message', {
-        typedAmount: `${typedCode} ${money.formatInput(amount, typedCode)}`,
-        amount: money.formatAmount(convertedAmount, currency),
-        date: formatDate(conversion.rateDate),
-      })}
-      action={{
-        label: t('offer.conversion.action'),
-        onPress: () => onChangeText?.(money.formatInput(convertedAmount, currency)),
-      }}
-    />
+    <View style={styles.notice}>
+      <Notice
+        tone="brand"
+        icon="swap-horizontal"
+        message={t('offer.conversion.message', {
+          typedAmount: `${typedCode} ${money.formatInput(amount, typedCode)}`,
+          amount: money.formatAmount(convertedAmount, currency),
+          date: formatDate(conversion.rateDate),
+        })}
+        action={{
+          label: t('offer.conversion.action'),
+          onPress: () => onChangeText?.(money.formatInput(convertedAmount, currency)),
+        }}
+      />
+    </View>
   );
 }
 
 export function AmountField({ currency, ...textFieldProps }: AmountFieldProps): ReactNode {
   const money = useMoney();
   return (
-    <>
+    <View>
       <TextField
         prefix={money.getCurrency(currency).symbol}
         // The numeric keypads cannot type `85k`, and Android's drops a pasted decimal comma.
@@ -62,6 +65,8 @@ export function AmountField({ currency, ...textFieldProps }: AmountFieldProps): 
         {...textFieldProps}
       />
       <ConversionNotice currency={currency} {...textFieldProps} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginVertical: spacing.xs } });

@@ -38,6 +38,10 @@ it.each([
   ['1,2,3', 'invalid'],
   ['1e5', 'invalid'],
   ['£85,000', 'otherCurrency'],
+  ['₹85,000', 'otherCurrency'],
+  ['¥85,000', 'otherCurrency'],
+  ['J$85,000', 'otherCurrency'],
+  ['₿2', 'otherCurrency'],
   ['0', 'notPositive'],
   ['100000001', 'tooLarge'],
 ])('refuses %s as %s', (text, expected) => {
@@ -54,6 +58,11 @@ it.each([
 it('reads three fraction digits in a currency that has them', () => {
   const currency = buildCurrency({ code: 'KWD', minorUnitCount: 3 });
   expect(parseText('250.500', { currency })).toEqual({ amount: '250.5' });
+});
+
+it('reads a local sign that the app does not display', () => {
+  const currency = buildCurrency({ code: 'THB', name: 'Thai Baht', symbol: 'THB' });
+  expect(parseText('฿85,000', { currency })).toEqual({ amount: '85000' });
 });
 
 it.each([

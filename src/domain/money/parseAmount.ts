@@ -1,7 +1,7 @@
 import type { Currency } from '../../api/generated';
 import { getAnnualAmount, type PayPeriod } from '../payPeriod';
 import { serializeAmount } from './currency';
-import { findOtherCurrencyCode } from './findOtherCurrencyCode';
+import { findOtherCurrencyMark } from './currencyMarks';
 import { parseNumber, type NumberSeparators } from './parseNumber';
 
 export type AmountError = 'invalid' | 'ambiguous' | 'otherCurrency' | 'notPositive' | 'tooLarge';
@@ -23,7 +23,7 @@ export function parseAmount(
   { currency, separators, period = 'year', isZeroAllowed = false }: AmountOptions,
 ): ParsedAmount {
   if (text.trim() === '') return { amount: null };
-  if (findOtherCurrencyCode(text, currency)) return { error: 'otherCurrency' };
+  if (findOtherCurrencyMark(text, currency)) return { error: 'otherCurrency' };
   const { value, error } = parseNumber(text, separators, {
     units: [currency.code, currency.symbol],
     hasThreeFractionDigits: currency.minorUnitCount === 3,

@@ -15,7 +15,7 @@ interface NumberOptions {
   hasThreeFractionDigits?: boolean;
 }
 
-const CURRENCY_SYMBOL = /^[a-z]{0,2}[$¥]|[$¢£¥₠-₿]/g;
+const CURRENCY_SYMBOL = /^[a-z]{0,2}[$¥]|[$¢£¥฿₠-₿]/g;
 const SPACE_OR_APOSTROPHE = /[\s'’]/g;
 const ARABIC_OR_PERSIAN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const MULTIPLIER_BY_SUFFIX: Record<string, number> = { k: 1_000, m: 1_000_000 };
@@ -23,7 +23,7 @@ const MULTIPLIER_BY_SUFFIX: Record<string, number> = { k: 1_000, m: 1_000_000 };
 /** Groups of three digits, or the Indian groups of two before the last. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:([.,])\d{3}(?:\1\d{3})*|([.,])(?:\d{2}\2)+\d{3})$/;
 
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return (
     text
       .normalize('NFKC')
