@@ -63,6 +63,7 @@ test('unreadable storage', async ({ page }) => {
   await openApp(page);
   await setBehavior(page, 'storage', 'unreadable');
   await page.reload();
+  await findText(page, 'We couldn’t open your data').waitFor();
   await captureScreen(page, 'storage-error');
 });
 

@@ -112,6 +112,8 @@ test('Pro comparison', async ({ page }) => {
   await captureScreen(page, 'compare-pro-table');
   await scrollToText(page, 'What it would take to tie');
   await captureScreen(page, 'compare-years');
+  await scrollToText(page, 'Year by year');
+  await captureScreen(page, 'compare-years-table');
   await scrollToText(page, 'Base pay in the market');
   await captureScreen(page, 'compare-market');
 });

@@ -24,7 +24,10 @@ test('free user', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Privacy');
   await captureScreen(page, 'privacy');
-  await pressButton(page, 'Back');
+});
+
+test('a change that the server refuses', async ({ page }) => {
+  await openSignedInApp(page);
   await refuseProfileChange(page, 'Nurse Practitioner');
   await findText(page, /^Worthdial \d/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-refused', { isMain: true });

@@ -16,7 +16,7 @@ interface EmptyStateProps extends PropsWithChildren {
   action?: LabelledAction;
 }
 
-/** An empty or failed screen: what happened, and what to do next. `children` are secondary actions. */
+/** An empty or failed screen: what happened, and what to do next. Below an `action`, `children` are link buttons. */
 export function EmptyState({
   icon,
   title,
@@ -37,7 +37,7 @@ export function EmptyState({
         </AppText>
       </View>
       {action && <Button {...action} />}
-      {children}
+      {action && children ? <View style={styles.links}>{children}</View> : children}
     </Card>
   );
 }
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
   card: { padding: spacing.lg },
   summary: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
   title: { marginTop: spacing.gap },
+  links: { marginTop: -spacing.xs, marginBottom: -spacing.gap },
 });

@@ -7,3 +7,11 @@ it('keeps a name that fits', () => {
 it('keeps both ends of a long name', () => {
   expect(shortenName('Lakeshore Health Partners (copy)', 18)).toBe('Lakeshore… (copy)');
 });
+
+it('cuts between words', () => {
+  expect(shortenName('Lakeshore Health Partners (copy)', 28)).toBe('Lakeshore Health… (copy)');
+});
+
+it('cuts inside a word that is too long to drop', () => {
+  expect(shortenName('PricewaterhouseCoopers London', 18)).toBe('Pricewater… London');
+});

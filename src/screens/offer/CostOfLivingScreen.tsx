@@ -85,7 +85,7 @@ export function CostOfLivingScreen(): ReactNode {
         style={styles.swapButton}
       />
       <CityField label={t('offer.costOfLiving.to')} cityId={to?.id ?? ''} onChange={setTo} />
-      {from && to && <PriceLevelsCard homeCity={from} otherCities={[to]} />}
+      {from && to?.priceParity && <PriceLevelsCard homeCity={from} otherCities={[to]} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { HeaderPill } from '../../components/layout/HeaderPill';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { TabListScreen } from '../../components/layout/TabScreen';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { usePermissions } from '../../hooks/usePermissions';
 import { useAppSelector } from '../../redux/hooks';
 import { selectOffers } from '../../redux/offers';
 import { OfferActionSheet } from './components/OfferActionSheet';
@@ -20,6 +21,7 @@ export function OfferListScreen(): ReactNode {
   const navigation = useNavigation();
   const offers = useAppSelector(selectOffers);
   const actions = useOfferActions();
+  const { maxComparedOfferCount } = usePermissions();
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const [menuOfferId, setMenuOfferId] = useState<string | null>(null);
   const offerIds = offers.map(offer => offer.id);
@@ -93,7 +95,9 @@ export function OfferListScreen(): ReactNode {
               icon="scale-balance"
               label={
                 canCompare
-                  ? t('offer.list.compareCount', { count: selectedIds.length })
+                  ? t('offer.list.compareCount', {
+                      count: Math.min(selectedIds.length, maxComparedOfferCount),
+                    })
                   : t('offer.list.compare')
               }
               isDisabled={!canCompare}

@@ -18,7 +18,7 @@ import { FIXED_AREA_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
 import { BenefitsTable } from './components/BenefitsTable';
 import { PaywallHeader } from './components/PaywallHeader';
 import { PLAN_OPTION_HEIGHT, PlanPicker } from './components/PlanPicker';
-import { RenewalTerms } from './components/RenewalTerms';
+import { RenewalTerms, RenewalTermsSpacer } from './components/RenewalTerms';
 import { StatusCard } from './components/StatusCard';
 import { usePlans } from './usePlans';
 import { usePurchaseActions } from './usePurchaseActions';
@@ -71,7 +71,12 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     if (plans.status === 'loading') {
       return {
         options: [0, 1].map(index => <Skeleton key={index} height={PLAN_OPTION_HEIGHT} />),
-        footer: <Skeleton height={sizes.control} />,
+        footer: (
+          <>
+            <Skeleton height={sizes.control} />
+            <RenewalTermsSpacer />
+          </>
+        ),
       };
     }
     const offer = plans.offers.find(({ plan }) => plan === selectedPlan) ?? plans.offers[0];

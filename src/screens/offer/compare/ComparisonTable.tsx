@@ -79,7 +79,7 @@ export function ComparisonTable({
 const useStyles = createThemedStyles(colors => ({
   table: { flexDirection: 'row', padding: 0, gap: 0, overflow: 'hidden' },
   columns: { flexGrow: 1 },
-  labelCell: { justifyContent: 'center', paddingLeft: 10 },
+  labelCell: { justifyContent: 'center', paddingLeft: 10, paddingRight: 6 },
   corner: { flexGrow: 1, alignItems: 'flex-start' },
   row: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

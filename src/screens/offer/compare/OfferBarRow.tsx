@@ -28,15 +28,17 @@ export function OfferBarRow({ offer, amountText, widthFraction }: OfferBarRowPro
       style={styles.row}
     >
       <View style={styles.labels}>
-        <View style={styles.names}>
-          <AppText variant="captionStrong">{getShortName(offer)}</AppText>
-          <AppText variant="caption" color="secondaryText">
+        <AppText variant="captionStrong" style={styles.text}>
+          {getShortName(offer)}
+        </AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="secondaryText" style={styles.text}>
             {offer.city?.name}
           </AppText>
-        </View>
-        <View style={styles.amount}>
-          <AppText variant="captionStrong">{amountText}</AppText>
-          <Icon name="chevron-right" size={16} />
+          <View style={styles.amount}>
+            <AppText variant="captionStrong">{amountText}</AppText>
+            <Icon name="chevron-right" size={16} />
+          </View>
         </View>
       </View>
       <CompensationBar compensation={offer.compensation} widthFraction={widthFraction} />
@@ -46,7 +48,15 @@ export function OfferBarRow({ offer, amountText, widthFraction }: OfferBarRowPro
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, gap: spacing.xs, paddingVertical: 6 },
-  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  text: { flexShrink: 1 },
+  details: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   amount: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.xs },
 });

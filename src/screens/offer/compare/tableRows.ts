@@ -5,6 +5,7 @@ import { PAY_COMPONENTS, sumAmounts } from '../../../domain/offer/compensation';
 import { findWinners } from '../../../domain/offer/verdict';
 import { VESTING_YEAR_INDEXES } from '../../../domain/offer/vesting';
 import type { Money } from '../../../hooks/useMoney';
+import { formatPriceIndex } from '../formatPriceIndex';
 
 export interface TableRow {
   label: string;
@@ -55,7 +56,7 @@ export function buildTableRows(
       ...(hasForeignCurrency ? [convertedRow] : []),
       {
         label: t('offer.compare.rows.priceIndex'),
-        getText: offer => offer.priceIndex?.toFixed(0) ?? null,
+        getText: offer => formatPriceIndex(offer.priceIndex, money.separators),
       },
       {
         label: t('offer.compare.rows.adjusted'),

@@ -115,7 +115,13 @@ const useStyles = createThemedStyles(colors => ({
   body: { flex: 1 },
   summary: { gap: 6, paddingVertical: spacing.md, paddingRight: spacing.md },
   heading: { paddingRight: spacing.xl },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   notes: { flexDirection: 'row', gap: spacing.xs },
   menu: { position: 'absolute', top: 6, right: 0 },
   menuButton: {

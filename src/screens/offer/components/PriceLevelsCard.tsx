@@ -6,7 +6,9 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { computePriceIndex } from '../../../domain/costOfLiving/convertPurchasingPower';
 import { useDataset } from '../../../hooks/useDataset';
+import { useMoney } from '../../../hooks/useMoney';
 import { spacing } from '../../../theme';
+import { formatPriceIndex } from '../formatPriceIndex';
 import { SectionCard } from './SectionCard';
 
 interface PriceLevelsCardProps {
@@ -18,6 +20,7 @@ interface PriceLevelsCardProps {
 export function PriceLevelsCard({ homeCity, otherCities }: PriceLevelsCardProps): ReactNode {
   const { t } = useTranslation();
   const dataset = useDataset();
+  const { separators } = useMoney();
   if (!homeCity.priceParity) return null;
   const cities = new Map([homeCity, ...otherCities].map(city => [city.id, city]));
   return (
@@ -41,7 +44,7 @@ export function PriceLevelsCard({ homeCity, otherCities }: PriceLevelsCardProps)
                 </AppText>
               </View>
               <AppText variant="subheading">
-                {computePriceIndex(dataset, city, homeCity)?.toFixed(0) ?? '—'}
+                {formatPriceIndex(computePriceIndex(dataset, city, homeCity), separators) ?? '—'}
               </AppText>
             </View>
           ),

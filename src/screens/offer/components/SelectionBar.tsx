@@ -47,5 +47,5 @@ export function SelectionBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -spacing.sm },
-  status: { flex: 1 },
+  status: { flex: 1, paddingVertical: spacing.sm },
 });

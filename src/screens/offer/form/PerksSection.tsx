@@ -1,11 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { vPerks } from '../../../api/generated/valibot.gen';
 import { Divider } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
+import { spacing } from '../../../theme';
 import { SectionCard } from '../components/SectionCard';
 import { OfferAmountField, OfferTextField } from './controlledFields';
 import type { OfferForm } from './useOfferForm';
@@ -38,13 +40,15 @@ export function PerksSection({ form }: { form: OfferForm }): ReactNode {
               returnKeyType="next"
               onSubmitEditing={() => form.setFocus(`perks.${index}.value`)}
               trailing={
-                <IconButton
-                  icon="trash-can-outline"
-                  color="secondaryText"
-                  size={20}
-                  accessibilityLabel={t('common.removeItem', { name: label })}
-                  onPress={() => remove(index)}
-                />
+                <View style={styles.removeButton}>
+                  <IconButton
+                    icon="trash-can-outline"
+                    color="secondaryText"
+                    size={20}
+                    accessibilityLabel={t('common.removeItem', { name: label })}
+                    onPress={() => remove(index)}
+                  />
+                </View>
               }
             />
             <OfferAmountField
@@ -80,3 +84,5 @@ export function PerksSection({ form }: { form: OfferForm }): ReactNode {
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({ removeButton: { marginRight: -spacing.gap } });

@@ -68,12 +68,9 @@ export function OfferAmountField({
 
   function getHint(parsedAmount: string): string {
     const formattedAmount = money.formatAmount(parsedAmount, currency);
-    return (
-      describeAmount?.(formattedAmount, parsedAmount) ??
-      t(period === 'hour' ? 'fields.pay.parsedHourly' : 'offer.form.perYear', {
-        amount: formattedAmount,
-      })
-    );
+    if (describeAmount) return describeAmount(formattedAmount, parsedAmount);
+    const payHintKey = period === 'hour' ? 'fields.pay.parsedHourly' : 'fields.pay.parsed';
+    return t(period ? payHintKey : 'offer.form.perYear', { amount: formattedAmount });
   }
 
   return (

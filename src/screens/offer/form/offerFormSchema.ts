@@ -9,7 +9,7 @@ import {
   vPerkName,
 } from '../../../api/generated/valibot.gen';
 import { PAY_PERIODS } from '../../../domain/payPeriod';
-import { parsePercent } from '../../../domain/money/parsePercent';
+import { formatPercentInput, parsePercent } from '../../../domain/money/parsePercent';
 import { sumAmounts, type AnnualPay } from '../../../domain/offer/compensation';
 import {
   computeAnnualEquity,
@@ -114,8 +114,11 @@ export function createOfferFormSchemas(
   const customPercents = v.pipe(
     v.array(createPercentSchema(money, VestingPercent, t('offer.form.vestingRange'))),
     v.rawCheck(({ dataset, addIssue }) => {
-      if (dataset.typed && !dataset.issues && !sumAmounts(dataset.value).eq(100))
-        addIssue({ message: t('offer.form.vestingSum') });
+      if (!dataset.typed || dataset.issues) return;
+      const sum = sumAmounts(dataset.value);
+      if (sum.eq(100)) return;
+      const percent = formatPercentInput(sum.toFixed(), money.separators);
+      addIssue({ message: t('offer.form.vestingSum', { percent }) });
     }),
   );
   const allFields = v.object({

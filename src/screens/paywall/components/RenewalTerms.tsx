@@ -34,8 +34,14 @@ export function RenewalTerms({ offer }: { offer: PlanOffer }): ReactNode {
   );
 }
 
+/** Reserves the row's height, so that the footer does not move when the plans load. */
+export function RenewalTermsSpacer(): ReactNode {
+  return <View style={styles.row} />;
+}
+
 const styles = StyleSheet.create({
   row: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
