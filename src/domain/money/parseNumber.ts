@@ -36,6 +36,10 @@ export function normalizeText(text: string): string {
   );
 }
 
+export function hasCurrencySymbol(text: string): boolean {
+  return normalizeText(text).search(CURRENCY_SYMBOL) >= 0;
+}
+
 /**
  * Parses a non-negative number as people type or paste it. The locale decides only the case of one
  * separator before three digits.

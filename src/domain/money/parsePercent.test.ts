@@ -9,6 +9,7 @@ it.each([
   ['33.333', english, '33.333'],
   ['', english, '0'],
   ['-5', english, null],
+  ['$10', english, null],
   ['ten', english, null],
 ])('reads "%s" with %o as %s', (text, separators, expected) => {
   expect(parsePercent(text, separators)).toBe(expected);
