@@ -82,7 +82,7 @@ test('an RN in Chicago paid by the hour gets a score offline', async ({ page }) 
   await findInput(page, 'Job title').fill('RN');
   await findInput(page, 'Current base pay').fill('45');
   await pressButton(page, 'Pay period: per year');
-  await pressButton(page, 'per hour');
+  await pressButton(page, 'Per hour');
   await pressButton(page, 'See my estimate');
 
   await expect(findText(page, 'Registered Nurses')).toBeVisible();
@@ -98,7 +98,7 @@ test('45 an hour is stored as 93,600 a year, and stays hourly up to the script',
   await pressButton(page, /^Profile/);
   await findInput(page, 'Current base pay').fill('45');
   await pressButton(page, 'Pay period: per year');
-  await pressButton(page, 'per hour');
+  await pressButton(page, 'Per hour');
   await pressButton(page, 'Save profile');
   await expect
     .poll(async () => (await listServerRecords('profile'))[0].data)

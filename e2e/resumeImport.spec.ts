@@ -33,7 +33,7 @@ test('an exported PDF is imported with its content', async ({ page }) => {
   await pressButton(page, /^More options/);
   await pressButton(page, 'Delete resume');
   await pressButton(page, 'New resume');
-  await pressButton(page, /^Already have a resume/);
+  await pressButton(page, /^Import your resume/);
   await chooseFile(page, 'resume.pdf', pdf);
   await pressButton(page, 'Save resume');
   await expect(findInput(page, 'Bullet 1')).toHaveValue('Cut wait times by 20%');

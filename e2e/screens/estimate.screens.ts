@@ -60,7 +60,7 @@ test('hourly pay', async ({ page }) => {
   await pressButton(page, 'New estimate');
   await pressButton(page, /^Pay period/);
   await captureScreen(page, 'pay-period-picker');
-  await pressButton(page, 'per hour');
+  await pressButton(page, 'Per hour');
   await pressButton(page, 'See my estimate');
   await pressButton(page, 'Save estimate');
   await captureScreen(page, 'estimate-result-hourly', { isMain: true });

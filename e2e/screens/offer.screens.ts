@@ -40,7 +40,7 @@ test('empty list and form', async ({ page }) => {
   await captureScreen(page, 'offer-form', { isMain: true });
   await pressButton(page, /: per year$/);
   await captureScreen(page, 'pay-period');
-  await pressButton(page, 'per hour');
+  await pressButton(page, 'Per hour');
   await findInput(page, 'Base pay').fill('50');
   await findText(page, '$104,000').waitFor();
   await captureScreen(page, 'offer-form-hourly');

@@ -16,7 +16,7 @@ export async function openResume(page: Page, overrides = {}) {
 export async function openImport(page: Page) {
   const account = await openSignedInApp(page);
   await pressButton(page, 'New resume');
-  await pressButton(page, /^Already have a resume/);
+  await pressButton(page, /^Import your resume/);
   return account;
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 
 interface CheckboxRowProps {
   label: string;
+  subtitle?: string;
   isChecked: boolean;
   isDisabled?: boolean;
   onToggle: () => void;
@@ -14,6 +15,7 @@ interface CheckboxRowProps {
 
 export function CheckboxRow({
   label,
+  subtitle,
   isChecked,
   isDisabled,
   onToggle,
@@ -31,7 +33,14 @@ export function CheckboxRow({
         size={24}
         color={isChecked ? 'success' : 'secondaryText'}
       />
-      <AppText style={styles.label}>{label}</AppText>
+      <View style={styles.label}>
+        <AppText>{label}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="secondaryText">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { radius, sizes, spacing, tones, type Tone } from '../theme';
+import { FIXED_AREA_MAX_FONT_SCALE, radius, sizes, spacing, tones, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -46,6 +46,7 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
             variant="captionStrong"
             color={foreground}
             align="right"
+            maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
             style={styles.actionLabel}
           >
             {action.label}

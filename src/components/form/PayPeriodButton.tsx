@@ -28,7 +28,10 @@ export function PayPeriodButton({ period, onChange }: PayPeriodButtonProps): Rea
         title={t('fields.pay.periodTitle')}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
-        options={PAY_PERIODS.map(value => ({ value, title: t(`fields.pay.periods.${value}`) }))}
+        options={PAY_PERIODS.map(value => ({
+          value,
+          title: t(`fields.pay.periodOptions.${value}`),
+        }))}
         selectedValue={period}
         onSelect={onChange}
       />

@@ -18,6 +18,8 @@ interface ConfirmDialogProps extends ModalProps {
   cancelLabel?: string;
   onConfirm: () => void;
   isDestructive?: boolean;
+  /** For a dialog whose `children` hold the main action. */
+  confirmVariant?: 'secondary';
   isBusy?: boolean;
 }
 
@@ -29,6 +31,7 @@ export function ConfirmDialog({
   cancelLabel,
   onConfirm,
   isDestructive = false,
+  confirmVariant,
   isBusy = false,
   children,
   ...modalProps
@@ -60,7 +63,7 @@ export function ConfirmDialog({
           <View style={styles.actions}>
             <Button
               label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
+              variant={confirmVariant ?? (isDestructive ? 'destructive' : 'primary')}
               isLoading={isBusy}
               onPress={onConfirm}
             />

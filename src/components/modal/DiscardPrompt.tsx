@@ -37,6 +37,7 @@ export function DiscardPrompt({ isDirty, title, message, onSave }: DiscardPrompt
     <ConfirmDialog
       isVisible={isVisible}
       isDestructive
+      confirmVariant={onSave ? 'secondary' : undefined}
       icon="pencil-off-outline"
       title={title ?? t('common.discard.title')}
       message={message ?? t('common.discard.message')}
@@ -53,7 +54,6 @@ export function DiscardPrompt({ isDirty, title, message, onSave }: DiscardPrompt
     >
       {onSave && (
         <Button
-          variant="secondary"
           label={t('common.discard.save')}
           onPress={() => {
             onSave();

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { createThemedStyles, useColors } from '../../../context/ThemeContext';
 import { countCharacters } from '../../../domain/resume/limits';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { radius, sizes, spacing, typography } from '../../../theme';
+import { MAX_FONT_SCALE_BY_VARIANT, radius, sizes, spacing, typography } from '../../../theme';
 
 interface CountedInputProps extends TextInputProps {
   value: string;
@@ -59,6 +59,7 @@ export function CountedInput({
           value={value}
           multiline
           scrollEnabled={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT.body}
           placeholderTextColor={colors.secondaryText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

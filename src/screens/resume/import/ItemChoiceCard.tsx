@@ -41,11 +41,10 @@ export function ItemChoiceCard({
   const describeItem = (item: ResumeItem): string =>
     joinTexts(
       [
-        formatItemName(item) || t('resume.review.items.unnamed'),
         formatDateRange(item),
         isTooLarge ? t('resume.review.size.item', { count: getStoredLength(item) }) : '',
       ],
-      '\n',
+      ' · ',
     );
   const toggleItem = (id: string): void =>
     onChange(
@@ -58,7 +57,8 @@ export function ItemChoiceCard({
         {items.map(item => (
           <CheckboxRow
             key={item.id}
-            label={describeItem(item)}
+            label={formatItemName(item) || t('resume.review.items.unnamed')}
+            subtitle={describeItem(item)}
             isChecked={!excludedIds.includes(item.id)}
             onToggle={() => toggleItem(item.id)}
           />
