@@ -50,10 +50,12 @@ function ConversionNotice({ currency, value = '', onChangeText }: AmountFieldPro
 
 export function AmountField({ currency, ...textFieldProps }: AmountFieldProps): ReactNode {
   const money = useMoney();
+  const fieldCurrency = money.getCurrency(currency);
+  const isOtherCurrency = Boolean(findOtherCurrencyCode(textFieldProps.value ?? '', fieldCurrency));
   return (
     <View>
       <TextField
-        prefix={money.getCurrency(currency).symbol}
+        prefix={isOtherCurrency ? undefined : fieldCurrency.symbol}
         // The numeric keypads cannot type `85k`, and Android's drops a pasted decimal comma.
         keyboardType={Platform.select({
           ios: 'numbers-and-punctuation',

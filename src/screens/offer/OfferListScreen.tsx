@@ -74,6 +74,7 @@ export function OfferListScreen(): ReactNode {
             <OfferCard
               offer={item.data}
               isSelected={selectedIds.includes(item.id)}
+              isLocked={selectedIds.indexOf(item.id) >= maxComparedOfferCount}
               onToggle={() => toggleSelection(item.id)}
               onEdit={() => actions.edit(item)}
               onOpenMenu={() => setMenuOfferId(item.id)}

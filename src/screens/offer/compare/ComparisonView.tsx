@@ -7,7 +7,7 @@ import { CardHeading } from '../../../components/CardHeading';
 import { Notice } from '../../../components/Notice';
 import { formatDate } from '../../../domain/dates';
 import type { Comparison } from '../../../domain/offer/compareOffers';
-import { findFourYearWinners, findWinners } from '../../../domain/offer/verdict';
+import { findFourYearWinners, findWinners, getVerdict } from '../../../domain/offer/verdict';
 import { useMoney } from '../../../hooks/useMoney';
 import { spacing } from '../../../theme';
 import { PriceLevelsCard } from '../components/PriceLevelsCard';
@@ -29,7 +29,7 @@ export function ComparisonView({ comparison, homeCity }: ComparisonViewProps): R
   const { annualRows, yearlyRows } = buildTableRows(offers, homeCity.currency, money, t);
   return (
     <>
-      {!homeCity.priceParity && (
+      {!homeCity.priceParity && getVerdict(offers).kind !== 'none' && (
         <Notice
           tone="warning"
           message={t('offer.compare.homeWithoutIndex', { city: homeCity.name })}

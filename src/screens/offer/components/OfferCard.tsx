@@ -18,6 +18,8 @@ import { CompensationBar, CompensationLegend } from './CompensationBar';
 interface OfferCardProps {
   offer: Offer;
   isSelected: boolean;
+  /** Selected beyond the free plan's limit. */
+  isLocked: boolean;
   onToggle: () => void;
   onEdit: () => void;
   onOpenMenu: () => void;
@@ -26,6 +28,7 @@ interface OfferCardProps {
 export function OfferCard({
   offer,
   isSelected,
+  isLocked,
   onToggle,
   onEdit,
   onOpenMenu,
@@ -65,6 +68,9 @@ export function OfferCard({
             <AppText variant="caption" color="secondaryText">
               {t('offer.list.perYear')}
             </AppText>
+            {isLocked && (
+              <Badge tone="warning" icon="lock-outline" label={t('offer.list.locked')} />
+            )}
             {offer.isCurrentJob && <Badge tone="neutral" label={t('offer.list.current')} />}
             {Number(offer.signingBonus) > 0 && (
               <Badge

@@ -1,13 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../../components/AppText';
-import { DetailRow } from '../../../components/DetailRow';
+import { ListRow } from '../../../components/ListRow';
 import { useAppSelector } from '../../../redux/hooks';
 import { getRecordKey, type StoredRecord } from '../../../redux/records/recordTypes';
 import { selectUnsyncedRecords } from '../../../redux/records/selectors';
-import { spacing } from '../../../theme';
 
 /** A refused record may be invalid for its type, so its name is read without a schema. */
 const NAME_FIELDS = ['name', 'company', 'title', 'nextTitle'];
@@ -18,20 +18,30 @@ function findRecordName({ data }: StoredRecord): string | undefined {
 
 export function RefusedChanges(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const records = useAppSelector(state => selectUnsyncedRecords(state, 'refused'), shallowEqual);
+
+  function openRecord({ type, id }: StoredRecord): void {
+    if (type === 'profile') navigation.navigate('ProfileEdit');
+    else if (type === 'offer') navigation.navigate('OfferForm', { offerId: id });
+    else if (type === 'resume') navigation.navigate('ResumeEditor', { resumeId: id });
+    else navigation.navigate('Tabs', { screen: 'Estimates' });
+  }
+
   if (records.length === 0) return null;
   return (
-    <View style={styles.list}>
+    <View>
       <AppText variant="caption" color="warning">
         {t('settings.sync.refused', { count: records.length })}
       </AppText>
       {records.map(record => (
-        <DetailRow
+        <ListRow
           key={getRecordKey(record)}
-          label={t(`settings.sync.recordTypes.${record.type}`, {
+          title={t(`settings.sync.recordTypes.${record.type}`, {
             defaultValue: t('settings.sync.recordTypes.unknown'),
           })}
-          value={
+          onPress={record.data ? () => openRecord(record) : undefined}
+          subtitle={
             findRecordName(record) ??
             t(record.data ? 'settings.sync.unnamed' : 'settings.sync.deleted')
           }
@@ -40,5 +50,3 @@ export function RefusedChanges(): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: spacing.sm, paddingBottom: spacing.gap } });
