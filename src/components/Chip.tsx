@@ -11,7 +11,7 @@ interface ChipProps {
   onPress: () => void;
   accessibilityLabel?: string;
   icon?: IconName;
-  /** A selected chip shows a remove mark. */
+  /** A selected chip without an `icon` shows a remove mark. */
   isSelected?: boolean;
 }
 
@@ -26,7 +26,7 @@ export function Chip({
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.touchTarget}>
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color="text" />}
+        {icon && <Icon name={icon} size={16} color={isSelected ? 'link' : 'text'} />}
         <AppText
           variant={isSelected ? 'label' : 'body'}
           color={isSelected ? 'link' : 'text'}
@@ -34,7 +34,7 @@ export function Chip({
         >
           {label}
         </AppText>
-        {isSelected && <Icon name="close" size={16} color="link" />}
+        {isSelected && !icon && <Icon name="close" size={16} color="link" />}
       </View>
     </Touchable>
   );

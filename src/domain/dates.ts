@@ -18,5 +18,5 @@ export function formatDate(date: string | Date): string {
 }
 
 export function formatDayOfMonth(date: Date): string {
-  return dayjs(date).format('D MMMM');
+  return dayjs(date).format('D\u00a0MMMM');
 }

@@ -34,11 +34,16 @@ export function SegmentedControl<TValue extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              values.length === 2 && styles.half,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant={isSelected ? 'label' : 'body'}
               color={isSelected ? 'link' : 'secondaryText'}
+              align="center"
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {getLabel(value)}
@@ -67,5 +72,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.button,
   },
+  half: { flexBasis: 0 },
   selected: { backgroundColor: colors.card, boxShadow: shadows.card },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
+import { CardHeading } from '../../components/CardHeading';
 import { EmptyState } from '../../components/EmptyState';
 import { ATS_RULES } from '../../domain/resume/ats/checkResume';
 import type { RootScreenProps } from '../../navigation/types';
@@ -25,7 +25,10 @@ export function ResumeCheckScreen({ route }: RootScreenProps<'ResumeCheck'>): Re
           text={t('resume.check.emptyText')}
         />
       ) : (
-        <AppText color="secondaryText">{t('resume.check.intro')}</AppText>
+        <CardHeading
+          title={t('resume.check.summary', { count: findings.length })}
+          subtitle={t('resume.check.intro')}
+        />
       )}
       {brokenRules.map(rule => (
         <FindingGroup

@@ -14,15 +14,18 @@ export function CheckCard(): ReactNode {
   const resumeId = useResumeId();
   const isNarrowWindow = useIsNarrowWindow();
   const count = useResumeValue(resume => getFindings(resume).length);
+  const isExportBlocked = useResumeValue(resume =>
+    getFindings(resume).some(({ rule }) => rule === 'longBullet'),
+  );
   const firstRule = useResumeValue(resume => getFindings(resume)[0]?.rule);
   return (
     <Card isList>
       {firstRule ? (
         <ListRow
           icon="shield-alert-outline"
-          tone="warning"
+          tone={isExportBlocked ? 'error' : 'warning'}
           title={t('resume.check.summary', { count })}
-          subtitle={t(`resume.check.rules.${firstRule}.title`)}
+          subtitle={t(`resume.check.rules.${isExportBlocked ? 'longBullet' : firstRule}.title`)}
           trailing={
             isNarrowWindow ? undefined : (
               <AppText variant="captionStrong" color="link">

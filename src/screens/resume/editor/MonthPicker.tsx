@@ -86,6 +86,7 @@ export function MonthPicker({
         <Chip
           icon={isPresent ? 'check-circle' : 'clock-outline'}
           label={t('resume.dates.present')}
+          isSelected={isPresent}
           onPress={selectPresent}
         />
       )}

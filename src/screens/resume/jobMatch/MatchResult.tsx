@@ -32,6 +32,7 @@ export function MatchResult({ onEditPosting }: { onEditPosting: () => void }): R
           tone="neutral"
           title={t('resume.match.noScoreTitle')}
           text={t('resume.match.noScoreText')}
+          action={{ label: t('resume.match.edit'), onPress: onEditPosting }}
         />
       ) : (
         <MatchScoreCard
@@ -61,12 +62,14 @@ export function MatchResult({ onEditPosting }: { onEditPosting: () => void }): R
         <AppText color="secondaryText" numberOfLines={4}>
           {resume.jobPosting}
         </AppText>
-        <Button
-          variant="secondary"
-          icon="pencil-outline"
-          label={t('resume.match.edit')}
-          onPress={onEditPosting}
-        />
+        {score !== null && (
+          <Button
+            variant="secondary"
+            icon="pencil-outline"
+            label={t('resume.match.edit')}
+            onPress={onEditPosting}
+          />
+        )}
       </Card>
     </>
   );
