@@ -19,8 +19,10 @@ const SEGMENTS = [
   { from: 'p50', to: 'p75', color: 'chartMiddle' },
   { from: 'p75', to: 'p90', color: 'chartHigh' },
 ] as const;
-const LABEL_CHARACTER_WIDTH = 8.5;
-const MIN_LABEL_WIDTH = 52;
+const CHARACTER_WIDTH_BY_VARIANT = { label: 8.5, captionStrong: 7.2 };
+const MIN_LABEL_WIDTH = 50;
+/** Labels that need more of the bar than this would stand far from their marks, so they use the smaller variant. */
+const MAX_LABEL_WIDTH_FRACTION = 0.2;
 
 interface PercentileBarProps {
   percentiles: Percentiles;
@@ -60,8 +62,12 @@ export function PercentileBar({
   const labels = PERCENTILE_KEYS.map(key =>
     formatCompactAmount(roundMarketAmount(percentiles[key], period), currency, separators),
   );
-  const textWidth =
-    Math.max(...labels.map(label => label.length)) * LABEL_CHARACTER_WIDTH + spacing.gap;
+  const characterCount = Math.max(...labels.map(label => label.length));
+  const fullTextWidth = characterCount * CHARACTER_WIDTH_BY_VARIANT.label + spacing.gap;
+  const isCrowded = fullTextWidth > width * MAX_LABEL_WIDTH_FRACTION;
+  const textWidth = isCrowded
+    ? characterCount * CHARACTER_WIDTH_BY_VARIANT.captionStrong + spacing.sm
+    : fullTextWidth;
   const labelWidth = Math.min(Math.max(textWidth, MIN_LABEL_WIDTH), width / labels.length);
   const labelCenters = spreadLabels(
     PERCENTILE_KEYS.map(key => getX(percentiles[key])),
@@ -111,7 +117,7 @@ export function PercentileBar({
               ]}
             >
               <AppText
-                variant={textWidth > labelWidth ? 'captionStrong' : 'label'}
+                variant={isCrowded ? 'captionStrong' : 'label'}
                 allowFontScaling={false}
                 numberOfLines={1}
                 adjustsFontSizeToFit

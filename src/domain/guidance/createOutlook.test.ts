@@ -19,6 +19,16 @@ test('related occupations pay more than the median of the estimate', () => {
   expect(Math.min(...medians)).toBeGreaterThan(Number(estimate.p50));
 });
 
+test('related occupations omit a median that the user already earns', () => {
+  const [{ title, median }] = outlook.relatedOccupations;
+  const { relatedOccupations } = createOutlook(
+    bundledDataset,
+    { ...estimate, currentBase: median },
+    () => '',
+  );
+  expect(relatedOccupations.map(occupation => occupation.title)).not.toContain(title);
+});
+
 test('related occupations of a nurse exclude physicians', () => {
   const titles = outlook.relatedOccupations.map(({ title }) => title);
   expect(titles.join()).not.toMatch(/Psychiatrists|Physicians/);

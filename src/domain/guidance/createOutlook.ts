@@ -10,7 +10,7 @@ const MAX_RELATED_COUNT = 4;
 /** A larger step usually means another profession, such as physician for a nurse. */
 const MAX_RELATED_PAY_RATIO = 1.6;
 
-/** Occupations whose median, at the same level and city, is higher. Most closely related first. */
+/** Occupations whose median, at the same level and city, is above the job's and the user's pay. Most closely related first. */
 function listBetterPaidOccupations(
   dataset: Dataset,
   estimate: Estimate,
@@ -22,7 +22,8 @@ function listBetterPaidOccupations(
       if (row?.currency !== estimate.currency) return [];
       const increase = new Big(row.p50).minus(roundMarketAmount(estimate.p50));
       const isReachable = new Big(estimate.p50).times(MAX_RELATED_PAY_RATIO).gte(row.p50);
-      return increase.gt(0) && isReachable
+      const isAbovePay = new Big(row.p50).gt(estimate.currentBase ?? 0);
+      return increase.gt(0) && isAbovePay && isReachable
         ? { title, median: row.p50, increase: increase.toFixed(), isApproximate: row.isApproximate }
         : [];
     })

@@ -15,7 +15,12 @@ export function SalaryByLevelCard({ estimate }: { estimate: Estimate }): ReactNo
     <Card>
       <CardHeading
         title={t('estimate.byLevel.title')}
-        subtitle={t('estimate.byLevel.subtitle', { city: estimate.cityName })}
+        subtitle={t(
+          estimate.isApproximate
+            ? 'estimate.byLevel.approximateSubtitle'
+            : 'estimate.byLevel.subtitle',
+          { city: estimate.cityName },
+        )}
       />
       <SalaryByLevelChart
         medians={medians}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { useIsNarrowWindow } from '../../../components/layout/useIsNarrowWindow';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme';
 import { useStartResume } from '../../resume/hooks/useStartResume';
@@ -13,6 +14,7 @@ export function QuickActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startResume = useStartResume();
+  const isNarrowWindow = useIsNarrowWindow();
   const actions = [
     {
       name: 'estimate',
@@ -39,7 +41,7 @@ export function QuickActions(): ReactNode {
         <Touchable key={name} onPress={onPress} style={styles.action}>
           <Card style={styles.card}>
             <IconTile icon={icon} tone={tone} />
-            <View style={styles.label}>
+            <View style={[styles.label, isNarrowWindow && styles.narrowLabel]}>
               <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.5}>
                 {t(`home.actions.${name}`)}
               </AppText>
@@ -54,7 +56,9 @@ export function QuickActions(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
-  label: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  label: { alignSelf: 'stretch' },
+  // Wraps every label, where the longest would wrap alone.
+  narrowLabel: { paddingHorizontal: spacing.sm },
   card: {
     flexGrow: 1,
     alignItems: 'center',

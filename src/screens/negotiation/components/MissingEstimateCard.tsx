@@ -9,7 +9,6 @@ import { createEstimate } from '../../../domain/estimate/createEstimate';
 import { useDataset } from '../../../hooks/useDataset';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectProfile } from '../../../redux/profile';
-import { spacing } from '../../../theme';
 import { RemainingEstimates } from '../../estimate/components/RemainingEstimates';
 import { useSaveEstimate } from '../../estimate/useSaveEstimate';
 
@@ -52,7 +51,6 @@ export function MissingEstimateCard({ cityId }: { cityId: string }): ReactNode {
         variant={estimate ? 'link' : 'primary'}
         label={t('negotiation.noEstimate.otherJob')}
         onPress={() => navigation.navigate('EstimateForm')}
-        style={estimate && { marginVertical: -spacing.sm }}
       />
     </EmptyState>
   );

@@ -80,18 +80,27 @@ export function OfferField({ choices }: { choices: ScriptChoices }): ReactNode {
 
 export function EstimateField({ choices }: { choices: ScriptChoices }): ReactNode {
   const { t } = useTranslation();
-  if (choices.estimates.length === 0) return null;
+  const city = findCity(useDataset(), choices.cityId);
+  const { estimates, estimate, cityId } = choices;
+  if (estimates.length === 0) return null;
+  const options: Option<string>[] = estimates.map(({ id, data }) => ({
+    value: id,
+    title: `${data.title} · ${data.cityName}`,
+    subtitle: `${t(`common.levels.${data.level}`)} · ${formatDate(data.createdAt)}`,
+  }));
+  // Clearing the choice brings back the card that creates this city's estimate.
+  if (city && estimate && !estimates.some(({ data }) => data.cityId === cityId))
+    options.push({
+      value: NO_RECORD,
+      title: t('negotiation.form.newEstimate', { city: city.name }),
+    });
   return (
     <RecordField
       label={t('negotiation.form.estimate')}
       placeholder={t('negotiation.form.estimatePlaceholder')}
       icon="chart-box-outline"
-      options={choices.estimates.map(({ id, data }) => ({
-        value: id,
-        title: `${data.title} · ${data.cityName}`,
-        subtitle: `${t(`common.levels.${data.level}`)} · ${formatDate(data.createdAt)}`,
-      }))}
-      selectedId={choices.estimate?.id}
+      options={options}
+      selectedId={estimate?.id}
       onSelect={choices.chooseEstimate}
     />
   );
