@@ -1,6 +1,6 @@
-import { literal, Op } from 'sequelize';
+import { QueryTypes } from 'sequelize';
 import type { Database } from '../database/openDatabase.ts';
-import { serializeRecord } from './model.ts';
+import { serializeRecord, type RecordFields } from './model.ts';
 import type { SyncRecord } from './schemas.ts';
 
 const MAX_PAGE_RECORD_COUNT = 200;
@@ -10,6 +10,11 @@ const TARGET_PAGE_BYTES = 1_000_000;
 export const PAGE_DATA_EXPRESSION = `CASE
   WHEN sum(size_bytes) OVER (ORDER BY revision ROWS UNBOUNDED PRECEDING) - size_bytes < ${TARGET_PAGE_BYTES}
   THEN data END`;
+
+const PAGE_STATEMENT = `
+  SELECT type, id, updated_at AS "updatedAt", revision, size_bytes AS "sizeBytes", ${PAGE_DATA_EXPRESSION} AS data
+  FROM records WHERE user_id = $userId AND revision > $since
+  ORDER BY revision LIMIT ${MAX_PAGE_RECORD_COUNT}`;
 
 export interface RecordPage {
   records: SyncRecord[];
@@ -22,20 +27,13 @@ export async function listRecordsSince(
   userId: string,
   since: number,
 ): Promise<RecordPage> {
-  const rows = await database.records.findAll({
-    attributes: [
-      'type',
-      'id',
-      'updatedAt',
-      'revision',
-      'sizeBytes',
-      [literal(PAGE_DATA_EXPRESSION), 'data'],
-    ],
-    where: { userId, revision: { [Op.gt]: since } },
-    order: ['revision'],
-    limit: MAX_PAGE_RECORD_COUNT,
-    raw: true,
-  });
+  const rows = await database.sequelize.query<RecordFields & { sizeBytes: number }>(
+    PAGE_STATEMENT,
+    {
+      type: QueryTypes.SELECT,
+      bind: { userId, since },
+    },
+  );
   // A tombstone also has null data, but its size is 0.
   const firstOmittedIndex = rows.findIndex(row => row.data === null && row.sizeBytes > 0);
   const isCut = firstOmittedIndex >= 0;
