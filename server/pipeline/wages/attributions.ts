@@ -99,7 +99,7 @@ export const wageAttributions: SourceAttribution[] = [
     vintage: '2022',
     ...createCcByTerms('Eurostat, with regional pay levels estimated by kalfasyan/eu-civ'),
     url: 'https://ec.europa.eu/eurostat/databrowser/view/earn_ses22_28/default/table',
-    usedFor: 'Modelled pay in European countries and regions',
+    usedFor: 'Modeled pay in European countries and regions',
   },
   {
     name: 'Average annual wages',
@@ -107,7 +107,7 @@ export const wageAttributions: SourceAttribution[] = [
     vintage: '2025',
     ...createCcByTerms('OECD, Average annual wages'),
     url: 'https://sdmx.oecd.org/public/rest/data/OECD.ELS.SAE,DSD_EARNINGS@AV_AN_WAGE/all',
-    usedFor: 'Modelled pay, and bringing pay outside the US up to date',
+    usedFor: 'Modeled pay, and bringing pay outside the US up to date',
   },
   {
     name: 'World Development Indicators: GDP per capita and exchange rates',
@@ -123,7 +123,7 @@ export const wageAttributions: SourceAttribution[] = [
     vintage: '2025',
     ...createStackOverflowTerms('pay tables'),
     url: 'https://survey.stackoverflow.co/',
-    usedFor: 'Modelled pay of technology jobs',
+    usedFor: 'Modeled pay of technology jobs',
   },
   {
     name: 'Basic Survey on Wage Structure',

@@ -27,7 +27,7 @@ export function computeAveragePayLevels(context: CountryContext): Map<string, Pa
     if (!growth) continue;
     const amount = convertToCurrentCurrency(latest, currency) * growth;
     payLevels.set(iso3, {
-      sourceName: 'Modelled from OECD average wages',
+      sourceName: 'Modeled from OECD average wages',
       vintage,
       getAmount: () => amount,
       width: 1,
@@ -74,7 +74,7 @@ export function computeGroupPayLevels(
       return overall && Math.sqrt(overall * (computeImpliedAverage(to.charAt(0)) ?? overall));
     });
     payLevels.set(iso3, {
-      sourceName: 'Modelled from Eurostat earnings by occupation group',
+      sourceName: 'Modeled from Eurostat earnings by occupation group',
       vintage: EUROSTAT_VINTAGE,
       getAmount: code => amounts.get(code),
       width: 1,

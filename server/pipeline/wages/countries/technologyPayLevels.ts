@@ -83,7 +83,7 @@ export function computeTechnologyPayLevels(
     if (!values || !unitsPerUsd || !growth) continue;
     const amount = computeWeightedQuantile(values, 0.5) * unitsPerUsd * growth;
     payLevels.set(country.iso3, {
-      sourceName: 'Modelled from the Stack Overflow Developer Survey',
+      sourceName: 'Modeled from the Stack Overflow Developer Survey',
       vintage: SURVEY_VINTAGE,
       getAmount: code => (isTechnologyOccupation(code) ? amount : undefined),
       width: Math.log(
