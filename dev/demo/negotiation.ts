@@ -1,4 +1,5 @@
 import type { Estimate, Guidance, Script } from '../../src/api/generated';
+import { roundMarketAmount } from '../../src/domain/estimate/marketAmount';
 import { createOutlook } from '../../src/domain/guidance/createOutlook';
 import { getCurrency } from '../../src/domain/money/currency';
 import { formatAmount } from '../../src/domain/money/formatAmount';
@@ -16,7 +17,7 @@ function buildRaiseScript(estimateId: string, estimate: Estimate): Script {
   const currency = getCurrency(bundledDataset, basis.currency);
   const anchorAmount = computeAnchor(basis);
   const anchorText = formatAmount(anchorAmount, currency, SEPARATORS);
-  const medianText = formatAmount(basis.market.p50, currency, SEPARATORS);
+  const medianText = formatAmount(roundMarketAmount(basis.market.p50), currency, SEPARATORS);
   return {
     ...basis,
     estimateId,

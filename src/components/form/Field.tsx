@@ -34,7 +34,7 @@ export function Field({
           {isOptional && <AppText color="secondaryText"> {t('common.optional')}</AppText>}
         </AppText>
         {counter ? (
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color={error ? 'error' : 'secondaryText'}>
             {counter}
           </AppText>
         ) : null}

@@ -36,9 +36,9 @@ export function DiscardPrompt({ isDirty, title, message, onSave }: DiscardPrompt
   return (
     <ConfirmDialog
       isVisible={isVisible}
-      isDestructive
+      isDestructive={!onSave}
       confirmVariant={onSave ? 'secondary' : undefined}
-      icon="pencil-off-outline"
+      icon={onSave ? 'content-save-outline' : 'pencil-off-outline'}
       title={title ?? t('common.discard.title')}
       message={message ?? t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}

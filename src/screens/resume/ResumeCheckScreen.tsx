@@ -26,7 +26,7 @@ export function ResumeCheckScreen({ route }: RootScreenProps<'ResumeCheck'>): Re
         />
       ) : (
         <CardHeading
-          title={t('resume.check.summary', { count: findings.length })}
+          title={t('resume.check.findingCount', { count: findings.length })}
           subtitle={t('resume.check.intro')}
         />
       )}

@@ -7,7 +7,7 @@ import { CardHeading } from '../../../components/CardHeading';
 import { Notice } from '../../../components/Notice';
 import { formatDate } from '../../../domain/dates';
 import type { Comparison } from '../../../domain/offer/compareOffers';
-import { findFourYearWinners, findWinners, getVerdict } from '../../../domain/offer/verdict';
+import { findFourYearWinners, findWinners } from '../../../domain/offer/verdict';
 import { useMoney } from '../../../hooks/useMoney';
 import { spacing } from '../../../theme';
 import { PriceLevelsCard } from '../components/PriceLevelsCard';
@@ -29,13 +29,13 @@ export function ComparisonView({ comparison, homeCity }: ComparisonViewProps): R
   const { annualRows, yearlyRows } = buildTableRows(offers, homeCity.currency, money, t);
   return (
     <>
-      {!homeCity.priceParity && getVerdict(offers).kind !== 'none' && (
+      <VerdictCard comparison={comparison} homeCurrency={homeCity.currency} />
+      {!homeCity.priceParity && offers.some(offer => offer.purchasingPower !== null) && (
         <Notice
           tone="warning"
           message={t('offer.compare.homeWithoutIndex', { city: homeCity.name })}
         />
       )}
-      <VerdictCard comparison={comparison} homeCurrency={homeCity.currency} />
       <ComparisonTable
         rows={annualRows}
         offers={offers}

@@ -3,7 +3,7 @@ import { spacing } from '../../../theme';
 
 export const LOCKED_COLUMN_WIDTH = 60;
 
-const ROW_HEIGHT = 44;
+const ROW_HEIGHT = 48;
 const LABEL_COLUMN_WIDTH = 74;
 const CELL_PADDING_WIDTH = spacing.xs + spacing.sm;
 const AVERAGE_CHARACTER_WIDTH = 7;

@@ -100,16 +100,14 @@ export function DraftSheet({
         <>
           <AiDraftStatus state={state} onCancel={rejectDraft} onRetry={onRetry} />
           {blocker && (
-            <>
-              <Notice tone="warning" message={blocker.message} />
-              <Button label={blocker.action.label} onPress={() => setDecision('unblock')} />
-            </>
+            <Button label={blocker.action.label} onPress={() => setDecision('unblock')} />
           )}
           {draft === null ? footer : decisionButtons}
           <RemainingDrafts align="center" />
         </>
       }
     >
+      {blocker && <Notice tone="warning" message={blocker.message} />}
       <DraftComparison original={original} draft={draft} />
       {draft !== null && (
         <View style={styles.assurance}>

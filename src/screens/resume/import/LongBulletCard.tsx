@@ -45,6 +45,7 @@ export function LongBulletCard({ bullets, editReview }: LongBulletCardProps): Re
               caption={formatItemName(bullet.item)}
               text={bullet.text}
               warning={describeBulletExcess(bullet.text, t)}
+              warningColor="error"
             >
               {splitSentences(bullet.text).length > 1 && (
                 <Chip

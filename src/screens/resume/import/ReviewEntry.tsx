@@ -10,11 +10,18 @@ interface ReviewEntryProps {
   caption: string;
   text: string;
   warning?: string;
+  warningColor?: 'warning' | 'error';
   /** The `Chip` of each way to resolve the entry. */
   children: ReactNode;
 }
 
-export function ReviewEntry({ caption, text, warning, children }: ReviewEntryProps): ReactNode {
+export function ReviewEntry({
+  caption,
+  text,
+  warning,
+  warningColor = 'warning',
+  children,
+}: ReviewEntryProps): ReactNode {
   return (
     <>
       <Divider />
@@ -26,7 +33,7 @@ export function ReviewEntry({ caption, text, warning, children }: ReviewEntryPro
         )}
         <AppText>{text}</AppText>
         {warning ? (
-          <AppText variant="caption" color="warning">
+          <AppText variant="caption" color={warningColor}>
             {warning}
           </AppText>
         ) : null}

@@ -24,6 +24,14 @@ export function MatchResult({ onEditPosting }: { onEditPosting: () => void }): R
     [dataset, resume],
   );
   const { score = null, matchedRequirements = [], missingRequirements = [] } = match ?? {};
+  const editButton = (
+    <Button
+      variant="secondary"
+      icon="pencil-outline"
+      label={t('resume.match.edit')}
+      onPress={onEditPosting}
+    />
+  );
   return (
     <>
       {score === null ? (
@@ -32,8 +40,9 @@ export function MatchResult({ onEditPosting }: { onEditPosting: () => void }): R
           tone="neutral"
           title={t('resume.match.noScoreTitle')}
           text={t('resume.match.noScoreText')}
-          action={{ label: t('resume.match.edit'), onPress: onEditPosting }}
-        />
+        >
+          {editButton}
+        </EmptyState>
       ) : (
         <MatchScoreCard
           score={score}
@@ -62,14 +71,7 @@ export function MatchResult({ onEditPosting }: { onEditPosting: () => void }): R
         <AppText color="secondaryText" numberOfLines={4}>
           {resume.jobPosting}
         </AppText>
-        {score !== null && (
-          <Button
-            variant="secondary"
-            icon="pencil-outline"
-            label={t('resume.match.edit')}
-            onPress={onEditPosting}
-          />
-        )}
+        {score !== null && editButton}
       </Card>
     </>
   );
