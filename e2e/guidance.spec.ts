@@ -62,7 +62,6 @@ test('the next tier opens from Home offline, where the steps need a connection',
   await pressButton(page, /^Next tier: Senior/);
   await expect(findText(page, 'Senior Registered Nurse')).toBeVisible();
   await expect(findText(page, 'Already above')).toBeVisible();
-  await expect(findText(page, 'Related jobs that pay more')).toBeVisible();
   await expect(findText(page, 'Needs a connection')).toBeVisible();
   await expect(findButton(page, 'Suggest my steps')).toBeDisabled();
 });
@@ -88,4 +87,11 @@ test('a Pro user with no drafts left sees the reset time', async ({ page }) => {
   await expect(
     findText(page, /^You’ve used today’s 100 AI drafts. They reset on .+ at \d\d:\d\d/),
   ).toBeVisible();
+});
+
+test('related jobs that pay more are listed offline', async ({ page }) => {
+  await openSignedInApp(page, { records: [buildEstimateRecord({ currentBase: '90000' })] });
+  await setBehavior(page, 'network', 'offline');
+  await pressButton(page, /^Next tier: Senior/);
+  await expect(findText(page, 'Related jobs that pay more')).toBeVisible();
 });
