@@ -10,11 +10,12 @@ export function TextField({
   counter,
   hint,
   error,
+  isInvalid = false,
   ...inputProps
 }: TextFieldProps): ReactNode {
   return (
     <Field label={label} isOptional={isOptional} counter={counter} hint={hint} error={error}>
-      <InputBox aria-label={label} isInvalid={error !== undefined} {...inputProps} />
+      <InputBox aria-label={label} isInvalid={isInvalid || error !== undefined} {...inputProps} />
     </Field>
   );
 }

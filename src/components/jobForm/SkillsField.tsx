@@ -46,7 +46,14 @@ export function SkillsField({ form }: { form: JobForm }): ReactNode {
       isUnselected(resolvedName) &&
       !names.some(name => isSameSkill(name, resolvedName));
     return isCustom
-      ? [...options, { value: typedName, title: t('fields.skills.addCustom', { name: typedName }) }]
+      ? [
+          ...options,
+          {
+            value: typedName,
+            title: t('fields.skills.addCustom', { name: typedName }),
+            icon: 'plus',
+          },
+        ]
       : options;
   }
 

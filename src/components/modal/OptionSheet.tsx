@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../Card';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 import type { ModalProps } from './AppModal';
 import { BottomSheet } from './BottomSheet';
@@ -10,6 +10,8 @@ export interface Option<TValue extends string> {
   value: TValue;
   title: string;
   subtitle?: string;
+  /** Marks an option that is an action. */
+  icon?: IconName;
 }
 
 interface OptionListProps<TValue extends string> {
@@ -25,10 +27,11 @@ export function OptionList<TValue extends string>({
 }: OptionListProps<TValue>): ReactNode {
   return (
     <View>
-      {options.map(({ value, title, subtitle }, index) => (
+      {options.map(({ value, title, subtitle, icon }, index) => (
         <Fragment key={value}>
           {index > 0 && <Divider />}
           <ListRow
+            icon={icon}
             title={title}
             subtitle={subtitle}
             isSelected={value === selectedValue}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ButtonRow, buttonRowStyles } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderPill } from '../../components/layout/HeaderPill';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -92,18 +93,29 @@ export function OfferListScreen(): ReactNode {
         }
         footer={
           hasOffers && (
-            <Button
-              icon="scale-balance"
-              label={
-                canCompare
-                  ? t('offer.list.compareCount', {
-                      count: Math.min(selectedIds.length, maxComparedOfferCount),
-                    })
-                  : t('offer.list.compare')
-              }
-              isDisabled={!canCompare}
-              onPress={() => navigation.navigate('OfferComparison', { offerIds: selectedIds })}
-            />
+            <ButtonRow>
+              {offers.length === 1 && (
+                <Button
+                  icon="plus"
+                  label={t('offer.list.addAnother')}
+                  onPress={newOfferAction.onPress}
+                  style={buttonRowStyles.button}
+                />
+              )}
+              <Button
+                style={buttonRowStyles.button}
+                icon="scale-balance"
+                label={
+                  canCompare
+                    ? t('offer.list.compareCount', {
+                        count: Math.min(selectedIds.length, maxComparedOfferCount),
+                      })
+                    : t('offer.list.compare')
+                }
+                isDisabled={!canCompare}
+                onPress={() => navigation.navigate('OfferComparison', { offerIds: selectedIds })}
+              />
+            </ButtonRow>
           )
         }
       />

@@ -80,7 +80,7 @@ function AvailableSections(): ReactNode {
   if (kinds.length === 0) return null;
   return (
     <>
-      <AppText role="heading" variant="subheading">
+      <AppText role="heading" variant="subheading" style={styles.addHeading}>
         {t('resume.arrange.add')}
       </AppText>
       <Card isList>
@@ -113,6 +113,7 @@ export function ResumeSectionsScreen({ route }: RootScreenProps<'ResumeSections'
 }
 
 const styles = StyleSheet.create({
+  addHeading: { marginTop: spacing.sm, marginBottom: -spacing.xs },
   // With large text the controls wrap below the heading, so that no word breaks.
   row: {
     flexDirection: 'row',

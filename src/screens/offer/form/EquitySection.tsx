@@ -25,10 +25,11 @@ function VestingField({ form }: { form: OfferForm }): ReactNode {
     rules: { deps: ['customPercents'] },
   });
   const percentsError = useFormState({ control: form.control }).errors.customPercents;
+  const totalError = percentsError?.root?.message ?? percentsError?.message;
   const schedule = field.value;
   const messageProps =
     schedule === 'custom'
-      ? { error: percentsError?.root?.message ?? percentsError?.message }
+      ? { error: totalError }
       : {
           hint: t('offer.form.vestingSummary', {
             amounts: PERCENTS_BY_SCHEDULE[schedule].map(percent => `${percent}%`).join(', '),
@@ -52,6 +53,7 @@ function VestingField({ form }: { form: OfferForm }): ReactNode {
                 name={`customPercents.${index}`}
                 label={t('offer.year', { number: index + 1 })}
                 dependentFields={['customPercents']}
+                isInvalid={totalError !== undefined}
               />
             </View>
           ))}

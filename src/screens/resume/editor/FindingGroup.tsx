@@ -13,13 +13,10 @@ import { DEFAULT_HEADINGS } from '../../../domain/resume/sections';
 import { sizes, spacing } from '../../../theme';
 import { useEditResume, useResumeId } from '../hooks/useResume';
 
-function FindingRow({ finding: { rule, target, excerpt, fix } }: { finding: Finding }): ReactNode {
-  const { t } = useTranslation();
+function useOpenField(): (target: Finding['target']) => void {
   const navigation = useNavigation();
   const resumeId = useResumeId();
-  const edit = useEditResume();
-
-  function openField(): void {
+  return target => {
     if (target.type === 'contact') {
       navigation.navigate('ResumeContact', { resumeId, focusedField: target.field });
     } else if (target.type === 'section') {
@@ -32,7 +29,13 @@ function FindingRow({ finding: { rule, target, excerpt, fix } }: { finding: Find
       const { kind, itemId, field } = target;
       navigation.navigate('ResumeItem', { resumeId, kind, itemId, focusedField: field });
     }
-  }
+  };
+}
+
+function FindingRow({ finding: { rule, target, excerpt, fix } }: { finding: Finding }): ReactNode {
+  const { t } = useTranslation();
+  const openField = useOpenField();
+  const edit = useEditResume();
 
   const fieldName =
     target.type === 'contact'
@@ -40,7 +43,7 @@ function FindingRow({ finding: { rule, target, excerpt, fix } }: { finding: Find
       : t(`resume.sections.${target.kind}.name`);
   return (
     <>
-      <Touchable onPress={openField} style={styles.row}>
+      <Touchable onPress={() => openField(target)} style={styles.row}>
         <AppText numberOfLines={2} style={styles.excerpt}>
           {excerpt || fieldName}
         </AppText>
@@ -71,6 +74,8 @@ export function FindingGroup({
   findings: Finding[];
 }): ReactNode {
   const { t } = useTranslation();
+  const openField = useOpenField();
+  const [firstFinding] = findings;
   return (
     <Card isList>
       <ListRow
@@ -78,6 +83,8 @@ export function FindingGroup({
         tone={rule === 'longBullet' ? 'error' : 'warning'}
         title={t(`resume.check.rules.${rule}.title`)}
         subtitle={t(`resume.check.rules.${rule}.reason`)}
+        trailing={null}
+        onPress={firstFinding && (() => openField(firstFinding.target))}
       />
       {findings.map(finding => (
         <Fragment key={Object.values(finding.target).join('/')}>

@@ -37,6 +37,8 @@ export function RefusedChanges(): ReactNode {
       {records.map(record => (
         <ListRow
           key={getRecordKey(record)}
+          icon="alert-circle-outline"
+          tone="warning"
           title={t(`settings.sync.recordTypes.${record.type}`, {
             defaultValue: t('settings.sync.recordTypes.unknown'),
           })}
