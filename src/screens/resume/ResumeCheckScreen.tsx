@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardHeading } from '../../components/CardHeading';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { ATS_RULES } from '../../domain/resume/ats/checkResume';
 import type { RootScreenProps } from '../../navigation/types';
@@ -25,10 +26,12 @@ export function ResumeCheckScreen({ route }: RootScreenProps<'ResumeCheck'>): Re
           text={t('resume.check.emptyText')}
         />
       ) : (
-        <CardHeading
-          title={t('resume.check.findingCount', { count: findings.length })}
-          subtitle={t('resume.check.intro')}
-        />
+        <View>
+          <AppText role="heading" variant="title">
+            {t('resume.check.findingCount', { count: findings.length })}
+          </AppText>
+          <AppText color="secondaryText">{t('resume.check.intro')}</AppText>
+        </View>
       )}
       {brokenRules.map(rule => (
         <FindingGroup
